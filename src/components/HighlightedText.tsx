@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { createThemedStyles } from '@/core/theme/createThemedStyles';
+
+import { AppText, type AppTextProps } from './AppText';
+import { splitByRanges, type TextRange } from './splitByRanges';
+
+interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
+  text: string;
+  ranges: readonly TextRange[];
+}
+
+export function HighlightedText({ text, ranges, ...textProps }: HighlightedTextProps): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <AppText {...textProps}>
+      {splitByRanges(text, ranges).map((segment, index) =>
+        segment.isInRange ? (
+          <AppText key={index} color="onSurface" style={styles.highlight}>
+            {segment.text}
+          </AppText>
+        ) : (
+          segment.text
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  highlight: { backgroundColor: colors.highlight },
+}));

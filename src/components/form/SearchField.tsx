@@ -1,0 +1,59 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { sizes, spacing } from '@/core/theme/tokens';
+
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { AppTextInput } from './AppTextInput';
+import { FieldFrame } from './FieldFrame';
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+  placeholder: string;
+  accessibilityLabel?: string;
+  autoFocus?: boolean;
+  maxLength?: number;
+  onSubmitEditing?: () => void;
+}
+
+export function SearchField({ accessibilityLabel, ...inputProps }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function clearText(): void {
+    inputProps.onChangeText('');
+    inputRef.current?.focus();
+  }
+
+  return (
+    <FieldFrame isFocused={isFocused} style={styles.frame}>
+      <Icon icon={Search} />
+      <AppTextInput
+        {...inputProps}
+        ref={inputRef}
+        role="searchbox"
+        accessibilityLabel={accessibilityLabel ?? inputProps.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.input}
+      />
+      {inputProps.value !== '' && (
+        <IconButton icon={X} accessibilityLabel={t('components.clear')} onPress={clearText} />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingLeft: sizes.listRowInset },
+  input: { flex: 1, minWidth: 0, minHeight: sizes.input, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,52 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { radius } from '@/core/theme/tokens';
+
+import { Chip } from '../Chip';
+import { ListRow } from '../ListRow';
+import { DialogSelect } from './DialogSelect';
+import { Field } from './Field';
+import { FieldValue } from './FieldValue';
+import type { SelectionProps } from './selection';
+import { WheelSelect } from './WheelSelect';
+
+const TRIGGER_RADII = { field: radius.control, row: 0, chip: radius.chip };
+
+interface SelectFieldProps<Value> extends SelectionProps<Value> {
+  label: string;
+  variant?: 'field' | 'row' | 'chip';
+  error?: string;
+}
+
+/** Shows the selected option and opens the platform's picker. */
+export function SelectField<Value extends string>({
+  variant = 'field',
+  error,
+  ...selectProps
+}: SelectFieldProps<Value>): ReactNode {
+  const { label, options, value } = selectProps;
+  const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
+  const triggers = {
+    field: (
+      <FieldValue value={selectedLabel} trailingIcon={ChevronDown} isInvalid={Boolean(error)} />
+    ),
+    row: <ListRow title={label} value={selectedLabel} showChevron />,
+    chip: <Chip label={selectedLabel} variant="dropdown" />,
+  };
+
+  return (
+    <Field label={variant === 'field' ? label : undefined} error={error}>
+      {Platform.OS === 'ios' ? (
+        <WheelSelect {...selectProps} selectedLabel={selectedLabel}>
+          {triggers[variant]}
+        </WheelSelect>
+      ) : (
+        <DialogSelect {...selectProps} borderRadius={TRIGGER_RADII[variant]}>
+          {triggers[variant]}
+        </DialogSelect>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { sizes } from '@/core/theme/tokens';
+import { fontFamilies } from '@/core/theme/typography';
+
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { Field } from './Field';
+import { FieldFrame } from './FieldFrame';
+
+interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
+  label: string;
+  /** Leaves `label` to screen readers only. */
+  hideLabel?: boolean;
+  error?: string;
+  /** Marks the field without a message, for an error that several fields share. */
+  invalid?: boolean;
+  hint?: string;
+  mono?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  label,
+  hideLabel = false,
+  error,
+  invalid = false,
+  hint,
+  mono = false,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={hideLabel ? undefined : label} error={error} hint={hint} style={style}>
+      <FieldFrame isFocused={isFocused} isInvalid={invalid || Boolean(error)}>
+        <AppTextInput
+          accessibilityLabel={label}
+          accessibilityHint={error ?? hint}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, mono && styles.mono, inputProps.multiline && styles.multiline]}
+        />
+      </FieldFrame>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, minWidth: 0, minHeight: sizes.input, paddingHorizontal: sizes.listRowInset },
+  mono: { fontFamily: fontFamilies.mono },
+  // `maxHeight` makes a long text scroll inside the field, which keeps its cursor above the keyboard.
+  multiline: {
+    minHeight: 76,
+    maxHeight: 200,
+    paddingVertical: sizes.listRowInset,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { createThemedStyles } from '@/core/theme/createThemedStyles';
+import { spacing } from '@/core/theme/tokens';
+
+import { AppText } from '../AppText';
+import { Icon, type IconComponent } from '../Icon';
+import { Touchable } from '../Touchable';
+
+export interface NavigationItem {
+  key: string;
+  label: string;
+  icon: IconComponent;
+}
+
+export interface NavigationProps {
+  items: readonly NavigationItem[];
+  activeKey: string;
+  onSelect: (key: string) => void;
+}
+
+interface NavigationTabProps {
+  item: NavigationItem;
+  isActive: boolean;
+  onSelect: (key: string) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function NavigationTab({ item, isActive, onSelect, style }: NavigationTabProps): ReactNode {
+  const styles = useStyles();
+  const color = isActive ? 'primary' : 'onSurfaceVariant';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      accessibilityLabel={item.label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={item.label}
+      onPress={() => onSelect(item.key)}
+      style={[styles.tab, style]}
+    >
+      <View collapsable={false} style={[styles.indicator, isActive && styles.activeIndicator]}>
+        <Icon icon={item.icon} size={24} color={color} />
+      </View>
+      <AppText
+        variant={isActive ? 'tabStrong' : 'tab'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.3}
+      >
+        {item.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm },
+  indicator: { paddingHorizontal: spacing.lg, paddingVertical: 3, borderRadius: 10 },
+  activeIndicator: { backgroundColor: colors.primaryContainer },
+}));

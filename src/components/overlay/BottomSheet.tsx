@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { spacing } from '@/core/theme/tokens';
+
+import { AppText } from '../AppText';
+import { BottomBar } from '../layout/BottomBar';
+import { useBottomPadding } from '../layout/useBottomPadding';
+import { type OverlayProps, Portal } from './Portal';
+import { SheetFrame } from './SheetFrame';
+
+interface SheetContentProps {
+  title?: ReactNode;
+  subtitle?: ReactNode;
+  /** Pinned below the scrolling `children`. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  visible,
+  onClose,
+  ...contentProps
+}: OverlayProps & SheetContentProps): ReactNode {
+  if (!visible) {
+    return null;
+  }
+
+  return (
+    <Portal onClose={onClose}>
+      <SheetFrame onClose={onClose}>
+        <SheetContent {...contentProps} />
+      </SheetFrame>
+    </Portal>
+  );
+}
+
+function SheetContent({ title, subtitle, footer, children }: SheetContentProps): ReactNode {
+  const bottomPadding = useBottomPadding();
+  const hasFooter = Boolean(footer);
+
+  return (
+    <>
+      {Boolean(title) && (
+        <View style={styles.header}>
+          <AppText variant="section" accessibilityRole="header">
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" color="onSurfaceVariant">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+      )}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, !hasFooter && { paddingBottom: bottomPadding }]}
+      >
+        {children}
+      </ScrollView>
+      {hasFooter && <BottomBar showDivider={false}>{footer}</BottomBar>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  scrollView: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+
+import { createThemedStyles } from '@/core/theme/createThemedStyles';
+import { spacing } from '@/core/theme/tokens';
+
+import { type OverlayProps, Portal } from './Portal';
+import { useLayerTransition } from './useLayerTransition';
+
+interface PanelProps {
+  children: ReactNode;
+}
+
+export function FullScreenOverlay({
+  visible,
+  onClose,
+  children,
+}: OverlayProps & PanelProps): ReactNode {
+  if (!visible) {
+    return null;
+  }
+
+  return (
+    <Portal onClose={onClose}>
+      <Panel>{children}</Panel>
+    </Portal>
+  );
+}
+
+function Panel({ children }: PanelProps): ReactNode {
+  const styles = useStyles();
+  const progress = useLayerTransition();
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 1], [0.05, 1]),
+    transform: [{ translateY: interpolate(progress.get(), [0, 1], [spacing.xxxl, 0]) }],
+  }));
+
+  return (
+    <Animated.View role="dialog" style={[styles.panel, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: { flex: 1, backgroundColor: colors.background },
+}));
