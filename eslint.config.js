@@ -1,0 +1,151 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const boundaries = require('eslint-plugin-boundaries');
+
+/** Each layer, with the other layers that it may import. */
+const LAYER_IMPORTS = {
+  app: ['shell', 'feature'],
+  shell: ['feature', 'components', 'stores', 'db', 'services', 'core', 'types'],
+  feature: ['components', 'stores', 'db', 'services', 'core', 'types'],
+  components: ['stores', 'services', 'core', 'types'],
+  stores: ['services', 'core', 'types'],
+  db: ['services', 'core', 'types'],
+  device: ['services', 'core', 'types'],
+  services: ['core', 'types'],
+  core: ['types'],
+};
+
+/** A feature may import only the features in later rows. */
+const FEATURE_ORDER = [
+  ['gallery', 'album', 'search', 'settings'],
+  ['backup', 'export', 'import', 'capture', 'distribution'],
+  ['observation'],
+  ['sighting'],
+  ['position', 'taxonomy'],
+  ['map'],
+];
+
+const HERMES_MESSAGE = 'Hermes does not implement this API.';
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'screenshots/', 'test-results/', '**/expo-env.d.ts']),
+  expoConfig,
+  {
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@(dev|test)?/',
+    },
+    linterOptions: { noInlineConfig: true },
+    rules: {
+      // TypeScript checks imported names, and these rules parse every imported package.
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'no-nested-ternary': 'error',
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { boundaries },
+    settings: {
+      'boundaries/elements': [
+        { type: 'feature', pattern: 'src/features/*', capture: ['name'] },
+        { type: 'device', pattern: 'src/services/device' },
+        ...['shell', 'components', 'stores', 'db', 'services', 'core', 'types'].map((type) => ({
+          type,
+          pattern: `src/${type}`,
+        })),
+        { type: 'app', pattern: 'app' },
+      ],
+    },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'boundaries/dependencies': [
+        'error',
+        {
+          default: 'disallow',
+          rules: [
+            ...Object.entries(LAYER_IMPORTS).map(([type, importedTypes]) => ({
+              from: { type },
+              allow: { to: { type: importedTypes } },
+            })),
+            ...FEATURE_ORDER.slice(0, -1).map((names, rowIndex) => ({
+              from: { type: 'feature', captured: { name: names } },
+              allow: {
+                to: {
+                  type: 'feature',
+                  captured: { name: FEATURE_ORDER.slice(rowIndex + 1).flat() },
+                },
+              },
+            })),
+          ],
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: ['lucide-react-native', 'date-fns'].map((name) => ({
+            name,
+            allowTypeImports: true,
+            message: 'Import by path: the package root adds every module to the bundle.',
+          })),
+          patterns: [
+            {
+              regex: '^(@|(\\.\\./)+)(dev|test|bench|e2e)/',
+              message: 'The app must not import development code.',
+            },
+          ],
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: HERMES_MESSAGE },
+        { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+        { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
+        { object: 'Iterator', message: HERMES_MESSAGE },
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+          message: HERMES_MESSAGE,
+        },
+        {
+          property: 'throwIfAborted',
+          message: "React Native's AbortSignal does not implement this method.",
+        },
+      ],
+      'no-restricted-globals': ['error', 'Buffer', 'window', 'document', '__DEV__'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|flatMap|forEach|reduce|some|every|find|take|drop|toArray)$/]',
+          message: `Iterator helpers: ${HERMES_MESSAGE}`,
+        },
+        { selector: 'Literal[value="web"]', message: 'Browser code belongs in dev/.' },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,10 @@
+// Collects drizzle-kit's SQL files into one JSON module that Metro, Jest and Node can all import.
+import { writeFileSync } from 'node:fs';
+
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+
+const migrations = readMigrationFiles({ migrationsFolder: 'src/db/migrations' });
+const statements = migrations.map((migration) =>
+  migration.sql.map((statement) => statement.trim()),
+);
+writeFileSync('src/db/migrations.generated.json', JSON.stringify(statements));
