@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const batchImport = defineMessages({ en: {}, de: {}, fr: {}, it: {} });

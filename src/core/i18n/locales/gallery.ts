@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const gallery = defineMessages({ en: {}, de: {}, fr: {}, it: {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from '../defineMessages';
+
+export const quickRecord = defineMessages({ en: {}, de: {}, fr: {}, it: {} });

@@ -1,0 +1,28 @@
+import { type Language, LANGUAGES, type Settings } from '@/types/settings';
+
+export interface DeviceLocale {
+  languageCode: string | null;
+  regionCode: string | null;
+}
+
+export interface AppLocale {
+  language: Language;
+  /** BCP 47 tag for `Intl`: the app's language with the device's region. */
+  locale: string;
+}
+
+/** `deviceLocales` is in the user's order of preference. */
+export function resolveLocale(
+  languageSetting: Settings['language'],
+  deviceLocales: readonly DeviceLocale[],
+): AppLocale {
+  const systemLanguage =
+    deviceLocales.map(({ languageCode }) => languageCode).find(isLanguage) ?? 'en';
+  const language = languageSetting === 'system' ? systemLanguage : languageSetting;
+  const regionCode = deviceLocales[0]?.regionCode;
+  return { language, locale: regionCode ? `${language}-${regionCode}` : language };
+}
+
+function isLanguage(languageCode: string | null): languageCode is Language {
+  return LANGUAGES.some((language) => language === languageCode);
+}

@@ -1,0 +1,15 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+/** Results are valid until the next write, and no query or mutation waits for a network. */
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 60_000, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      onSuccess: () => void queryClient.invalidateQueries(),
+    }),
+  });
+  return queryClient;
+}

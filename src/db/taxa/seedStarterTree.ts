@@ -1,0 +1,17 @@
+import { getTimestamp } from '@/core/datetime/timestamp';
+
+import type { Database } from '../database';
+import { getMetadata, setMetadata } from '../metadata';
+import { insertTaxa } from './insertTaxa';
+
+/** Seeds a notebook once, so that a deleted starter taxon never comes back. */
+export async function seedStarterTree(database: Database): Promise<void> {
+  if (await getMetadata(database, 'starterTreeSeededAt')) return;
+
+  // The dynamic import keeps the data unevaluated on every later start.
+  const { createStarterTaxa } = await import('../starter/createStarterTaxa');
+  await database.transaction(async (transaction) => {
+    await insertTaxa(transaction, createStarterTaxa());
+    await setMetadata(transaction, 'starterTreeSeededAt', getTimestamp());
+  });
+}
