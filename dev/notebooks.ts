@@ -1,0 +1,39 @@
+import type { Database } from '@/db/database';
+import { openDatabase } from '@/db/openDatabase';
+import { seedStarterTree } from '@/db/taxa/seedStarterTree';
+import type { FileSystem } from '@/services/fileSystem';
+import type { SqlDriver } from '@/services/sqlDriver';
+
+import type { PreviewOptions } from './previewOptions';
+import { startFileServer } from './services/fileSystem';
+import { openMemorySqlDriver, persistWrites } from './services/sqlDriver';
+
+type NotebookName = PreviewOptions['notebook'];
+
+/** Opens the notebook that this browser has stored, or creates it. */
+export async function openNotebook(name: NotebookName, fileSystem: FileSystem): Promise<SqlDriver> {
+  if (name === 'corrupt') return openMemorySqlDriver(new Uint8Array(4096).fill(1));
+
+  await startFileServer();
+  const databaseUri = `${fileSystem.documentDirectory}notebook.db`;
+  const isStored = (await fileSystem.getFileInfo(databaseUri)) !== null;
+  const driver = await openMemorySqlDriver(
+    isStored ? await fileSystem.readBytes(databaseUri) : null,
+  );
+  if (!isStored) await seedNotebook(name, await openDatabase(driver), fileSystem);
+
+  // Storing a generated notebook after each write would distort the timings that it exists for.
+  const isGenerated = name === 'medium' || name === 'large';
+  if (isGenerated) return driver;
+
+  await fileSystem.writeBytes(databaseUri, driver.exportBytes());
+  return persistWrites(driver, (bytes) => fileSystem.writeBytes(databaseUri, bytes));
+}
+
+async function seedNotebook(
+  _name: NotebookName,
+  database: Database,
+  _fileSystem: FileSystem,
+): Promise<void> {
+  await seedStarterTree(database);
+}

@@ -1,0 +1,11 @@
+/** Opens the browser's file dialog. Resolves to an empty list when it is cancelled. */
+export function chooseFiles(
+  options: { accept?: string; multiple?: boolean } = {},
+): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), { type: 'file' }, options);
+  return new Promise((resolve) => {
+    input.addEventListener('change', () => resolve(Array.from(input.files ?? [])));
+    input.addEventListener('cancel', () => resolve([]));
+    input.click();
+  });
+}

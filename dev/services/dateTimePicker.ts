@@ -1,0 +1,3 @@
+export function createPreviewDateTimePicker(_options?: unknown): object {
+  return {};
+}

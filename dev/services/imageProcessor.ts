@@ -1,0 +1,3 @@
+export function createPreviewImageProcessor(_options?: unknown): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createPreviewLocation(_options?: unknown): never {
+  return {} as never;
+}

@@ -1,0 +1,3 @@
+export function createPreviewMediaPicker(_options?: unknown): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createPreviewPhotoLibrary(_options?: unknown): object {
+  return {};
+}

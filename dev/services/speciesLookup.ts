@@ -1,0 +1,3 @@
+export function createPreviewSpeciesLookup(_options?: unknown): object {
+  return {};
+}

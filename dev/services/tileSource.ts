@@ -1,0 +1,3 @@
+export function createPreviewTileSource(_options?: unknown): object {
+  return {};
+}

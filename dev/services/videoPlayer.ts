@@ -1,0 +1,3 @@
+export function createPreviewVideoPlayer(_options?: unknown): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createPreviewWebView(_options?: unknown): object {
+  return {};
+}

@@ -1,0 +1,5 @@
+/** Shaped for `useSyncExternalStore`. */
+export interface AppState {
+  isForeground: () => boolean;
+  subscribe: (onChange: () => void) => () => void;
+}

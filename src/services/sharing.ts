@@ -1,0 +1,5 @@
+/** Both methods also resolve when the user cancels the share sheet. */
+export interface Sharing {
+  shareFile: (uri: string, mimeType: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+}

@@ -1,0 +1,46 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider as NavigationThemeProvider,
+} from 'expo-router';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { OverlayProvider } from '@/components/overlay/OverlayProvider';
+import { useTheme } from '@/core/theme/ThemeProvider';
+import { motion } from '@/core/theme/tokens';
+
+/**
+ * Modal routes are ordinary stack screens that slide up. A native modal would cover the overlay
+ * host, and its dismiss gesture would bypass the screen's own close handling.
+ */
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: motion.longMs,
+  gestureEnabled: false,
+} as const;
+
+export function RootLayout(): ReactNode {
+  const { colorScheme, colors } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigationTheme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background },
+  };
+
+  return (
+    <GestureHandlerRootView>
+      <NavigationThemeProvider value={navigationTheme}>
+        <OverlayProvider>
+          <Stack
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
+            })}
+          />
+        </OverlayProvider>
+      </NavigationThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

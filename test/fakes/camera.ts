@@ -1,0 +1,3 @@
+export function createFakeCamera(_fileSystem?: unknown): object {
+  return {};
+}

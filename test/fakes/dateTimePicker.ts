@@ -1,0 +1,3 @@
+export function createFakeDateTimePicker(_fileSystem?: unknown): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeImageProcessor(_fileSystem?: unknown): object {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakePhotoLibrary(_fileSystem?: unknown): object {
+  return {};
+}

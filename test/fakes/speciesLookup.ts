@@ -1,0 +1,3 @@
+export function createFakeSpeciesLookup(_fileSystem?: unknown): object {
+  return {};
+}

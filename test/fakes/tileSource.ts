@@ -1,0 +1,3 @@
+export function createFakeTileSource(_fileSystem?: unknown): object {
+  return {};
+}

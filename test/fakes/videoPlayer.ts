@@ -1,0 +1,3 @@
+export function createFakeVideoPlayer(_fileSystem?: unknown): object {
+  return {};
+}

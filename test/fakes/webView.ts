@@ -1,0 +1,3 @@
+export function createFakeWebView(_fileSystem?: unknown): object {
+  return {};
+}
