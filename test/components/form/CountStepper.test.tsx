@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { type ReactNode, useState } from 'react';
+
+import { CountStepper } from '@/components/form/CountStepper';
+
+import { renderComponent } from '../renderComponent';
+
+function ControlledStepper({ initialValue }: { initialValue: number | null }): ReactNode {
+  const [value, setValue] = useState(initialValue);
+  return <CountStepper label="Count" value={value} onChange={setValue} max={5000} />;
+}
+
+describe('CountStepper', () => {
+  it('increases an empty count to 1', () => {
+    renderComponent(<ControlledStepper initialValue={null} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Increase Count' }));
+
+    expect(screen.getByLabelText('Count')).toHaveDisplayValue('1');
+  });
+
+  it('decreases 1 to an empty count', () => {
+    renderComponent(<ControlledStepper initialValue={1} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Decrease Count' }));
+
+    expect(screen.getByLabelText('Count')).toHaveDisplayValue('');
+  });
+
+  it('disables Increase at max', () => {
+    renderComponent(<ControlledStepper initialValue={5000} />);
+
+    expect(screen.getByRole('button', { name: 'Increase Count' })).toBeDisabled();
+  });
+
+  it.each([
+    ['250', '250'],
+    ['1’200', '1200'],
+    [' 12 ', '12'],
+    ['', ''],
+    ['0', ''],
+  ])('reads the text %p as %p', (text, expectedText) => {
+    renderComponent(<ControlledStepper initialValue={3} />);
+
+    fireEvent.changeText(screen.getByLabelText('Count'), text);
+
+    expect(screen.getByLabelText('Count')).toHaveDisplayValue(expectedText);
+  });
+
+  it.each(['1.5', '-2', 'many', '5001'])('keeps the count for the invalid text %p', (text) => {
+    renderComponent(<ControlledStepper initialValue={3} />);
+
+    fireEvent.changeText(screen.getByLabelText('Count'), text);
+
+    expect(screen.getByLabelText('Count')).toHaveDisplayValue('3');
+  });
+});

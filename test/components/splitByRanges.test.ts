@@ -1,0 +1,34 @@
+import { splitByRanges, type TextRange } from '@/components/splitByRanges';
+
+function bracketRanges(text: string, ranges: TextRange[]): string {
+  return splitByRanges(text, ranges)
+    .map((segment) => (segment.isInRange ? `[${segment.text}]` : segment.text))
+    .join('');
+}
+
+describe('splitByRanges', () => {
+  it('returns the whole text without ranges', () => {
+    expect(bracketRanges('Red fox', [])).toBe('Red fox');
+  });
+
+  it('treats the end of a range as exclusive', () => {
+    expect(bracketRanges('Spring gentian', [{ start: 7, end: 11 }])).toBe('Spring [gent]ian');
+  });
+
+  it('accepts unordered ranges', () => {
+    const ranges = [
+      { start: 9, end: 12 },
+      { start: 0, end: 3 },
+    ];
+    expect(bracketRanges('Gentiana verna', ranges)).toBe('[Gen]tiana [ver]na');
+  });
+
+  it('repeats no character of overlapping ranges', () => {
+    const ranges = [
+      { start: 0, end: 4 },
+      { start: 1, end: 2 },
+      { start: 2, end: 6 },
+    ];
+    expect(bracketRanges('Gentiana', ranges)).toBe('[Gent][ia]na');
+  });
+});
