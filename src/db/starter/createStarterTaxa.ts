@@ -4,14 +4,23 @@ import type { Taxon } from '@/types/taxon';
 
 import { AMPHIBIANS } from './groups/amphibians';
 import { ASTERIDS } from './groups/asterids';
+import { BEETLES } from './groups/beetles';
 import { BIRDS } from './groups/birds';
+import { BUTTERFLIES_AND_MOTHS } from './groups/butterfliesAndMoths';
+import { DRAGONFLIES } from './groups/dragonflies';
 import { FERNS_AND_CONIFERS } from './groups/fernsAndConifers';
 import { FISHES } from './groups/fishes';
+import { FUNGI } from './groups/fungi';
+import { GRASSHOPPERS } from './groups/grasshoppers';
 import { HIGHER_TAXA } from './groups/higherTaxa';
 import { MAMMALS } from './groups/mammals';
+import { MICROORGANISMS } from './groups/microorganisms';
 import { MONOCOTS } from './groups/monocots';
 import { MOSSES } from './groups/mosses';
+import { OTHER_ARTHROPODS } from './groups/otherArthropods';
 import { OTHER_DICOTS } from './groups/otherDicots';
+import { OTHER_INSECTS } from './groups/otherInsects';
+import { OTHER_INVERTEBRATES } from './groups/otherInvertebrates';
 import { REPTILES } from './groups/reptiles';
 import { ROSIDS } from './groups/rosids';
 import { parseTaxonTree, type TaxonTreeNode } from './parseTaxonTree';
@@ -28,12 +37,21 @@ const GROUPS: { text: string; parentName: string | null }[] = [
   { text: REPTILES, parentName: 'Chordata' },
   { text: AMPHIBIANS, parentName: 'Chordata' },
   { text: FISHES, parentName: 'Chordata' },
+  { text: BUTTERFLIES_AND_MOTHS, parentName: 'Insecta' },
+  { text: DRAGONFLIES, parentName: 'Insecta' },
+  { text: GRASSHOPPERS, parentName: 'Insecta' },
+  { text: BEETLES, parentName: 'Insecta' },
+  { text: OTHER_INSECTS, parentName: 'Insecta' },
+  { text: OTHER_ARTHROPODS, parentName: 'Arthropoda' },
+  { text: OTHER_INVERTEBRATES, parentName: 'Animalia' },
   { text: MOSSES, parentName: 'Plantae' },
   { text: FERNS_AND_CONIFERS, parentName: 'Tracheophyta' },
   { text: MONOCOTS, parentName: 'Tracheophyta' },
   { text: ASTERIDS, parentName: 'Magnoliopsida' },
   { text: ROSIDS, parentName: 'Magnoliopsida' },
   { text: OTHER_DICOTS, parentName: 'Magnoliopsida' },
+  { text: FUNGI, parentName: 'Fungi' },
+  { text: MICROORGANISMS, parentName: null },
 ];
 
 /** Returns every taxon of the starter tree, parents before children. */

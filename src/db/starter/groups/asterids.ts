@@ -3,7 +3,7 @@ order|Gentianales|Gentians and allies|Enzianartige||
   family|Gentianaceae|Gentian family|Enziangewächse|Gentianacées|Genzianacee
     genus|Gentiana|Gentians|Enziane|Gentianes|Genziane
       species|Gentiana verna|Spring gentian|Frühlings-Enzian|Gentiane printanière|Genziana primaticcia
-      species|Gentiana acaulis|Trumpet gentian|Kochs Enzian|Gentiane acaule|Genziana di Koch
+      species|Gentiana acaulis|Trumpet gentian|Stängelloser Enzian|Gentiane acaule|Genziana di Koch
       species|Gentiana clusii|Clusius’s gentian|Clusius’ Enzian|Gentiane de Clusius|Genziana di Clusius
       species|Gentiana lutea|Great yellow gentian|Gelber Enzian|Gentiane jaune|Genziana maggiore
       species|Gentiana purpurea|Purple gentian|Purpur-Enzian|Gentiane pourpre|Genziana porporina
@@ -13,6 +13,7 @@ order|Gentianales|Gentians and allies|Enzianartige||
       species|Gentiana nivalis|Alpine gentian|Schnee-Enzian|Gentiane des neiges|Genziana nivale
       species|Gentiana pneumonanthe|Marsh gentian|Lungen-Enzian|Gentiane pneumonanthe|Genziana mettimborsa
       species|Gentiana cruciata|Cross gentian|Kreuz-Enzian|Gentiane croisette|Genziana minore
+      species|Gentiana brachyphylla|Short-leaved gentian|Kurzblättriger Enzian|Gentiane à feuilles courtes|Genziana a foglie corte
     genus|Gentianella||||
       species|Gentianella campestris|Field gentian|Feld-Enzian|Gentiane champêtre|Genziana campestre
       species|Gentianella germanica|Chiltern gentian|Deutscher Enzian|Gentiane d’Allemagne|Genziana germanica
@@ -20,6 +21,8 @@ order|Gentianales|Gentians and allies|Enzianartige||
       species|Gentianopsis ciliata|Fringed gentian|Gefranster Enzian|Gentiane ciliée|Genziana sfrangiata
     genus|Centaurium||||
       species|Centaurium erythraea|Common centaury|Echtes Tausendgüldenkraut|Petite centaurée commune|Centauro maggiore
+    genus|Blackstonia||||
+      species|Blackstonia perfoliata|Yellow-wort|Durchwachsener Bitterling|Chlore perfoliée|Centauro giallo
   family|Apocynaceae|Periwinkle family|Hundsgiftgewächse|Apocynacées|Apocinacee
     genus|Vinca||||
       species|Vinca minor|Lesser periwinkle|Kleines Immergrün|Petite pervenche|Pervinca minore
@@ -59,6 +62,11 @@ order|Ericales|Heathers and allies|Heidekrautartige||
       species|Pyrola rotundifolia|Round-leaved wintergreen|Rundblättriges Wintergrün|Pyrole à feuilles rondes|Piroletta a foglie rotonde
     genus|Moneses||||
       species|Moneses uniflora|One-flowered wintergreen|Moosauge|Pyrole à une fleur|Piroletta soldanina
+    genus|Orthilia||||
+      species|Orthilia secunda|Serrated wintergreen|Birngrün|Pyrole unilatérale|Piroletta pendula
+  family|Polemoniaceae||||
+    genus|Polemonium||||
+      species|Polemonium caeruleum|Jacob’s-ladder|Himmelsleiter|Polémoine bleue|Valeriana greca
   family|Primulaceae|Primrose family|Primelgewächse|Primulacées|Primulacee
     genus|Primula|Primroses|Primeln|Primevères|Primule
       species|Primula veris|Cowslip|Frühlings-Schlüsselblume|Primevère officinale|Primula odorosa
@@ -67,6 +75,7 @@ order|Ericales|Heathers and allies|Heidekrautartige||
       species|Primula farinosa|Bird’s-eye primrose|Mehl-Primel|Primevère farineuse|Primula farinosa
       species|Primula auricula|Auricula|Aurikel|Primevère auricule|Primula orecchia d’orso
       species|Primula hirsuta|Hairy primrose|Rote Felsen-Primel|Primevère hérissée|Primula irsuta
+      species|Primula integrifolia|Entire-leaved primrose|Ganzblättrige Primel|Primevère à feuilles entières|Primula a foglie intere
     genus|Soldanella|Snowbells|Soldanellen|Soldanelles|Soldanelle
       species|Soldanella alpina|Alpine snowbell|Grosse Soldanelle|Soldanelle des Alpes|Soldanella comune
       species|Soldanella pusilla|Dwarf snowbell|Kleine Soldanelle|Petite soldanelle|Soldanella della silice
@@ -81,6 +90,7 @@ order|Ericales|Heathers and allies|Heidekrautartige||
       species|Lysimachia nummularia|Creeping-Jenny|Pfennigkraut|Lysimaque nummulaire|Mazza d’oro minore
       species|Lysimachia nemorum|Yellow pimpernel|Hain-Gilbweiderich|Lysimaque des bois|Mazza d’oro boschiva
       species|Lysimachia arvensis|Scarlet pimpernel|Acker-Gauchheil|Mouron rouge|Centonchio dei campi
+      species|Lysimachia punctata|Dotted loosestrife|Punktierter Gilbweiderich|Lysimaque ponctuée|Mazza d’oro punteggiata
   family|Balsaminaceae|Balsam family|Balsaminengewächse|Balsaminacées|Balsaminacee
     genus|Impatiens||||
       species|Impatiens noli-tangere|Touch-me-not balsam|Wald-Springkraut|Impatiente ne-me-touchez-pas|Balsamina gialla
@@ -99,6 +109,7 @@ order|Asterales|Daisies and bellflowers|Asternartige||
       species|Arnica montana|Arnica|Arnika|Arnica des montagnes|Arnica
     genus|Aster||||
       species|Aster alpinus|Alpine aster|Alpen-Aster|Aster des Alpes|Astro alpino
+      species|Aster amellus|European Michaelmas-daisy|Berg-Aster|Aster amelle|Astro di Virgilio
     genus|Bellidiastrum||||
       species|Bellidiastrum michelii|False aster|Alpenmasslieb|Fausse pâquerette|Astro falsa pratolina
     genus|Bellis||||
@@ -110,11 +121,15 @@ order|Asterales|Daisies and bellflowers|Asternartige||
     genus|Achillea|Yarrows|Schafgarben|Achillées|Achillee
       species|Achillea millefolium|Yarrow|Gewöhnliche Schafgarbe|Achillée millefeuille|Achillea millefoglie
       species|Achillea atrata|Dark yarrow|Schwarze Schafgarbe|Achillée noirâtre|Millefoglio del calcare
+      species|Achillea nana|Dwarf yarrow|Zwerg-Schafgarbe|Achillée naine|Millefoglio nano
+      species|Achillea macrophylla|Large-leaved yarrow|Grossblättrige Schafgarbe|Achillée à grandes feuilles|Millefoglio delle radure
+      species|Achillea erba-rotta|Musk yarrow|Moschus-Schafgarbe|Achillée musquée|Erba iva
     genus|Matricaria||||
       species|Matricaria chamomilla|Scented mayweed|Echte Kamille|Camomille vraie|Camomilla comune
       species|Matricaria discoidea|Pineappleweed|Strahlenlose Kamille|Matricaire sans ligules|Camomilla falsa
     genus|Tanacetum||||
       species|Tanacetum vulgare|Tansy|Rainfarn|Tanaisie commune|Tanaceto
+      species|Tanacetum parthenium|Feverfew|Mutterkraut|Grande camomille|Partenio
     genus|Artemisia||||
       species|Artemisia vulgaris|Mugwort|Gemeiner Beifuss|Armoise commune|Assenzio selvatico
       species|Artemisia absinthium|Wormwood|Wermut|Absinthe|Assenzio vero
@@ -128,6 +143,7 @@ order|Asterales|Daisies and bellflowers|Asternartige||
       species|Homogyne alpina|Purple colt’s-foot|Grüner Alpenlattich|Homogyne des Alpes|Tossilaggine alpina
     genus|Adenostyles||||
       species|Adenostyles alliariae|Hedge-leaved adenostyles|Grauer Alpendost|Adénostyle à feuilles d’alliaire|Cavolaccio alpino
+      species|Adenostyles alpina|Alpine adenostyles|Grüner Alpendost|Adénostyle des Alpes|Cavolaccio verde
     genus|Doronicum||||
       species|Doronicum grandiflorum|Large-flowered leopard’s-bane|Grossköpfige Gämswurz|Doronic à grandes fleurs|Doronico dei macereti
     genus|Senecio||||
@@ -147,6 +163,7 @@ order|Asterales|Daisies and bellflowers|Asternartige||
       species|Erigeron annuus|Tall fleabane|Einjähriges Berufkraut|Vergerette annuelle|Cespica annua
       species|Erigeron canadensis|Canadian fleabane|Kanadisches Berufkraut|Vergerette du Canada|Saeppola canadese
       species|Erigeron alpinus|Alpine fleabane|Alpen-Berufkraut|Vergerette des Alpes|Cespica alpina
+      species|Erigeron karvinskianus|Mexican fleabane|Karvinskis Berufkraut|Vergerette de Karvinski|Cespica karvinskiana
     genus|Antennaria||||
       species|Antennaria dioica|Mountain everlasting|Gewöhnliches Katzenpfötchen|Pied-de-chat dioïque|Sempiterni di montagna
     genus|Buphthalmum||||
@@ -160,6 +177,7 @@ order|Asterales|Daisies and bellflowers|Asternartige||
       species|Carduus defloratus|Alpine thistle|Berg-Distel|Chardon décapité|Cardo dentellato
       species|Carduus crispus|Welted thistle|Krause Distel|Chardon crépu|Cardo crespo
       species|Carduus nutans|Musk thistle|Nickende Distel|Chardon penché|Cardo rosso
+      species|Carduus personata|Great marsh thistle|Kletten-Distel|Chardon bardane|Cardo personata
     genus|Cirsium|Plume thistles|Kratzdisteln|Cirses|Cirsi
       species|Cirsium arvense|Creeping thistle|Acker-Kratzdistel|Cirse des champs|Cardo campestre
       species|Cirsium vulgare|Spear thistle|Gewöhnliche Kratzdistel|Cirse commun|Cardo asinino
@@ -183,6 +201,7 @@ order|Asterales|Daisies and bellflowers|Asternartige||
       species|Leontodon hispidus|Rough hawkbit|Raues Milchkraut|Liondent hispide|Dente di leone comune
     genus|Hypochaeris||||
       species|Hypochaeris radicata|Cat’s-ear|Gewöhnliches Ferkelkraut|Porcelle enracinée|Costolina giuncolina
+      species|Hypochaeris uniflora|Giant cat’s-ear|Einköpfiges Ferkelkraut|Porcelle à une tête|Costolina alpina
     genus|Crepis||||
       species|Crepis aurea|Golden hawk’s-beard|Gold-Pippau|Crépide dorée|Radicchiella aranciata
       species|Crepis biennis|Rough hawk’s-beard|Wiesen-Pippau|Crépide bisannuelle|Radicchiella dei prati
@@ -196,12 +215,15 @@ order|Asterales|Daisies and bellflowers|Asternartige||
       species|Lapsana communis|Nipplewort|Rainkohl|Lampsane commune|Lassana
     genus|Sonchus||||
       species|Sonchus oleraceus|Smooth sow-thistle|Kohl-Gänsedistel|Laiteron maraîcher|Grespino comune
+      species|Sonchus asper|Prickly sow-thistle|Raue Gänsedistel|Laiteron rude|Grespino spinoso
     genus|Lactuca||||
       species|Lactuca serriola|Prickly lettuce|Kompass-Lattich|Laitue scariole|Lattuga selvatica
     genus|Cicerbita||||
       species|Cicerbita alpina|Alpine blue sow-thistle|Alpen-Milchlattich|Laitue des Alpes|Cicerbita violetta
     genus|Prenanthes||||
       species|Prenanthes purpurea|Purple lettuce|Hasenlattich|Prénanthe pourpre|Lattuga montana
+    genus|Onopordum||||
+      species|Onopordum acanthium|Cotton thistle|Eselsdistel|Chardon aux ânes|Onopordo tomentoso
   family|Campanulaceae|Bellflower family|Glockenblumengewächse|Campanulacées|Campanulacee
     genus|Campanula|Bellflowers|Glockenblumen|Campanules|Campanule
       species|Campanula rotundifolia|Harebell|Rundblättrige Glockenblume|Campanule à feuilles rondes|Campanula soldanella
@@ -213,10 +235,13 @@ order|Asterales|Daisies and bellflowers|Asternartige||
       species|Campanula patula|Spreading bellflower|Wiesen-Glockenblume|Campanule étalée|Campanula bienne
       species|Campanula persicifolia|Peach-leaved bellflower|Pfirsichblättrige Glockenblume|Campanule à feuilles de pêcher|Campanula con foglie di pesco
       species|Campanula thyrsoides|Yellow bellflower|Strauss-Glockenblume|Campanule en thyrse|Campanula gialla
+      species|Campanula rapunculoides|Creeping bellflower|Acker-Glockenblume|Campanule fausse raiponce|Campanula serpeggiante
+      species|Campanula latifolia|Giant bellflower|Breitblättrige Glockenblume|Campanule à larges feuilles|Campanula maggiore
     genus|Phyteuma|Rampions|Teufelskrallen|Raiponces|Raponzoli
       species|Phyteuma spicatum|Spiked rampion|Ährige Teufelskralle|Raiponce en épi|Raponzolo giallo
       species|Phyteuma orbiculare|Round-headed rampion|Kugelige Teufelskralle|Raiponce orbiculaire|Raponzolo orbiculare
       species|Phyteuma hemisphaericum|Globe-headed rampion|Halbkugelige Teufelskralle|Raiponce hémisphérique|Raponzolo alpino
+      species|Phyteuma betonicifolium|Betony-leaved rampion|Ziestblättrige Teufelskralle|Raiponce à feuilles de bétoine|Raponzolo montano
   family|Menyanthaceae||||
     genus|Menyanthes||||
       species|Menyanthes trifoliata|Bogbean|Fieberklee|Trèfle d’eau|Trifoglio fibrino
@@ -250,6 +275,12 @@ order|Apiales|Carrots and allies|Doldenblütlerartige||
       species|Peucedanum ostruthium|Masterwort|Meisterwurz|Impératoire|Imperatoria
     genus|Oenanthe|Water-dropworts|Rebendolden|Œnanthes|Finocchi acquatici
       species|Oenanthe aquatica|Fine-leaved water-dropwort|Wasser-Rebendolde|Œnanthe aquatique|Finocchio acquatico cicutario
+    genus|Laserpitium||||
+      species|Laserpitium latifolium|Broad-leaved sermountain|Breitblättriges Laserkraut|Laser à larges feuilles|Laserpizio erba nocitola
+    genus|Chaerophyllum||||
+      species|Chaerophyllum hirsutum|Hairy chervil|Gebirgs-Kälberkropf|Chérophylle hérissé|
+    genus|Conium||||
+      species|Conium maculatum|Hemlock|Gefleckter Schierling|Grande ciguë|Cicuta maggiore
   family|Araliaceae|Ivy family|Efeugewächse|Araliacées|Araliacee
     genus|Hedera||||
       species|Hedera helix|Ivy|Efeu|Lierre grimpant|Edera
@@ -270,6 +301,7 @@ order|Dipsacales|Teasels and allies|Kardenartige||
     genus|Lonicera||||
       species|Lonicera xylosteum|Fly honeysuckle|Rote Heckenkirsche|Chèvrefeuille des haies|Caprifoglio peloso
       species|Lonicera alpigena|Alpine honeysuckle|Alpen-Heckenkirsche|Chèvrefeuille des Alpes|Caprifoglio alpino
+      species|Lonicera caerulea|Blue-berried honeysuckle|Blaue Heckenkirsche|Chèvrefeuille bleu|Caprifoglio turchino
     genus|Valeriana||||
       species|Valeriana officinalis|Common valerian|Echter Baldrian|Valériane officinale|Valeriana comune
       species|Valeriana montana|Mountain valerian|Berg-Baldrian|Valériane des montagnes|Valeriana montana
@@ -282,6 +314,10 @@ order|Dipsacales|Teasels and allies|Kardenartige||
       species|Succisa pratensis|Devil’s-bit scabious|Teufelsabbiss|Succise des prés|Morso del diavolo
     genus|Dipsacus||||
       species|Dipsacus fullonum|Wild teasel|Wilde Karde|Cardère sauvage|Scardaccione selvatico
+    genus|Centranthus||||
+      species|Centranthus ruber|Red valerian|Rote Spornblume|Centranthe rouge|Valeriana rossa
+    genus|Linnaea||||
+      species|Linnaea borealis|Twinflower|Moosglöckchen|Linnée boréale|Linnea
 order|Boraginales|Borages and allies|Raublattartige||
   family|Boraginaceae|Borage family|Raublattgewächse|Boraginacées|Boraginacee
     genus|Echium||||
@@ -290,12 +326,14 @@ order|Boraginales|Borages and allies|Raublattartige||
       species|Symphytum officinale|Common comfrey|Echte Wallwurz|Consoude officinale|Consolida maggiore
     genus|Pulmonaria||||
       species|Pulmonaria officinalis|Lungwort|Geflecktes Lungenkraut|Pulmonaire officinale|Polmonaria maggiore
+      species|Pulmonaria obscura|Suffolk lungwort|Dunkles Lungenkraut|Pulmonaire sombre|
     genus|Borago||||
       species|Borago officinalis|Borage|Borretsch|Bourrache officinale|Borragine
     genus|Myosotis|Forget-me-nots|Vergissmeinnicht|Myosotis|Nontiscordardimé
       species|Myosotis alpestris|Alpine forget-me-not|Alpen-Vergissmeinnicht|Myosotis alpestre|Nontiscordardimé alpino
       species|Myosotis sylvatica|Wood forget-me-not|Wald-Vergissmeinnicht|Myosotis des forêts|Nontiscordardimé dei boschi
       species|Myosotis scorpioides|Water forget-me-not|Sumpf-Vergissmeinnicht|Myosotis des marais|Nontiscordardimé delle paludi
+      species|Myosotis arvensis|Field forget-me-not|Acker-Vergissmeinnicht|Myosotis des champs|Nontiscordardimé minore
     genus|Eritrichium||||
       species|Eritrichium nanum|King of the Alps|Himmelsherold|Roi des Alpes|Eritrichio nano
 order|Solanales|Nightshades and allies|Nachtschattenartige||
@@ -305,6 +343,8 @@ order|Solanales|Nightshades and allies|Nachtschattenartige||
     genus|Solanum||||
       species|Solanum dulcamara|Bittersweet|Bittersüsser Nachtschatten|Morelle douce-amère|Dulcamara
       species|Solanum nigrum|Black nightshade|Schwarzer Nachtschatten|Morelle noire|Morella comune
+    genus|Datura||||
+      species|Datura stramonium|Thorn-apple|Stechapfel|Datura stramoine|Stramonio comune
   family|Convolvulaceae|Bindweed family|Windengewächse|Convolvulacées|Convolvulacee
     genus|Convolvulus||||
       species|Convolvulus arvensis|Field bindweed|Acker-Winde|Liseron des champs|Vilucchio comune
@@ -317,10 +357,11 @@ order|Lamiales|Mints and allies|Lippenblütlerartige||
       species|Prunella grandiflora|Large selfheal|Grossblütige Braunelle|Brunelle à grandes fleurs|Prunella delle Alpi
     genus|Salvia||||
       species|Salvia pratensis|Meadow clary|Wiesen-Salbei|Sauge des prés|Salvia dei prati
-      species|Salvia glutinosa|Sticky clary|Klebrige Salbei|Sauge glutineuse|Salvia vischiosa
+      species|Salvia glutinosa|Sticky clary|Klebriger Salbei|Sauge glutineuse|Salvia vischiosa
     genus|Ajuga||||
       species|Ajuga reptans|Bugle|Kriechender Günsel|Bugle rampante|Iva comune
       species|Ajuga pyramidalis|Pyramidal bugle|Pyramiden-Günsel|Bugle pyramidale|Iva piramidale
+      species|Ajuga genevensis|Blue bugle|Genfer Günsel|Bugle de Genève|Iva ginevrina
     genus|Glechoma||||
       species|Glechoma hederacea|Ground-ivy|Gundelrebe|Lierre terrestre|Ellera terrestre
     genus|Lamium|Dead-nettles|Taubnesseln|Lamiers|False ortiche
@@ -328,11 +369,13 @@ order|Lamiales|Mints and allies|Lippenblütlerartige||
       species|Lamium purpureum|Red dead-nettle|Purpurrote Taubnessel|Lamier pourpre|Falsa ortica purpurea
       species|Lamium maculatum|Spotted dead-nettle|Gefleckte Taubnessel|Lamier tacheté|Falsa ortica macchiata
       species|Lamium galeobdolon|Yellow archangel|Goldnessel|Lamier jaune|Falsa ortica gialla
+      species|Lamium amplexicaule|Henbit dead-nettle|Stängelumfassende Taubnessel|Lamier amplexicaule|Falsa ortica reniforme
     genus|Galeopsis||||
       species|Galeopsis tetrahit|Common hemp-nettle|Stechender Hohlzahn|Galéopsis tétrahit|Canapetta comune
     genus|Stachys||||
       species|Stachys sylvatica|Hedge woundwort|Wald-Ziest|Épiaire des forêts|Stregona dei boschi
       species|Stachys recta|Perennial yellow woundwort|Aufrechter Ziest|Épiaire droite|Stregona gialla
+      species|Stachys palustris|Marsh woundwort|Sumpf-Ziest|Épiaire des marais|Stregona palustre
     genus|Betonica||||
       species|Betonica officinalis|Betony|Echte Betonie|Bétoine officinale|Betonica comune
     genus|Origanum||||
@@ -348,8 +391,14 @@ order|Lamiales|Mints and allies|Lippenblütlerartige||
       species|Clinopodium alpinum|Alpine calamint|Alpen-Steinquendel|Sarriette des Alpes|Acino alpino
     genus|Teucrium||||
       species|Teucrium chamaedrys|Wall germander|Edel-Gamander|Germandrée petit-chêne|Camedrio comune
+      species|Teucrium scorodonia|Wood sage|Salbei-Gamander|Germandrée scorodoine|Camedrio scorodonia
+      species|Teucrium montanum|Mountain germander|Berg-Gamander|Germandrée des montagnes|Camedrio montano
     genus|Melittis||||
       species|Melittis melissophyllum|Bastard balm|Immenblatt|Mélitte à feuilles de mélisse|Erba limona
+    genus|Lycopus||||
+      species|Lycopus europaeus|Gypsywort|Ufer-Wolfstrapp|Lycope d’Europe|Erba sega comune
+    genus|Scutellaria||||
+      species|Scutellaria alpina|Alpine skullcap|Alpen-Helmkraut|Scutellaire des Alpes|Scutellaria delle Alpi
   family|Plantaginaceae|Plantain family|Wegerichgewächse|Plantaginacées|Plantaginacee
     genus|Plantago|Plantains|Wegeriche|Plantains|Piantaggini
       species|Plantago lanceolata|Ribwort plantain|Spitz-Wegerich|Plantain lancéolé|Piantaggine lanciuola
@@ -362,6 +411,11 @@ order|Lamiales|Mints and allies|Lippenblütlerartige||
       species|Veronica officinalis|Heath speedwell|Echter Ehrenpreis|Véronique officinale|Veronica medicinale
       species|Veronica beccabunga|Brooklime|Bachbungen-Ehrenpreis|Véronique beccabunga|Veronica beccabunga
       species|Veronica fruticans|Rock speedwell|Felsen-Ehrenpreis|Véronique buissonnante|Veronica fruticosa
+      species|Veronica filiformis|Slender speedwell|Faden-Ehrenpreis|Véronique filiforme|Veronica filiforme
+      species|Veronica serpyllifolia|Thyme-leaved speedwell|Quendel-Ehrenpreis|Véronique à feuilles de serpolet|Veronica a foglie di serpillo
+      species|Veronica aphylla|Leafless-stemmed speedwell|Blattloser Ehrenpreis|Véronique à tige nue|Veronica minore
+      species|Veronica arvensis|Wall speedwell|Feld-Ehrenpreis|Véronique des champs|Veronica dei campi
+      species|Veronica hederifolia|Ivy-leaved speedwell|Efeu-Ehrenpreis|Véronique à feuilles de lierre|Veronica con foglie d’edera
     genus|Digitalis||||
       species|Digitalis purpurea|Foxglove|Roter Fingerhut|Digitale pourpre|Digitale rossa
       species|Digitalis grandiflora|Large yellow foxglove|Grossblütiger Fingerhut|Digitale à grandes fleurs|Digitale gialla grande
@@ -375,7 +429,7 @@ order|Lamiales|Mints and allies|Lippenblütlerartige||
       species|Globularia cordifolia|Matted globularia|Herzblättrige Kugelblume|Globulaire à feuilles en cœur|Vedovelle celesti
       species|Globularia nudicaulis|Leafless-stemmed globularia|Schaft-Kugelblume|Globulaire à tige nue|Vedovelle alpine
     genus|Erinus||||
-      species|Erinus alpinus|Fairy foxglove|Leberbalsam|Érine des Alpes|Erino alpino
+      species|Erinus alpinus|Fairy foxglove|Leberbalsam|Érine des Alpes|
   family|Orobanchaceae|Broomrape family|Sommerwurzgewächse|Orobanchacées|Orobancacee
     genus|Rhinanthus||||
       species|Rhinanthus alectorolophus|Hairy yellow-rattle|Zottiger Klappertopf|Rhinanthe velu|Cresta di gallo comune
@@ -387,10 +441,13 @@ order|Lamiales|Mints and allies|Lippenblütlerartige||
     genus|Pedicularis||||
       species|Pedicularis verticillata|Whorled lousewort|Quirlblättriges Läusekraut|Pédiculaire verticillée|Pedicolare a foglie verticillate
       species|Pedicularis foliosa|Leafy lousewort|Blattreiches Läusekraut|Pédiculaire feuillée|Pedicolare fronzuta
+      species|Pedicularis palustris|Marsh lousewort|Sumpf-Läusekraut|Pédiculaire des marais|Pedicolare palustre
     genus|Bartsia||||
       species|Bartsia alpina|Alpine bartsia|Alpenhelm|Bartsie des Alpes|Bartsia
     genus|Lathraea||||
       species|Lathraea squamaria|Toothwort|Schuppenwurz|Lathrée écailleuse|Latrea comune
+    genus|Orobanche||||
+      species|Orobanche hederae|Ivy broomrape|Efeu-Sommerwurz|Orobanche du lierre|Succiamele dell’edera
   family|Scrophulariaceae|Figwort family|Braunwurzgewächse|Scrofulariacées|Scrofulariacee
     genus|Verbascum||||
       species|Verbascum thapsus|Great mullein|Kleinblütige Königskerze|Molène bouillon-blanc|Tasso barbasso
@@ -406,6 +463,7 @@ order|Lamiales|Mints and allies|Lippenblütlerartige||
   family|Oleaceae|Olive family|Ölbaumgewächse|Oléacées|Oleacee
     genus|Fraxinus||||
       species|Fraxinus excelsior|Ash|Gemeine Esche|Frêne commun|Frassino maggiore
+      species|Fraxinus ornus|Manna ash|Manna-Esche|Frêne à fleurs|Orniello
     genus|Ligustrum||||
       species|Ligustrum vulgare|Wild privet|Gewöhnlicher Liguster|Troène commun|Ligustro comune
   family|Verbenaceae|Vervain family|Eisenkrautgewächse|Verbénacées|Verbenacee

@@ -39,6 +39,7 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
         species|Somateria mollissima|Common eider|Eiderente|Eider à duvet|Edredone
       genus|Melanitta||||
         species|Melanitta fusca|Velvet scoter|Samtente|Macreuse brune|Orco marino
+        species|Melanitta nigra|Common scoter|Trauerente|Macreuse noire|Orchetto marino
       genus|Bucephala||||
         species|Bucephala clangula|Common goldeneye|Schellente|Garrot à œil d’or|Quattrocchi
       genus|Mergellus||||
@@ -46,6 +47,8 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
       genus|Mergus||||
         species|Mergus merganser|Goosander|Gänsesäger|Harle bièvre|Smergo maggiore
         species|Mergus serrator|Red-breasted merganser|Mittelsäger|Harle huppé|Smergo minore
+      genus|Clangula||||
+        species|Clangula hyemalis|Long-tailed duck|Eisente|Harelde boréale|Moretta codona
   order|Galliformes|Gamebirds|Hühnervögel|Galliformes|Galliformi
     family|Phasianidae|Pheasants and grouse|Fasanenartige|Phasianidés|Fasianidi
       genus|Tetrastes||||
@@ -69,6 +72,7 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
       genus|Gavia||||
         species|Gavia arctica|Black-throated diver|Prachttaucher|Plongeon arctique|Strolaga mezzana
         species|Gavia stellata|Red-throated diver|Sterntaucher|Plongeon catmarin|Strolaga minore
+        species|Gavia immer|Great northern diver|Eistaucher|Plongeon imbrin|Strolaga maggiore
   order|Podicipediformes|Grebes|Lappentaucher|Grèbes|Svassi
     family|Podicipedidae||||
       genus|Tachybaptus||||
@@ -77,6 +81,7 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
         species|Podiceps cristatus|Great crested grebe|Haubentaucher|Grèbe huppé|Svasso maggiore
         species|Podiceps nigricollis|Black-necked grebe|Schwarzhalstaucher|Grèbe à cou noir|Svasso piccolo
         species|Podiceps grisegena|Red-necked grebe|Rothalstaucher|Grèbe jougris|Svasso collorosso
+        species|Podiceps auritus|Slavonian grebe|Ohrentaucher|Grèbe esclavon|Svasso cornuto
   order|Suliformes|Cormorants and allies|Ruderfüsser|Suliformes|Suliformi
     family|Phalacrocoracidae|Cormorants|Kormorane|Cormorans|Cormorani
       genus|Phalacrocorax||||
@@ -97,6 +102,11 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
         species|Botaurus stellaris|Eurasian bittern|Rohrdommel|Butor étoilé|Tarabuso
       genus|Ixobrychus||||
         species|Ixobrychus minutus|Little bittern|Zwergdommel|Blongios nain|Tarabusino
+      genus|Ardeola||||
+        species|Ardeola ralloides|Squacco heron|Rallenreiher|Crabier chevelu|Sgarza ciuffetto
+    family|Threskiornithidae|Ibises and spoonbills|Ibisse und Löffler|Ibis et spatules|Ibis e spatole
+      genus|Platalea||||
+        species|Platalea leucorodia|Eurasian spoonbill|Löffler|Spatule blanche|Spatola
   order|Ciconiiformes|Storks|Störche|Cigognes|Cicogne
     family|Ciconiidae||||
       genus|Ciconia||||
@@ -166,8 +176,13 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
       genus|Charadrius||||
         species|Charadrius dubius|Little ringed plover|Flussregenpfeifer|Petit gravelot|Corriere piccolo
         species|Charadrius hiaticula|Common ringed plover|Sandregenpfeifer|Grand gravelot|Corriere grosso
+        species|Charadrius morinellus|Eurasian dotterel|Mornellregenpfeifer|Pluvier guignard|Piviere tortolino
       genus|Pluvialis||||
         species|Pluvialis apricaria|European golden plover|Goldregenpfeifer|Pluvier doré|Piviere dorato
+        species|Pluvialis squatarola|Grey plover|Kiebitzregenpfeifer|Pluvier argenté|Pivieressa
+    family|Haematopodidae||||
+      genus|Haematopus||||
+        species|Haematopus ostralegus|Eurasian oystercatcher|Austernfischer|Huîtrier pie|Beccaccia di mare
     family|Scolopacidae|Sandpipers and snipes|Schnepfenvögel|Scolopacidés|Scolopacidi
       genus|Scolopax||||
         species|Scolopax rusticola|Eurasian woodcock|Waldschnepfe|Bécasse des bois|Beccaccia
@@ -178,6 +193,7 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
         species|Numenius phaeopus|Whimbrel|Regenbrachvogel|Courlis corlieu|Chiurlo piccolo
       genus|Limosa||||
         species|Limosa limosa|Black-tailed godwit|Uferschnepfe|Barge à queue noire|Pittima reale
+        species|Limosa lapponica|Bar-tailed godwit|Pfuhlschnepfe|Barge rousse|Pittima minore
       genus|Actitis||||
         species|Actitis hypoleucos|Common sandpiper|Flussuferläufer|Chevalier guignette|Piro piro piccolo
       genus|Tringa||||
@@ -190,6 +206,14 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
         species|Calidris alpina|Dunlin|Alpenstrandläufer|Bécasseau variable|Piovanello pancianera
         species|Calidris minuta|Little stint|Zwergstrandläufer|Bécasseau minute|Gambecchio comune
         species|Calidris pugnax|Ruff|Kampfläufer|Combattant varié|Combattente
+        species|Calidris alba|Sanderling|Sanderling|Bécasseau sanderling|Piovanello tridattilo
+        species|Calidris canutus|Red knot|Knutt|Bécasseau maubèche|Piovanello maggiore
+        species|Calidris ferruginea|Curlew sandpiper|Sichelstrandläufer|Bécasseau cocorli|Piovanello comune
+        species|Calidris temminckii|Temminck’s stint|Temminckstrandläufer|Bécasseau de Temminck|Gambecchio nano
+      genus|Arenaria||||
+        species|Arenaria interpres|Ruddy turnstone|Steinwälzer|Tournepierre à collier|Voltapietre
+      genus|Lymnocryptes||||
+        species|Lymnocryptes minimus|Jack snipe|Zwergschnepfe|Bécassine sourde|Frullino
     family|Laridae|Gulls and terns|Möwen und Seeschwalben|Mouettes, goélands et sternes|Gabbiani e sterne
       genus|Chroicocephalus||||
         species|Chroicocephalus ridibundus|Black-headed gull|Lachmöwe|Mouette rieuse|Gabbiano comune
@@ -203,10 +227,15 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
         species|Larus fuscus|Lesser black-backed gull|Heringsmöwe|Goéland brun|Zafferano
         species|Larus cachinnans|Caspian gull|Steppenmöwe|Goéland pontique|Gabbiano reale pontico
         species|Larus argentatus|Herring gull|Silbermöwe|Goéland argenté|Gabbiano reale nordico
+        species|Larus marinus|Great black-backed gull|Mantelmöwe|Goéland marin|Mugnaiaccio
       genus|Sterna||||
         species|Sterna hirundo|Common tern|Flussseeschwalbe|Sterne pierregarin|Sterna comune
       genus|Chlidonias||||
         species|Chlidonias niger|Black tern|Trauerseeschwalbe|Guifette noire|Mignattino comune
+        species|Chlidonias hybrida|Whiskered tern|Weissbartseeschwalbe|Guifette moustac|Mignattino piombato
+        species|Chlidonias leucopterus|White-winged tern|Weissflügelseeschwalbe|Guifette leucoptère|Mignattino alibianche
+      genus|Hydroprogne||||
+        species|Hydroprogne caspia|Caspian tern|Raubseeschwalbe|Sterne caspienne|Sterna maggiore
   order|Columbiformes|Pigeons and doves|Tauben|Pigeons et tourterelles|Colombi e tortore
     family|Columbidae||||
       genus|Columba||||
@@ -258,6 +287,9 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
     family|Meropidae|Bee-eaters|Spinte|Guêpiers|Gruccioni
       genus|Merops||||
         species|Merops apiaster|European bee-eater|Bienenfresser|Guêpier d’Europe|Gruccione
+    family|Coraciidae|Rollers|Racken|Rolliers|Ghiandaie marine
+      genus|Coracias||||
+        species|Coracias garrulus|European roller|Blauracke|Rollier d’Europe|Ghiandaia marina
   order|Bucerotiformes|Hoopoes and hornbills|Hornvögel und Hopfe|Bucérotiformes|Bucerotiformi
     family|Upupidae||||
       genus|Upupa||||
@@ -288,6 +320,7 @@ class|Aves|Birds|Vögel|Oiseaux|Uccelli
       genus|Lanius||||
         species|Lanius collurio|Red-backed shrike|Neuntöter|Pie-grièche écorcheur|Averla piccola
         species|Lanius excubitor|Great grey shrike|Raubwürger|Pie-grièche grise|Averla maggiore
+        species|Lanius senator|Woodchat shrike|Rotkopfwürger|Pie-grièche à tête rousse|Averla capirossa
     family|Corvidae|Crows and jays|Rabenvögel|Corvidés|Corvidi
       genus|Garrulus||||
         species|Garrulus glandarius|Eurasian jay|Eichelhäher|Geai des chênes|Ghiandaia

@@ -27,6 +27,7 @@ class|Polypodiopsida|Ferns and horsetails|Farne und Schachtelhalme|Fougères et 
         species|Dryopteris filix-mas|Male-fern|Echter Wurmfarn|Fougère mâle|Felce maschio
       genus|Polystichum||||
         species|Polystichum lonchitis|Holly-fern|Lanzenfarn|Polystic en lance|Felce lonchite
+        species|Polystichum aculeatum|Hard shield-fern|Gelappter Schildfarn|Polystic à aiguillons|Felce aculeata
     family|Athyriaceae||||
       genus|Athyrium||||
         species|Athyrium filix-femina|Lady-fern|Wald-Frauenfarn|Fougère femelle|Felce femmina
@@ -36,6 +37,8 @@ class|Polypodiopsida|Ferns and horsetails|Farne und Schachtelhalme|Fougères et 
         species|Asplenium trichomanes|Maidenhair spleenwort|Braunstieliger Streifenfarn|Capillaire des murailles|Erba rugginina
         species|Asplenium ruta-muraria|Wall-rue|Mauerraute|Rue des murailles|Ruta di muro
         species|Asplenium viride|Green spleenwort|Grünstieliger Streifenfarn|Doradille verte|Asplenio verde
+        species|Asplenium ceterach|Rustyback|Schriftfarn|Cétérach officinal|Cedracca comune
+        species|Asplenium septentrionale|Forked spleenwort|Nordischer Streifenfarn|Doradille du Nord|Asplenio settentrionale
     family|Polypodiaceae|Polypodies|Tüpfelfarngewächse|Polypodiacées|Polipodiacee
       genus|Polypodium||||
         species|Polypodium vulgare|Polypody|Gewöhnlicher Tüpfelfarn|Polypode commun|Felce dolce
@@ -53,6 +56,7 @@ class|Polypodiopsida|Ferns and horsetails|Farne und Schachtelhalme|Fougères et 
         species|Equisetum telmateia|Great horsetail|Riesen-Schachtelhalm|Grande prêle|Equiseto massimo
         species|Equisetum hyemale|Rough horsetail|Winter-Schachtelhalm|Prêle d’hiver|Equiseto invernale
         species|Equisetum sylvaticum|Wood horsetail|Wald-Schachtelhalm|Prêle des bois|Equiseto silvatico
+        species|Equisetum palustre|Marsh horsetail|Sumpf-Schachtelhalm|Prêle des marais|Equiseto palustre
 class|Lycopodiopsida|Clubmosses|Bärlapppflanzen|Lycopodes|Licopodi
   order|Lycopodiales||||
     family|Lycopodiaceae||||

@@ -1,5 +1,5 @@
 export const FISHES = `
-class|Actinopterygii|Ray-finned fishes|Strahlenflosser|Poissons à nageoires rayonnées|Pesci ossei
+class|Actinopterygii|Ray-finned fishes|Strahlenflosser|Poissons à nageoires rayonnées|Attinopterigi
   order|Salmoniformes|Salmon and allies|Lachsartige|Salmoniformes|Salmoniformi
     family|Salmonidae|Salmon and trout|Lachsfische|Salmonidés|Salmonidi
       genus|Salmo||||
@@ -37,7 +37,7 @@ class|Actinopterygii|Ray-finned fishes|Strahlenflosser|Poissons à nageoires ray
       genus|Alburnus||||
         species|Alburnus alburnus|Bleak|Laube|Ablette|Alburno
       genus|Alburnoides||||
-        species|Alburnoides bipunctatus|Spirlin|Schneider|Spirlin|Alburno di fiume
+        species|Alburnoides bipunctatus|Spirlin|Schneider|Spirlin|
       genus|Chondrostoma||||
         species|Chondrostoma nasus|Nase|Nase|Nase commun|Naso comune
       genus|Squalius||||

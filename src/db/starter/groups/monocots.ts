@@ -10,6 +10,7 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
         species|Orchis purpurea|Lady orchid|Purpur-Knabenkraut|Orchis pourpre|Orchide maggiore
         species|Orchis simia|Monkey orchid|Affen-Knabenkraut|Orchis singe|Orchide omiciattolo
         species|Orchis anthropophora|Man orchid|Ohnsporn|Orchis homme-pendu|Ballerina
+        species|Orchis pallens|Pale-flowered orchid|Blasses Knabenkraut|Orchis pâle|Orchide pallida
       genus|Anacamptis||||
         species|Anacamptis pyramidalis|Pyramidal orchid|Spitzorchis|Orchis pyramidal|Orchide piramidale
         species|Anacamptis morio|Green-winged orchid|Kleines Knabenkraut|Orchis bouffon|Orchide minore
@@ -36,6 +37,7 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
         species|Ophrys apifera|Bee orchid|Bienen-Ragwurz|Ophrys abeille|Ofride fior d’api
         species|Ophrys insectifera|Fly orchid|Fliegen-Ragwurz|Ophrys mouche|Ofride insettifera
         species|Ophrys holosericea|Late spider-orchid|Hummel-Ragwurz|Ophrys bourdon|Ofride dei fuchi
+        species|Ophrys sphegodes|Early spider-orchid|Spinnen-Ragwurz|Ophrys araignée|Ofride verde-bruna
       genus|Himantoglossum||||
         species|Himantoglossum hircinum|Lizard orchid|Bocks-Riemenzunge|Orchis bouc|Barbone
       genus|Cephalanthera||||
@@ -49,6 +51,12 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
       genus|Neottia||||
         species|Neottia nidus-avis|Bird’s-nest orchid|Vogel-Nestwurz|Néottie nid-d’oiseau|Nido d’uccello
         species|Neottia ovata|Common twayblade|Grosses Zweiblatt|Listère ovale|Listera maggiore
+      genus|Goodyera||||
+        species|Goodyera repens|Creeping lady’s-tresses|Moosorchis|Goodyère rampante|Godiera
+      genus|Corallorhiza||||
+        species|Corallorhiza trifida|Coralroot orchid|Korallenwurz|Racine de corail|Coralloriza
+      genus|Spiranthes||||
+        species|Spiranthes spiralis|Autumn lady’s-tresses|Herbst-Wendelähre|Spiranthe d’automne|Viticcini autunnali
     family|Iridaceae|Iris family|Schwertliliengewächse|Iridacées|Iridacee
       genus|Iris||||
         species|Iris pseudacorus|Yellow iris|Gelbe Schwertlilie|Iris jaune|Giaggiolo acquatico
@@ -60,6 +68,7 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
         species|Allium ursinum|Ramsons|Bärlauch|Ail des ours|Aglio orsino
         species|Allium schoenoprasum|Chives|Schnittlauch|Ciboulette|Erba cipollina
         species|Allium victorialis|Alpine leek|Allermannsharnisch|Ail victorial|Aglio serpentino
+        species|Allium carinatum|Keeled garlic|Gekielter Lauch|Ail caréné|Aglio delle streghe
       genus|Galanthus||||
         species|Galanthus nivalis|Snowdrop|Schneeglöckchen|Perce-neige|Bucaneve
       genus|Leucojum||||
@@ -84,8 +93,11 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
         species|Ornithogalum umbellatum|Star-of-Bethlehem|Doldiger Milchstern|Dame d’onze heures|Latte di gallina comune
       genus|Anthericum||||
         species|Anthericum liliago|St Bernard’s lily|Astlose Graslilie|Phalangère à fleurs de lis|Lilioasfodelo maggiore
+        species|Anthericum ramosum|Branched St Bernard’s lily|Ästige Graslilie|Phalangère rameuse|Lilioasfodelo minore
       genus|Paradisea||||
         species|Paradisea liliastrum|St Bruno’s lily|Weisse Trichterlilie|Lis de saint Bruno|Paradisia
+      genus|Ruscus||||
+        species|Ruscus aculeatus|Butcher’s-broom|Mäusedorn|Fragon piquant|Pungitopo
   order|Liliales|Lilies and allies|Lilienartige||
     family|Liliaceae|Lily family|Liliengewächse|Liliacées|Liliacee
       genus|Lilium|Lilies|Lilien|Lis|Gigli
@@ -93,6 +105,10 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
         species|Lilium bulbiferum|Orange lily|Feuerlilie|Lis orangé|Giglio rosso
       genus|Gagea||||
         species|Gagea lutea|Yellow star-of-Bethlehem|Wald-Gelbstern|Gagée jaune|Cipollaccio stellato
+      genus|Fritillaria||||
+        species|Fritillaria meleagris|Snake’s-head fritillary|Schachblume|Fritillaire pintade|Meleagride comune
+      genus|Tulipa||||
+        species|Tulipa sylvestris|Wild tulip|Wilde Tulpe|Tulipe sauvage|Tulipano selvatico
     family|Colchicaceae||||
       genus|Colchicum||||
         species|Colchicum autumnale|Meadow saffron|Herbstzeitlose|Colchique d’automne|Colchico d’autunno
@@ -136,10 +152,12 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
         species|Briza media|Quaking-grass|Mittleres Zittergras|Brize intermédiaire|Sonaglini comuni
       genus|Bromus||||
         species|Bromus erectus|Upright brome|Aufrechte Trespe|Brome dressé|Forasacco eretto
+        species|Bromus hordeaceus|Soft-brome|Weiche Trespe|Brome mou|Forasacco peloso
       genus|Holcus||||
         species|Holcus lanatus|Yorkshire-fog|Wolliges Honiggras|Houlque laineuse|Bambagione pubescente
       genus|Phleum||||
         species|Phleum pratense|Timothy|Wiesen-Lieschgras|Fléole des prés|Codolina comune
+        species|Phleum alpinum|Alpine cat’s-tail|Alpen-Lieschgras|Fléole des Alpes|Codolina alpina
       genus|Alopecurus||||
         species|Alopecurus pratensis|Meadow foxtail|Wiesen-Fuchsschwanz|Vulpin des prés|Coda di volpe
       genus|Festuca||||
@@ -152,6 +170,12 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
         species|Molinia caerulea|Purple moor-grass|Blaues Pfeifengras|Molinie bleue|Gramigna liscia
       genus|Stipa||||
         species|Stipa pennata|Feather grass|Federgras|Stipe pennée|Lino delle fate piumoso
+      genus|Melica||||
+        species|Melica nutans|Mountain melick|Nickendes Perlgras|Mélique penchée|Melica delle faggete
+      genus|Cynosurus||||
+        species|Cynosurus cristatus|Crested dog’s-tail|Wiesen-Kammgras|Crételle des prés|Covetta dei prati
+      genus|Deschampsia||||
+        species|Deschampsia cespitosa|Tufted hair-grass|Rasen-Schmiele|Canche cespiteuse|Migliarino maggiore
     family|Cyperaceae|Sedge family|Sauergräser|Cypéracées|Ciperacee
       genus|Carex|Sedges|Seggen|Laîches|Carici
         species|Carex sylvatica|Wood-sedge|Wald-Segge|Laîche des bois|Carice delle selve
@@ -169,6 +193,7 @@ class|Liliopsida|Monocots|Einkeimblättrige|Monocotylédones|Monocotiledoni
       genus|Luzula||||
         species|Luzula sylvatica|Great wood-rush|Wald-Hainsimse|Luzule des forêts|Erba lucciola a foglie larghe
         species|Luzula nivea|Snow-white wood-rush|Schneeweisse Hainsimse|Luzule blanc de neige|Erba lucciola maggiore
+        species|Luzula campestris|Field wood-rush|Feld-Hainsimse|Luzule champêtre|Erba lucciola comune
     family|Typhaceae|Bulrush family|Rohrkolbengewächse|Typhacées|Tifacee
       genus|Typha||||
         species|Typha latifolia|Bulrush|Breitblättriger Rohrkolben|Massette à larges feuilles|Lisca maggiore

@@ -19,6 +19,8 @@ order|Ranunculales|Buttercups and allies|Hahnenfussartige||
       species|Ranunculus alpestris|Alpine buttercup|Alpen-Hahnenfuss|Renoncule alpestre|Ranuncolo alpestre
       species|Ranunculus aconitifolius|Aconite-leaved buttercup|Eisenhutblättriger Hahnenfuss|Renoncule à feuilles d’aconit|Ranuncolo a foglie d’aconito
       species|Ranunculus montanus|Mountain buttercup|Berg-Hahnenfuss|Renoncule des montagnes|Ranuncolo montano
+      species|Ranunculus platanifolius|Large white buttercup|Platanenblättriger Hahnenfuss|Renoncule à feuilles de platane|Ranuncolo a foglie di platano
+      species|Ranunculus lanuginosus|Woolly buttercup|Wolliger Hahnenfuss|Renoncule laineuse|Ranuncolo lanuto
     genus|Ficaria||||
       species|Ficaria verna|Lesser celandine|Scharbockskraut|Ficaire printanière|Favagello
     genus|Anemone||||
@@ -55,7 +57,9 @@ order|Ranunculales|Buttercups and allies|Hahnenfussartige||
     genus|Thalictrum||||
       species|Thalictrum aquilegiifolium|French meadow-rue|Akeleiblättrige Wiesenraute|Pigamon à feuilles d’ancolie|Pigamo colombino
     genus|Actaea||||
-      species|Actaea spicata|Baneberry|Christophskraut|Actée en épi|Barba di capra
+      species|Actaea spicata|Baneberry|Christophskraut|Actée en épi|Actea
+    genus|Adonis||||
+      species|Adonis vernalis|Yellow pheasant’s-eye|Frühlings-Adonis|Adonis de printemps|Adonide gialla
   family|Papaveraceae|Poppy family|Mohngewächse|Papavéracées|Papaveracee
     genus|Papaver||||
       species|Papaver rhoeas|Common poppy|Klatsch-Mohn|Coquelicot|Papavero comune
@@ -79,13 +83,19 @@ order|Saxifragales|Saxifrages and allies|Steinbrechartige||
       species|Saxifraga oppositifolia|Purple saxifrage|Gegenblättriger Steinbrech|Saxifrage à feuilles opposées|Sassifraga a foglie opposte
       species|Saxifraga paniculata|Livelong saxifrage|Trauben-Steinbrech|Saxifrage paniculée|Sassifraga alpina
       species|Saxifraga aizoides|Yellow saxifrage|Bach-Steinbrech|Saxifrage faux aïzoon|Sassifraga gialla
-      species|Saxifraga bryoides|Moss saxifrage|Moos-Steinbrech|Saxifrage fausse mousse|Sassifraga brioide
+      species|Saxifraga bryoides|Moss saxifrage|Moos-Steinbrech|Saxifrage faux bryum|Sassifraga brioide
       species|Saxifraga rotundifolia|Round-leaved saxifrage|Rundblättriger Steinbrech|Saxifrage à feuilles rondes|Sassifraga a foglie rotonde
       species|Saxifraga caesia|Blue-green saxifrage|Blaugrüner Steinbrech|Saxifrage bleuâtre|Sassifraga verdazzurra
+      species|Saxifraga exarata|Furrowed saxifrage|Gefurchter Steinbrech|Saxifrage sillonnée|Sassifraga solcata
+      species|Saxifraga cotyledon|Pyramidal saxifrage|Strauss-Steinbrech|Saxifrage cotylédon|Sassifraga dei graniti
     genus|Micranthes||||
       species|Micranthes stellaris|Starry saxifrage|Stern-Steinbrech|Saxifrage étoilée|Sassifraga stellata
     genus|Chrysosplenium||||
       species|Chrysosplenium alternifolium|Alternate-leaved golden-saxifrage|Wechselblättriges Milzkraut|Dorine à feuilles alternes|Erba milza comune
+  family|Grossulariaceae|Currant family|Stachelbeergewächse|Grossulariacées|Grossulariacee
+    genus|Ribes||||
+      species|Ribes alpinum|Mountain currant|Alpen-Johannisbeere|Groseillier des Alpes|Ribes alpino
+      species|Ribes uva-crispa|Gooseberry|Stachelbeere|Groseillier à maquereau|Uva spina
   family|Crassulaceae|Stonecrop family|Dickblattgewächse|Crassulacées|Crassulacee
     genus|Sempervivum|House-leeks|Hauswurzen|Joubarbes|Semprevivi
       species|Sempervivum arachnoideum|Cobweb house-leek|Spinnweb-Hauswurz|Joubarbe aranéeuse|Semprevivo ragnateloso
@@ -114,6 +124,7 @@ order|Caryophyllales|Pinks and allies|Nelkenartige||
       species|Dianthus carthusianorum|Carthusian pink|Kartäuser-Nelke|Œillet des Chartreux|Garofano dei Certosini
       species|Dianthus superbus|Large pink|Pracht-Nelke|Œillet superbe|Garofano a pennacchio
       species|Dianthus sylvestris|Wood pink|Stein-Nelke|Œillet des rochers|Garofano selvatico
+      species|Dianthus armeria|Deptford pink|Raue Nelke|Œillet arméria|Garofano a mazzetti
     genus|Saponaria||||
       species|Saponaria officinalis|Soapwort|Echtes Seifenkraut|Saponaire officinale|Saponaria comune
       species|Saponaria ocymoides|Rock soapwort|Rotes Seifenkraut|Saponaire rose|Saponaria rossa
@@ -122,11 +133,21 @@ order|Caryophyllales|Pinks and allies|Nelkenartige||
     genus|Stellaria||||
       species|Stellaria media|Common chickweed|Vogelmiere|Mouron des oiseaux|Centocchio comune
       species|Stellaria graminea|Lesser stitchwort|Gras-Sternmiere|Stellaire graminée|Centocchio gramignola
+      species|Stellaria nemorum|Wood stitchwort|Hain-Sternmiere|Stellaire des bois|Centocchio dei boschi
     genus|Cerastium||||
       species|Cerastium fontanum|Common mouse-ear|Gewöhnliches Hornkraut|Céraiste commun|Peverina fontana
       species|Cerastium arvense|Field mouse-ear|Acker-Hornkraut|Céraiste des champs|Peverina dei campi
     genus|Agrostemma||||
       species|Agrostemma githago|Corncockle|Kornrade|Nielle des blés|Gittaione comune
+  family|Phytolaccaceae||||
+    genus|Phytolacca||||
+      species|Phytolacca americana|American pokeweed|Amerikanische Kermesbeere|Raisin d’Amérique|Fitolacca americana
+  family|Portulacaceae||||
+    genus|Portulaca||||
+      species|Portulaca oleracea|Common purslane|Portulak|Pourpier potager|Porcellana comune
+  family|Plumbaginaceae||||
+    genus|Armeria||||
+      species|Armeria alpina|Alpine thrift|Alpen-Grasnelke|Armérie des Alpes|Spillone alpino
   family|Polygonaceae|Knotweed family|Knöterichgewächse|Polygonacées|Poligonacee
     genus|Rumex|Docks and sorrels|Ampfer|Oseilles et patiences|Romici
       species|Rumex acetosa|Common sorrel|Wiesen-Sauerampfer|Oseille des prés|Acetosa

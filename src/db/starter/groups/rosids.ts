@@ -11,6 +11,7 @@ order|Rosales|Roses and allies|Rosenartige||
       species|Rubus idaeus|Raspberry|Himbeere|Framboisier|Lampone
       species|Rubus fruticosus|Bramble|Echte Brombeere|Ronce commune|Rovo comune
       species|Rubus caesius|Dewberry|Kratzbeere|Ronce bleuâtre|Rovo bluastro
+      species|Rubus saxatilis|Stone bramble|Steinbeere|Ronce des rochers|Rovo erbaiolo
     genus|Fragaria||||
       species|Fragaria vesca|Wild strawberry|Wald-Erdbeere|Fraisier des bois|Fragola di bosco
     genus|Potentilla|Cinquefoils|Fingerkräuter|Potentilles|Cinquefoglie
@@ -18,6 +19,8 @@ order|Rosales|Roses and allies|Rosenartige||
       species|Potentilla aurea|Golden cinquefoil|Gold-Fingerkraut|Potentille dorée|Cinquefoglia fior d’oro
       species|Potentilla reptans|Creeping cinquefoil|Kriechendes Fingerkraut|Potentille rampante|Cinquefoglia comune
       species|Potentilla sterilis|Barren strawberry|Erdbeer-Fingerkraut|Potentille stérile|Cinquefoglia fragola secca
+      species|Potentilla recta|Sulphur cinquefoil|Hohes Fingerkraut|Potentille droite|Cinquefoglia diritta
+      species|Potentilla verna|Spring cinquefoil|Frühlings-Fingerkraut|Potentille printanière|Cinquefoglia primaticcia
     genus|Argentina||||
       species|Argentina anserina|Silverweed|Gänse-Fingerkraut|Potentille ansérine|Cinquefoglia piè d’oca
     genus|Geum|Avens|Nelkenwurzen|Benoîtes|Cariofillate
@@ -42,6 +45,7 @@ order|Rosales|Roses and allies|Rosenartige||
       species|Prunus spinosa|Blackthorn|Schwarzdorn|Prunellier|Prugnolo
       species|Prunus padus|Bird cherry|Traubenkirsche|Merisier à grappes|Pado
       species|Prunus laurocerasus|Cherry laurel|Kirschlorbeer|Laurier-cerise|Lauroceraso
+      species|Prunus mahaleb|St Lucie cherry|Felsenkirsche|Bois de Sainte-Lucie|Ciliegio canino
     genus|Crataegus||||
       species|Crataegus monogyna|Hawthorn|Eingriffeliger Weissdorn|Aubépine à un style|Biancospino comune
       species|Crataegus laevigata|Midland hawthorn|Zweigriffeliger Weissdorn|Aubépine à deux styles|Biancospino selvatico
@@ -52,9 +56,20 @@ order|Rosales|Roses and allies|Rosenartige||
       species|Malus sylvestris|Crab apple|Holz-Apfel|Pommier sauvage|Melo selvatico
     genus|Amelanchier||||
       species|Amelanchier ovalis|Snowy mespilus|Felsenmispel|Amélanchier à feuilles ovales|Pero corvino
+    genus|Sibbaldia||||
+      species|Sibbaldia procumbens|Sibbaldia|Alpen-Gelbling|Sibbaldie couchée|Sibbaldia
+    genus|Comarum||||
+      species|Comarum palustre|Marsh cinquefoil|Sumpf-Blutauge|Comaret des marais|Cinquefoglia delle paludi
+    genus|Mespilus||||
+      species|Mespilus germanica|Medlar|Echte Mispel|Néflier|Nespolo comune
   family|Urticaceae|Nettle family|Brennnesselgewächse|Urticacées|Urticacee
     genus|Urtica||||
       species|Urtica dioica|Common nettle|Grosse Brennnessel|Ortie dioïque|Ortica comune
+    genus|Parietaria||||
+      species|Parietaria judaica|Pellitory-of-the-wall|Mauer-Glaskraut|Pariétaire de Judée|Vetriola minore
+  family|Moraceae|Mulberry family|Maulbeergewächse|Moracées|Moracee
+    genus|Ficus||||
+      species|Ficus carica|Fig|Echte Feige|Figuier commun|Fico comune
   family|Ulmaceae|Elm family|Ulmengewächse|Ulmacées|Ulmacee
     genus|Ulmus||||
       species|Ulmus glabra|Wych elm|Berg-Ulme|Orme de montagne|Olmo montano
@@ -105,6 +120,7 @@ order|Fabales|Peas and allies|Schmetterlingsblütenartige||
       species|Trifolium alpinum|Alpine clover|Alpen-Klee|Trèfle des Alpes|Trifoglio alpino
       species|Trifolium badium|Brown clover|Braun-Klee|Trèfle brun|Trifoglio bruno
       species|Trifolium montanum|Mountain clover|Berg-Klee|Trèfle des montagnes|Trifoglio montano
+      species|Trifolium campestre|Hop trefoil|Feld-Klee|Trèfle champêtre|Trifoglio campestre
     genus|Lotus||||
       species|Lotus corniculatus|Common bird’s-foot-trefoil|Gewöhnlicher Hornklee|Lotier corniculé|Ginestrino comune
     genus|Anthyllis||||
@@ -135,6 +151,7 @@ order|Fabales|Peas and allies|Schmetterlingsblütenartige||
     genus|Lathyrus||||
       species|Lathyrus pratensis|Meadow vetchling|Wiesen-Platterbse|Gesse des prés|Cicerchia dei prati
       species|Lathyrus vernus|Spring pea|Frühlings-Platterbse|Gesse printanière|Cicerchia primaticcia
+      species|Lathyrus sylvestris|Narrow-leaved everlasting-pea|Wald-Platterbse|Gesse des bois|Cicerchia silvestre
     genus|Ononis||||
       species|Ononis spinosa|Spiny restharrow|Dornige Hauhechel|Bugrane épineuse|Ononide spinosa
     genus|Cytisus||||
@@ -143,6 +160,10 @@ order|Fabales|Peas and allies|Schmetterlingsblütenartige||
       species|Genista tinctoria|Dyer’s greenweed|Färber-Ginster|Genêt des teinturiers|Ginestra minore
     genus|Robinia||||
       species|Robinia pseudoacacia|False acacia|Robinie|Robinier faux-acacia|Robinia
+    genus|Laburnum||||
+      species|Laburnum alpinum|Scottish laburnum|Alpen-Goldregen|Cytise des Alpes|Maggiociondolo di montagna
+    genus|Lupinus||||
+      species|Lupinus polyphyllus|Garden lupin|Vielblättrige Lupine|Lupin à folioles nombreuses|
   family|Polygalaceae|Milkwort family|Kreuzblumengewächse|Polygalacées|Poligalacee
     genus|Polygala||||
       species|Polygala vulgaris|Common milkwort|Gewöhnliche Kreuzblume|Polygale commun|Poligala comune
@@ -167,6 +188,9 @@ order|Malpighiales|Willows, violets and spurges|Malpighienartige||
       species|Viola biflora|Yellow wood violet|Gelbes Berg-Veilchen|Violette à deux fleurs|Viola montana gialla
       species|Viola calcarata|Long-spurred pansy|Langsporniges Stiefmütterchen|Pensée éperonnée|Viola con sperone
       species|Viola tricolor|Wild pansy|Wildes Stiefmütterchen|Pensée tricolore|Viola del pensiero
+      species|Viola hirta|Hairy violet|Behaartes Veilchen|Violette hérissée|Viola irta
+      species|Viola arvensis|Field pansy|Acker-Stiefmütterchen|Pensée des champs|Viola dei campi
+      species|Viola lutea|Mountain pansy|Gelbes Alpen-Stiefmütterchen|Pensée jaune|Viola gialla
   family|Euphorbiaceae|Spurge family|Wolfsmilchgewächse|Euphorbiacées|Euforbiacee
     genus|Euphorbia||||
       species|Euphorbia cyparissias|Cypress spurge|Zypressen-Wolfsmilch|Euphorbe petit-cyprès|Euforbia cipressina
@@ -174,16 +198,20 @@ order|Malpighiales|Willows, violets and spurges|Malpighienartige||
       species|Euphorbia amygdaloides|Wood spurge|Mandelblättrige Wolfsmilch|Euphorbe des bois|Euforbia delle faggete
     genus|Mercurialis||||
       species|Mercurialis perennis|Dog’s mercury|Wald-Bingelkraut|Mercuriale vivace|Mercorella bastarda
+      species|Mercurialis annua|Annual mercury|Einjähriges Bingelkraut|Mercuriale annuelle|Mercorella comune
   family|Hypericaceae|St John’s-wort family|Johanniskrautgewächse|Hypéricacées|Ipericacee
     genus|Hypericum||||
       species|Hypericum perforatum|Perforate St John’s-wort|Echtes Johanniskraut|Millepertuis perforé|Erba di San Giovanni comune
+      species|Hypericum maculatum|Imperforate St John’s-wort|Geflecktes Johanniskraut|Millepertuis maculé|Erba di San Giovanni delle Alpi
   family|Linaceae|Flax family|Leingewächse|Linacées|Linacee
     genus|Linum||||
       species|Linum catharticum|Fairy flax|Purgier-Lein|Lin purgatif|Lino purgativo
+      species|Linum alpinum|Alpine flax|Alpen-Lein|Lin des Alpes|Lino celeste
 order|Oxalidales||||
   family|Oxalidaceae|Wood-sorrel family|Sauerkleegewächse|Oxalidacées|Ossalidacee
     genus|Oxalis||||
       species|Oxalis acetosella|Wood-sorrel|Wald-Sauerklee|Oxalis petite oseille|Acetosella dei boschi
+      species|Oxalis corniculata|Procumbent yellow-sorrel|Gehörnter Sauerklee|Oxalis corniculé|Acetosella dei campi
 order|Celastrales||||
   family|Celastraceae|Spindle family|Spindelbaumgewächse|Célastracées|Celastracee
     genus|Euonymus||||
@@ -199,6 +227,8 @@ order|Geraniales||||
       species|Geranium sanguineum|Bloody crane’s-bill|Blutroter Storchschnabel|Géranium sanguin|Geranio sanguigno
       species|Geranium pyrenaicum|Hedgerow crane’s-bill|Pyrenäen-Storchschnabel|Géranium des Pyrénées|Geranio dei Pirenei
       species|Geranium pratense|Meadow crane’s-bill|Wiesen-Storchschnabel|Géranium des prés|Geranio dei prati
+      species|Geranium molle|Dove’s-foot crane’s-bill|Weicher Storchschnabel|Géranium mou|Geranio volgare
+      species|Geranium nodosum|Knotted crane’s-bill|Knotiger Storchschnabel|Géranium noueux|Geranio nodoso
     genus|Erodium||||
       species|Erodium cicutarium|Common stork’s-bill|Gewöhnlicher Reiherschnabel|Bec-de-grue commun|Becco di gru comune
 order|Myrtales|Myrtles and allies|Myrtenartige||
@@ -227,6 +257,9 @@ order|Sapindales|Maples and allies|Seifenbaumartige||
   family|Simaroubaceae||||
     genus|Ailanthus||||
       species|Ailanthus altissima|Tree-of-heaven|Götterbaum|Ailante glanduleux|Ailanto
+  family|Anacardiaceae|Sumach family|Sumachgewächse|Anacardiacées|Anacardiacee
+    genus|Cotinus||||
+      species|Cotinus coggygria|Smoke-tree|Perückenstrauch|Arbre à perruque|Scotano
 order|Malvales|Mallows and allies|Malvenartige||
   family|Malvaceae|Mallow family|Malvengewächse|Malvacées|Malvacee
     genus|Tilia|Limes|Linden|Tilleuls|Tigli
@@ -235,6 +268,7 @@ order|Malvales|Mallows and allies|Malvenartige||
     genus|Malva||||
       species|Malva sylvestris|Common mallow|Wilde Malve|Mauve sauvage|Malva selvatica
       species|Malva moschata|Musk-mallow|Moschus-Malve|Mauve musquée|Malva moscata
+      species|Malva neglecta|Dwarf mallow|Weg-Malve|Petite mauve|Malva domestica
   family|Cistaceae|Rock-rose family|Zistrosengewächse|Cistacées|Cistacee
     genus|Helianthemum||||
       species|Helianthemum nummularium|Common rock-rose|Gemeines Sonnenröschen|Hélianthème nummulaire|Eliantemo maggiore
@@ -269,6 +303,14 @@ order|Brassicales|Cabbages and allies|Kreuzblütlerartige||
       species|Sinapis arvensis|Charlock|Acker-Senf|Moutarde des champs|Senape selvatica
     genus|Lunaria||||
       species|Lunaria rediviva|Perennial honesty|Wilde Mondviole|Lunaire vivace|Lunaria comune
+    genus|Sisymbrium||||
+      species|Sisymbrium officinale|Hedge mustard|Weg-Rauke|Sisymbre officinal|Erba cornacchia comune
+    genus|Thlaspi||||
+      species|Thlaspi arvense|Field penny-cress|Acker-Täschelkraut|Tabouret des champs|Erba storna comune
+    genus|Barbarea||||
+      species|Barbarea vulgaris|Winter-cress|Gemeine Winterkresse|Barbarée commune|Erba di Santa Barbara comune
+    genus|Arabidopsis||||
+      species|Arabidopsis thaliana|Thale cress|Acker-Schmalwand|Arabette des dames|Arabetta comune
   family|Resedaceae|Mignonette family|Resedagewächse|Résédacées|Resedacee
     genus|Reseda||||
       species|Reseda lutea|Wild mignonette|Gelbe Reseda|Réséda jaune|Reseda comune
