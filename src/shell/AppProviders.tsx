@@ -11,6 +11,8 @@ import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/useServices';
 import { type SettingsStore, SettingsStoreContext } from '@/stores/settingsStore';
 
+import { DateFormatterProvider } from './DateFormatterProvider';
+
 interface AppProvidersProps extends PropsWithChildren {
   services: Services;
   settingsStore: SettingsStore;
@@ -29,7 +31,9 @@ export function AppProviders({ services, settingsStore, children }: AppProviders
         <I18nProvider {...resolveLocale(language, deviceLocales)}>
           <ThemeProvider colorScheme={colorScheme}>
             <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <DateFormatterProvider>{children}</DateFormatterProvider>
+            </SafeAreaProvider>
           </ThemeProvider>
         </I18nProvider>
       </SettingsStoreContext>

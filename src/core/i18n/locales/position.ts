@@ -1,3 +1,282 @@
 import { defineMessages } from '../defineMessages';
 
-export const position = defineMessages({ en: {}, de: {}, fr: {}, it: {} });
+export const position = defineMessages({
+  en: {
+    title: 'Position',
+    enterManually: 'Enter manually',
+    keepAsDraft: 'Keep as draft',
+    locateAgain: 'Locate again',
+    useCurrent: 'Use my current position',
+    searching: 'Finding your position…',
+    missing: 'No position yet',
+    noPhotoPosition: 'No position in this photo',
+    lv95Fallback: 'Outside the Swiss grid, so shown as WGS84.',
+    source: { gps: 'GPS', exif: 'From photo', manual: 'Entered by hand' },
+    origin: { gps: 'GPS', exif: 'from photo', manual: 'by hand' },
+    badge: {
+      searching: 'Locating…',
+      unavailable: 'No location',
+      accuracy: 'Position accuracy %{accuracy}',
+    },
+    notices: {
+      denied: {
+        title: 'Location is off for Dryas.',
+        message: 'Enter the position by hand, or allow location in the system settings.',
+      },
+      servicesOff: {
+        title: 'Location services are off.',
+        message: 'Switch them on for this device, or enter the position by hand.',
+      },
+      approximate: {
+        title: 'Approximate location only.',
+        message: 'Allow precise location in the system settings, or enter the position by hand.',
+      },
+      poorFix: {
+        title: 'This position is imprecise.',
+        message: 'It may be off by more than 100 m. You can still save it.',
+      },
+      noFix: {
+        title: 'No GPS signal yet.',
+        message: 'Dryas keeps searching. Move under open sky, or enter the position by hand.',
+      },
+      expired: {
+        title: 'No position was recorded.',
+        message: 'You may have moved since. Enter the position by hand, or use where you are now.',
+      },
+    },
+    manual: {
+      format: 'Coordinate format',
+      wgs84: 'WGS84',
+      lv95: 'Swiss LV95',
+      latitude: 'Latitude',
+      longitude: 'Longitude',
+      easting: 'East (E)',
+      northing: 'North (N)',
+      hint: 'Type or paste coordinates, or tap the map.',
+      submit: 'Use this position',
+      discardTitle: 'Discard this position?',
+    },
+    errors: {
+      empty: 'Enter both coordinates.',
+      unreadable: 'These coordinates can’t be read. Write them like 46.951 or 2 600 000.',
+      incomplete: 'The second coordinate is missing.',
+      ambiguous: 'This can be read in several ways. Put a slash between the two coordinates.',
+      latitudeRange: 'Latitude must be from −90 to 90.',
+      longitudeRange: 'Longitude must be from −180 to 180.',
+      eastingRange: 'East must be from 2 480 000 to 2 840 000.',
+      northingRange: 'North must be from 1 070 000 to 1 300 000.',
+      minutesRange: 'Minutes and seconds must be below 60.',
+      hemisphere: 'Use N or S for latitude and E or W for longitude, without a sign.',
+    },
+  },
+  de: {
+    title: 'Position',
+    enterManually: 'Von Hand eingeben',
+    keepAsDraft: 'Als Entwurf behalten',
+    locateAgain: 'Erneut orten',
+    useCurrent: 'Aktuelle Position verwenden',
+    searching: 'Position wird gesucht…',
+    missing: 'Noch keine Position',
+    noPhotoPosition: 'Keine Position in diesem Foto',
+    lv95Fallback: 'Ausserhalb des Schweizer Netzes, daher in WGS84.',
+    source: { gps: 'GPS', exif: 'Aus dem Foto', manual: 'Von Hand eingegeben' },
+    origin: { gps: 'GPS', exif: 'aus Foto', manual: 'von Hand' },
+    badge: {
+      searching: 'Ortung…',
+      unavailable: 'Kein Standort',
+      accuracy: 'Genauigkeit der Position %{accuracy}',
+    },
+    notices: {
+      denied: {
+        title: 'Der Standort ist für Dryas aus.',
+        message:
+          'Gib die Position von Hand ein oder erlaube den Standort in den Systemeinstellungen.',
+      },
+      servicesOff: {
+        title: 'Die Ortungsdienste sind aus.',
+        message: 'Schalte sie auf diesem Gerät ein oder gib die Position von Hand ein.',
+      },
+      approximate: {
+        title: 'Nur ungefährer Standort.',
+        message:
+          'Erlaube den genauen Standort in den Systemeinstellungen oder gib die Position von Hand ein.',
+      },
+      poorFix: {
+        title: 'Diese Position ist ungenau.',
+        message: 'Sie kann mehr als 100 m abweichen. Du kannst sie trotzdem speichern.',
+      },
+      noFix: {
+        title: 'Noch kein GPS-Signal.',
+        message: 'Dryas sucht weiter. Geh unter freien Himmel oder gib die Position von Hand ein.',
+      },
+      expired: {
+        title: 'Es wurde keine Position erfasst.',
+        message:
+          'Vielleicht bist du inzwischen woanders. Gib die Position von Hand ein oder verwende die aktuelle.',
+      },
+    },
+    manual: {
+      format: 'Koordinatenformat',
+      wgs84: 'WGS84',
+      lv95: 'Schweiz LV95',
+      latitude: 'Breitengrad',
+      longitude: 'Längengrad',
+      easting: 'Ost (E)',
+      northing: 'Nord (N)',
+      hint: 'Gib Koordinaten ein, füge sie ein oder tippe auf die Karte.',
+      submit: 'Diese Position verwenden',
+      discardTitle: 'Diese Position verwerfen?',
+    },
+    errors: {
+      empty: 'Gib beide Koordinaten ein.',
+      unreadable: 'Diese Koordinaten sind nicht lesbar. Schreibe sie wie 46.951 oder 2 600 000.',
+      incomplete: 'Die zweite Koordinate fehlt.',
+      ambiguous: 'Das ist mehrdeutig. Setze einen Schrägstrich zwischen die beiden Koordinaten.',
+      latitudeRange: 'Der Breitengrad muss zwischen −90 und 90 liegen.',
+      longitudeRange: 'Der Längengrad muss zwischen −180 und 180 liegen.',
+      eastingRange: 'Ost muss zwischen 2 480 000 und 2 840 000 liegen.',
+      northingRange: 'Nord muss zwischen 1 070 000 und 1 300 000 liegen.',
+      minutesRange: 'Minuten und Sekunden müssen kleiner als 60 sein.',
+      hemisphere: 'Verwende N oder S für die Breite und O oder W für die Länge, ohne Vorzeichen.',
+    },
+  },
+  fr: {
+    title: 'Position',
+    enterManually: 'Saisir à la main',
+    keepAsDraft: 'Garder en brouillon',
+    locateAgain: 'Localiser à nouveau',
+    useCurrent: 'Utiliser ma position actuelle',
+    searching: 'Recherche de votre position…',
+    missing: 'Pas encore de position',
+    noPhotoPosition: 'Aucune position dans cette photo',
+    lv95Fallback: 'Hors de la grille suisse, donc affichée en WGS84.',
+    source: { gps: 'GPS', exif: 'Tirée de la photo', manual: 'Saisie à la main' },
+    origin: { gps: 'GPS', exif: 'de la photo', manual: 'à la main' },
+    badge: {
+      searching: 'Localisation…',
+      unavailable: 'Sans position',
+      accuracy: 'Précision de la position %{accuracy}',
+    },
+    notices: {
+      denied: {
+        title: 'La localisation est désactivée pour Dryas.',
+        message: 'Saisissez la position à la main ou autorisez la localisation dans les réglages.',
+      },
+      servicesOff: {
+        title: 'Le service de localisation est désactivé.',
+        message: 'Activez-le sur cet appareil ou saisissez la position à la main.',
+      },
+      approximate: {
+        title: 'Position approximative uniquement.',
+        message: 'Autorisez la position exacte dans les réglages ou saisissez-la à la main.',
+      },
+      poorFix: {
+        title: 'Cette position est imprécise.',
+        message: 'L’écart peut dépasser 100 m. Vous pouvez tout de même l’enregistrer.',
+      },
+      noFix: {
+        title: 'Pas encore de signal GPS.',
+        message:
+          'Dryas continue de chercher. Placez-vous à ciel ouvert ou saisissez la position à la main.',
+      },
+      expired: {
+        title: 'Aucune position n’a été enregistrée.',
+        message:
+          'Vous avez peut-être changé de lieu. Saisissez la position à la main ou utilisez l’actuelle.',
+      },
+    },
+    manual: {
+      format: 'Format des coordonnées',
+      wgs84: 'WGS84',
+      lv95: 'Suisse MN95',
+      latitude: 'Latitude',
+      longitude: 'Longitude',
+      easting: 'Est (E)',
+      northing: 'Nord (N)',
+      hint: 'Saisissez ou collez des coordonnées, ou touchez la carte.',
+      submit: 'Utiliser cette position',
+      discardTitle: 'Abandonner cette position ?',
+    },
+    errors: {
+      empty: 'Saisissez les deux coordonnées.',
+      unreadable: 'Ces coordonnées sont illisibles. Écrivez par exemple 46.951 ou 2 600 000.',
+      incomplete: 'Il manque la seconde coordonnée.',
+      ambiguous:
+        'Plusieurs lectures sont possibles. Séparez les coordonnées par une barre oblique.',
+      latitudeRange: 'La latitude doit être comprise entre −90 et 90.',
+      longitudeRange: 'La longitude doit être comprise entre −180 et 180.',
+      eastingRange: 'L’est doit être compris entre 2 480 000 et 2 840 000.',
+      northingRange: 'Le nord doit être compris entre 1 070 000 et 1 300 000.',
+      minutesRange: 'Les minutes et les secondes doivent être inférieures à 60.',
+      hemisphere: 'Utilisez N ou S pour la latitude et E ou W pour la longitude, sans signe.',
+    },
+  },
+  it: {
+    title: 'Posizione',
+    enterManually: 'Inserisci a mano',
+    keepAsDraft: 'Tieni come bozza',
+    locateAgain: 'Localizza di nuovo',
+    useCurrent: 'Usa la mia posizione attuale',
+    searching: 'Ricerca della posizione…',
+    missing: 'Ancora nessuna posizione',
+    noPhotoPosition: 'Nessuna posizione in questa foto',
+    lv95Fallback: 'Fuori dalla griglia svizzera, quindi in WGS84.',
+    source: { gps: 'GPS', exif: 'Dalla foto', manual: 'Inserita a mano' },
+    origin: { gps: 'GPS', exif: 'dalla foto', manual: 'a mano' },
+    badge: {
+      searching: 'Localizzazione…',
+      unavailable: 'Senza posizione',
+      accuracy: 'Precisione della posizione %{accuracy}',
+    },
+    notices: {
+      denied: {
+        title: 'La localizzazione è disattivata per Dryas.',
+        message: 'Inserisci la posizione a mano o consenti la localizzazione nelle impostazioni.',
+      },
+      servicesOff: {
+        title: 'I servizi di localizzazione sono spenti.',
+        message: 'Attivali su questo dispositivo o inserisci la posizione a mano.',
+      },
+      approximate: {
+        title: 'Solo posizione approssimativa.',
+        message: 'Consenti la posizione esatta nelle impostazioni o inseriscila a mano.',
+      },
+      poorFix: {
+        title: 'Questa posizione è imprecisa.',
+        message: 'Lo scarto può superare i 100 m. Puoi salvarla comunque.',
+      },
+      noFix: {
+        title: 'Ancora nessun segnale GPS.',
+        message: 'Dryas continua a cercare. Spostati all’aperto o inserisci la posizione a mano.',
+      },
+      expired: {
+        title: 'Non è stata registrata una posizione.',
+        message: 'Ora potresti essere altrove. Inserisci la posizione a mano o usa quella attuale.',
+      },
+    },
+    manual: {
+      format: 'Formato delle coordinate',
+      wgs84: 'WGS84',
+      lv95: 'Svizzera MN95',
+      latitude: 'Latitudine',
+      longitude: 'Longitudine',
+      easting: 'Est (E)',
+      northing: 'Nord (N)',
+      hint: 'Digita o incolla le coordinate, oppure tocca la mappa.',
+      submit: 'Usa questa posizione',
+      discardTitle: 'Scartare questa posizione?',
+    },
+    errors: {
+      empty: 'Inserisci entrambe le coordinate.',
+      unreadable: 'Queste coordinate non sono leggibili. Scrivi ad esempio 46.951 o 2 600 000.',
+      incomplete: 'Manca la seconda coordinata.',
+      ambiguous: 'Si può leggere in più modi. Separa le due coordinate con una barra.',
+      latitudeRange: 'La latitudine deve essere tra −90 e 90.',
+      longitudeRange: 'La longitudine deve essere tra −180 e 180.',
+      eastingRange: 'L’est deve essere tra 2 480 000 e 2 840 000.',
+      northingRange: 'Il nord deve essere tra 1 070 000 e 1 300 000.',
+      minutesRange: 'Minuti e secondi devono essere inferiori a 60.',
+      hemisphere: 'Usa N o S per la latitudine ed E o W per la longitudine, senza segno.',
+    },
+  },
+});
