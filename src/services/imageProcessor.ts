@@ -1,1 +1,13 @@
-export type ImageProcessor = object;
+import type { ImageSize } from '@/core/media/thumbnailSize';
+
+/** An upright bitmap in native memory. The caller must release it. */
+export interface DecodedImage extends ImageSize {
+  /** Writes a resized copy into the cache directory and returns its URI. */
+  saveJpeg: (size: ImageSize, quality: number) => Promise<string>;
+  release: () => void;
+}
+
+export interface ImageProcessor {
+  decodePhoto: (uri: string) => Promise<DecodedImage>;
+  decodeFirstFrame: (videoUri: string) => Promise<DecodedImage>;
+}

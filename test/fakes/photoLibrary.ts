@@ -1,3 +1,8 @@
-export function createFakePhotoLibrary(_fileSystem?: unknown): object {
-  return {};
+import { createFakePermission } from './permission';
+
+export function createFakePhotoLibrary() {
+  return {
+    permission: createFakePermission(),
+    saveFile: jest.fn(async (_uri: string) => {}),
+  };
 }

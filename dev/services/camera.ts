@@ -1,3 +1,0 @@
-export function createPreviewCamera(_options?: unknown): object {
-  return {};
-}

@@ -1,0 +1,70 @@
+import { CameraView, Camera as ExpoCamera } from 'expo-camera';
+import { type ReactNode, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Camera, CameraViewProps } from '../camera';
+
+const JPEG_QUALITY = 0.92;
+
+export function createDeviceCamera(): Camera {
+  return {
+    permission: {
+      getStatus: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+      requestAccess: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+    },
+    microphonePermission: {
+      getStatus: async () => (await ExpoCamera.getMicrophonePermissionsAsync()).status,
+      requestAccess: async () => (await ExpoCamera.requestMicrophonePermissionsAsync()).status,
+    },
+    View: DeviceCameraView,
+  };
+}
+
+function DeviceCameraView({
+  ref,
+  mode,
+  flash,
+  zoom,
+  isMuted,
+  onReady,
+  onError,
+}: CameraViewProps): ReactNode {
+  const viewRef = useRef<CameraView>(null);
+  const isVideo = mode === 'video';
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: async (position) => {
+      const photo = await viewRef.current?.takePictureAsync({
+        quality: JPEG_QUALITY,
+        // Without `exif`, both platforms write the file without any metadata.
+        exif: true,
+        ...(position && {
+          additionalExif: { GPSLatitude: position.lat, GPSLongitude: position.lon },
+        }),
+      });
+      if (!photo) throw new Error('takePictureAsync returned no photo.');
+      return { uri: photo.uri, kind: 'photo', mimeType: 'image/jpeg' };
+    },
+    recordVideo: async (maxSeconds) => {
+      const video = await viewRef.current?.recordAsync({ maxDuration: maxSeconds });
+      if (!video) throw new Error('recordAsync returned no video.');
+      return { uri: video.uri, kind: 'video', mimeType: null };
+    },
+    stopRecording: () => viewRef.current?.stopRecording(),
+  }));
+
+  return (
+    <CameraView
+      ref={viewRef}
+      mode={isVideo ? 'video' : 'picture'}
+      flash={isVideo ? 'off' : flash}
+      enableTorch={isVideo && flash === 'on'}
+      zoom={zoom}
+      mute={isMuted}
+      responsiveOrientationWhenOrientationLocked
+      onCameraReady={onReady}
+      onMountError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

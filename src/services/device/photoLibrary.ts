@@ -1,0 +1,28 @@
+import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
+import { Platform } from 'react-native';
+
+import type { Permission } from '../permission';
+import type { PhotoLibrary } from '../photoLibrary';
+
+const ANDROID_11_API_LEVEL = 30;
+const IS_WRITE_ONLY = true;
+
+export function createDevicePhotoLibrary(): PhotoLibrary {
+  return {
+    permission: createWritePermission(),
+    saveFile: async (uri) => {
+      await Asset.create(uri);
+    },
+  };
+}
+
+function createWritePermission(): Permission {
+  // Android 11 needs no permission, and the library's request would prompt for an unrelated one.
+  if (Platform.OS === 'android' && Platform.Version >= ANDROID_11_API_LEVEL) {
+    return { getStatus: async () => 'granted', requestAccess: async () => 'granted' };
+  }
+  return {
+    getStatus: async () => (await getPermissionsAsync(IS_WRITE_ONLY)).status,
+    requestAccess: async () => (await requestPermissionsAsync(IS_WRITE_ONLY)).status,
+  };
+}
