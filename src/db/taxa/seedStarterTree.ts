@@ -7,7 +7,10 @@ import { insertTaxa } from './insertTaxa';
 /** Seeds a notebook once, so that a deleted starter taxon never comes back. */
 export async function seedStarterTree(database: Database): Promise<void> {
   if (await getMetadata(database, 'starterTreeSeededAt')) return;
+  await insertStarterTree(database);
+}
 
+export async function insertStarterTree(database: Database): Promise<void> {
   // The dynamic import keeps the data unevaluated on every later start.
   const { createStarterTaxa } = await import('../starter/createStarterTaxa');
   await database.transaction(async (transaction) => {

@@ -1,0 +1,41 @@
+import type { LocalizedNames, Rank } from '@/types/taxon';
+
+/** A lineage lists its entries from the highest rank to the lowest, and may skip ranks. */
+export interface LineageEntry {
+  name: string;
+  /** `other` also stands for an unknown rank. */
+  rank: Rank;
+  externalKey?: string | null;
+  commonNames?: LocalizedNames;
+}
+
+const GENUS = '[A-Z][a-zë]+';
+const EPITHET = '[a-zë][a-zë-]+';
+const AUTHORSHIP = '(?:(?:de|van|von) )?[(A-ZÀ-Þ][^/×]*';
+const UNDETERMINED_SPECIES = new RegExp(`^(${GENUS}) (?:spp?|spec)\\.?$`);
+const SPECIES_NAME = new RegExp(
+  `^(${GENUS}) ((?:× ?|x )?${EPITHET})( (?:(?:subsp|ssp|var|f)\\. )?${EPITHET})??(?: ${AUTHORSHIP})?$`,
+);
+const HYBRID_FORMULA = /^\S+ \S.* x /;
+const SUPRAGENERIC_SUFFIX = /(?:idae|inae|aceae|formes)$/;
+
+/** Returns the part of a lineage that `scientificName` itself states, without the authorship. */
+export function inferLineage(scientificName: string): LineageEntry[] {
+  const name = scientificName.trim().replace(/\s+/g, ' ');
+
+  const [, groupName] = UNDETERMINED_SPECIES.exec(name) ?? [];
+  if (groupName) {
+    return [{ name: groupName, rank: SUPRAGENERIC_SUFFIX.test(groupName) ? 'other' : 'genus' }];
+  }
+
+  const [, genus, epithet, infraspecificPart] = SPECIES_NAME.exec(name) ?? [];
+  if (!genus || HYBRID_FORMULA.test(name)) return [{ name, rank: 'other' }];
+
+  const binomial = `${genus} ${epithet}`;
+  const lineage: LineageEntry[] = [
+    { name: genus, rank: 'genus' },
+    { name: binomial, rank: 'species' },
+  ];
+  if (infraspecificPart) lineage.push({ name: binomial + infraspecificPart, rank: 'other' });
+  return lineage;
+}
