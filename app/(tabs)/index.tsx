@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/shell/NotFoundScreen';
+export { GalleryScreen as default } from '@/features/gallery/GalleryScreen';

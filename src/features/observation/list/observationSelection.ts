@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { createContext, use } from 'react';
+
+interface ObservationSelection {
+  selectedId: string | null;
+  openObservation: (observationId: string) => void;
+}
+
+export const ROUTE_SELECTION: ObservationSelection = {
+  selectedId: null,
+  openObservation: (observationId) =>
+    router.navigate({ pathname: '/observation/[observationId]', params: { observationId } }),
+};
+
+export const ObservationSelectionContext = createContext(ROUTE_SELECTION);
+
+/** Opens an observation in the pane of a wide `ObservationSplitView`, or else as a route. */
+export function useObservationSelection(): ObservationSelection {
+  return use(ObservationSelectionContext);
+}
