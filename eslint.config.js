@@ -27,6 +27,14 @@ const FEATURE_ORDER = [
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
+function allowImports(importer, dependency) {
+  return { from: { element: importer }, allow: { to: { element: dependency } } };
+}
+
+function selectFeatures(names) {
+  return { type: 'feature', captured: { name: names } };
+}
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'screenshots/', 'test-results/', '**/expo-env.d.ts']),
   expoConfig,
@@ -86,20 +94,16 @@ module.exports = defineConfig([
         'error',
         {
           default: 'disallow',
-          rules: [
-            ...Object.entries(LAYER_IMPORTS).map(([type, importedTypes]) => ({
-              from: { type },
-              allow: { to: { type: importedTypes } },
-            })),
-            ...FEATURE_ORDER.slice(0, -1).map((names, rowIndex) => ({
-              from: { type: 'feature', captured: { name: names } },
-              allow: {
-                to: {
-                  type: 'feature',
-                  captured: { name: FEATURE_ORDER.slice(rowIndex + 1).flat() },
-                },
-              },
-            })),
+          policies: [
+            ...Object.entries(LAYER_IMPORTS).map(([type, importedTypes]) =>
+              allowImports({ type }, { type: importedTypes }),
+            ),
+            ...FEATURE_ORDER.slice(0, -1).map((names, rowIndex) =>
+              allowImports(
+                selectFeatures(names),
+                selectFeatures(FEATURE_ORDER.slice(rowIndex + 1).flat()),
+              ),
+            ),
           ],
         },
       ],

@@ -6,7 +6,6 @@ process.env.TZ = 'Europe/Zurich';
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
-  '@gorhom',
   '@shopify/flash-list',
   'lucide-react-native',
   'standard-navigation',
