@@ -4,6 +4,13 @@ import { spawn, type StdioOptions } from 'node:child_process';
 
 const PREVIEW_PORT = '8080';
 const PHONE_PORT = '8081';
+const DEFAULT_ENVIRONMENT = {
+  BROWSER: 'none',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // The preview's server cannot serve a lazy bundle from outside dev/.
+  EXPO_NO_METRO_LAZY: '1',
+};
 
 function startExpo(expoArguments: string[], stdio: StdioOptions): void {
   const server = spawn(
@@ -11,7 +18,7 @@ function startExpo(expoArguments: string[], stdio: StdioOptions): void {
     [require.resolve('expo/bin/cli'), 'start', ...expoArguments],
     {
       stdio,
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', BROWSER: 'none', ...process.env },
+      env: { ...DEFAULT_ENVIRONMENT, ...process.env },
     },
   );
   server.on('exit', (exitCode) => process.exit(exitCode ?? 0));
