@@ -5,6 +5,7 @@ import type { FileSystem } from '@/services/fileSystem';
 import type { SqlDriver } from '@/services/sqlDriver';
 
 import type { PreviewOptions } from './previewOptions';
+import { seedSampleNotebook } from './sample/seedSampleNotebook';
 import { startFileServer } from './services/fileSystem';
 import { openMemorySqlDriver, persistWrites } from './services/sqlDriver';
 
@@ -31,9 +32,10 @@ export async function openNotebook(name: NotebookName, fileSystem: FileSystem): 
 }
 
 async function seedNotebook(
-  _name: NotebookName,
+  name: NotebookName,
   database: Database,
-  _fileSystem: FileSystem,
+  fileSystem: FileSystem,
 ): Promise<void> {
   await seedStarterTree(database);
+  if (name === 'sample') await seedSampleNotebook({ database, fileSystem, now: new Date() });
 }

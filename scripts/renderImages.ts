@@ -11,7 +11,8 @@ const ILLUSTRATION_DIRECTORY = 'dev/sample/illustrations';
 const ICON_SIZE = { width: 1024, height: 1024 };
 const PHOTO_SIZE = { width: 1200, height: 900 };
 const THUMBNAIL_SIZE = { width: 400, height: 300 };
-const JPEG_QUALITY = 78;
+const PHOTO_QUALITY = 77;
+const THUMBNAIL_QUALITY = 88;
 
 async function listSvgNames(directory: string): Promise<string[]> {
   const fileNames = await readdir(directory);
@@ -20,39 +21,46 @@ async function listSvgNames(directory: string): Promise<string[]> {
     .map((fileName) => path.basename(fileName, '.svg'));
 }
 
-async function loadSvg(page: Page, sourcePath: string, size: ViewportSize): Promise<void> {
-  const svg = await readFile(sourcePath, 'utf8');
-  await page.setViewportSize(size);
-  await page.setContent(
-    `<style>body { margin: 0 } svg { display: block; width: 100vw; height: 100vh }</style>${svg}`,
-  );
-}
-
-async function renderIcons(page: Page): Promise<void> {
-  for (const name of await listSvgNames(ICON_SOURCE_DIRECTORY)) {
-    await loadSvg(page, `${ICON_SOURCE_DIRECTORY}/${name}.svg`, ICON_SIZE);
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
-  }
-}
-
-async function renderIllustrations(
+async function showImage(
   page: Page,
-  outputDirectory: string,
+  image: Buffer,
+  mimeType: string,
   size: ViewportSize,
 ): Promise<void> {
-  for (const name of await listSvgNames(ILLUSTRATION_DIRECTORY)) {
-    await loadSvg(page, `${ILLUSTRATION_DIRECTORY}/${name}.svg`, size);
-    await page.screenshot({ path: `${outputDirectory}/${name}.jpg`, quality: JPEG_QUALITY });
-  }
+  const dataUri = `data:${mimeType};base64,${image.toString('base64')}`;
+  await page.setViewportSize(size);
+  await page.setContent(`<img src="${dataUri}" style="position: fixed; inset: 0; width: 100%">`);
+}
+
+async function renderIcon(page: Page, name: string): Promise<void> {
+  const svg = await readFile(`${ICON_SOURCE_DIRECTORY}/${name}.svg`);
+  await showImage(page, svg, 'image/svg+xml', ICON_SIZE);
+  await page.screenshot({ path: `assets/${name}.png`, omitBackground: true });
+}
+
+async function renderIllustration(page: Page, name: string): Promise<void> {
+  const svg = await readFile(`${ILLUSTRATION_DIRECTORY}/${name}.svg`);
+  await showImage(page, svg, 'image/svg+xml', PHOTO_SIZE);
+  const photo = await page.screenshot({
+    path: `dev/sample/photos/${name}.jpg`,
+    quality: PHOTO_QUALITY,
+  });
+
+  // SVG filters lose detail at THUMBNAIL_SIZE, so the thumbnail is downscaled from the photo.
+  await showImage(page, photo, 'image/jpeg', THUMBNAIL_SIZE);
+  await page.screenshot({ path: `dev/sample/thumbnails/${name}.jpg`, quality: THUMBNAIL_QUALITY });
 }
 
 async function renderImages(): Promise<void> {
   const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
-    await renderIcons(page);
-    await renderIllustrations(page, 'dev/sample/photos', PHOTO_SIZE);
-    await renderIllustrations(page, 'dev/sample/thumbnails', THUMBNAIL_SIZE);
+    for (const name of await listSvgNames(ICON_SOURCE_DIRECTORY)) {
+      await renderIcon(page, name);
+    }
+    for (const name of await listSvgNames(ILLUSTRATION_DIRECTORY)) {
+      await renderIllustration(page, name);
+    }
   } finally {
     await browser.close();
   }

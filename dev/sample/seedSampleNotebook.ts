@@ -1,0 +1,92 @@
+import { Asset } from 'expo-asset';
+
+import { createId } from '@/core/createId';
+import { getSightingTime } from '@/core/datetime/sightingTime';
+import type { Database } from '@/db/database';
+import { createObservation } from '@/db/observations/observationWrites';
+import { addSighting } from '@/db/sightings/sightingWrites';
+import { listTaxa } from '@/db/taxa/taxonQueries';
+import type { FileSystem } from '@/services/fileSystem';
+import { MEDIA_DIRECTORY, resolveMediaUri } from '@/services/mediaFiles';
+import type { MediaInput } from '@/types/media';
+import type { SightingInput } from '@/types/sighting';
+import type { Taxon } from '@/types/taxon';
+
+import { resolveSampleTime } from './resolveSampleTime';
+import { SAMPLE_IMAGES, type SampleImageName } from './sampleImages';
+import { SAMPLE_OBSERVATIONS } from './sampleObservations';
+import { SITES } from './sites';
+import type { SampleObservation, SampleSighting } from './types';
+
+interface SeedOptions {
+  database: Database;
+  fileSystem: FileSystem;
+  now: Date;
+}
+
+const ACCURACY_M_BY_SOURCE = { gps: 6, exif: 12, manual: null };
+
+/** `database` must already contain the starter tree. */
+export async function seedSampleNotebook(options: SeedOptions): Promise<void> {
+  const { database, fileSystem } = options;
+  const taxa = await listTaxa(database);
+  await fileSystem.createDirectory(resolveMediaUri(fileSystem, MEDIA_DIRECTORY));
+  for (const sample of SAMPLE_OBSERVATIONS) {
+    const taxonId = sample.species === null ? null : getTaxonId(taxa, sample.species);
+    await seedObservation(options, sample, taxonId);
+  }
+}
+
+function getTaxonId(taxa: readonly Taxon[], species: string): string {
+  const taxon = taxa.find(({ name }) => name === species);
+  if (!taxon) throw new Error(`species "${species}" is not in the starter tree.`);
+  return taxon.id;
+}
+
+async function seedObservation(
+  { database, fileSystem, now }: SeedOptions,
+  sample: SampleObservation,
+  taxonId: string | null,
+): Promise<void> {
+  const { images = [], commonNames = [], notesMd = '' } = sample;
+  const [firstSighting, ...otherSightings] = sample.sightings;
+  const media = await Promise.all(images.map((name) => copySampleImage(fileSystem, name)));
+  const { observationId } = await createObservation(
+    database,
+    { taxonId, commonNames, notesMd, media },
+    createSightingInput(firstSighting, now),
+  );
+  for (const sighting of otherSightings) {
+    await addSighting(database, observationId, createSightingInput(sighting, now));
+  }
+}
+
+async function copySampleImage(fileSystem: FileSystem, name: SampleImageName): Promise<MediaInput> {
+  const { photo, thumbnail } = SAMPLE_IMAGES[name];
+  const id = createId();
+  const fileUri = `${MEDIA_DIRECTORY}${id}.jpg`;
+  const thumbUri = `${MEDIA_DIRECTORY}${id}.thumb.jpg`;
+  await fileSystem.copyFile(Asset.fromModule(photo).uri, resolveMediaUri(fileSystem, fileUri));
+  await fileSystem.copyFile(Asset.fromModule(thumbnail).uri, resolveMediaUri(fileSystem, thumbUri));
+  return {
+    id,
+    kind: 'photo',
+    fileUri,
+    thumbUri,
+    exifLat: null,
+    exifLon: null,
+    savedToLibrary: false,
+  };
+}
+
+function createSightingInput(sample: SampleSighting, now: Date): SightingInput {
+  const { site, source = 'gps', count = null, note = null } = sample;
+  return {
+    ...getSightingTime(resolveSampleTime(sample, now)),
+    ...SITES[site],
+    source,
+    accuracyM: ACCURACY_M_BY_SOURCE[source],
+    individualCount: count,
+    note,
+  };
+}
