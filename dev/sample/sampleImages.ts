@@ -18,9 +18,9 @@ import papaverRhoeasPhoto from './photos/papaver-rhoeas.jpg';
 import parnassiusApolloPhoto from './photos/parnassius-apollo.jpg';
 import salamandraSalamandraPhoto from './photos/salamandra-salamandra.jpg';
 import unidentifiedFungusPhoto from './photos/unidentified-fungus.jpg';
-import vulpesVulpesPhoto from './photos/vulpes-vulpes.jpg';
 import vulpesVulpesTracksPhoto from './photos/vulpes-vulpes-tracks.jpg';
 import vulpesVulpesWinterPhoto from './photos/vulpes-vulpes-winter.jpg';
+import vulpesVulpesPhoto from './photos/vulpes-vulpes.jpg';
 import aglaisIoThumbnail from './thumbnails/aglais-io.jpg';
 import alcedoAtthisThumbnail from './thumbnails/alcedo-atthis.jpg';
 import amanitaMuscariaThumbnail from './thumbnails/amanita-muscaria.jpg';
@@ -41,9 +41,9 @@ import papaverRhoeasThumbnail from './thumbnails/papaver-rhoeas.jpg';
 import parnassiusApolloThumbnail from './thumbnails/parnassius-apollo.jpg';
 import salamandraSalamandraThumbnail from './thumbnails/salamandra-salamandra.jpg';
 import unidentifiedFungusThumbnail from './thumbnails/unidentified-fungus.jpg';
-import vulpesVulpesThumbnail from './thumbnails/vulpes-vulpes.jpg';
 import vulpesVulpesTracksThumbnail from './thumbnails/vulpes-vulpes-tracks.jpg';
 import vulpesVulpesWinterThumbnail from './thumbnails/vulpes-vulpes-winter.jpg';
+import vulpesVulpesThumbnail from './thumbnails/vulpes-vulpes.jpg';
 
 /** Bundled assets, rendered from ./illustrations by scripts/renderImages.ts. */
 export const SAMPLE_IMAGES = {
