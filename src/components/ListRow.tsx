@@ -8,6 +8,7 @@ import { sizes, spacing } from '@/core/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { SupportingText } from './SupportingText';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -62,11 +63,7 @@ export function ListRow({
       {leading}
       <View style={styles.textColumn}>
         <AppText color={destructive ? 'error' : 'onSurface'}>{title}</AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {subtitle}
-          </AppText>
-        )}
+        <SupportingText>{subtitle}</SupportingText>
         {children}
       </View>
       {value !== undefined && (

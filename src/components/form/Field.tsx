@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '@/core/theme/tokens';
 
 import { AppText } from '../AppText';
+import { SupportingText } from '../SupportingText';
 import { FieldError } from './FieldError';
 
 interface FieldProps {
@@ -21,11 +22,7 @@ export function Field({ children, label, error, hint, style }: FieldProps): Reac
       {label ? <AppText variant="label">{label}</AppText> : null}
       {children}
       {error ? <FieldError message={error} /> : null}
-      {hint ? (
-        <AppText variant="secondary" color="onSurfaceVariant">
-          {hint}
-        </AppText>
-      ) : null}
+      <SupportingText>{hint}</SupportingText>
     </View>
   );
 }

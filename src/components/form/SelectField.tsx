@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
-import { radius } from '@/core/theme/tokens';
+import { radius, sizes } from '@/core/theme/tokens';
 
 import { Chip } from '../Chip';
 import { ListRow } from '../ListRow';
@@ -33,7 +33,11 @@ export function SelectField<Value extends string>({
       <FieldValue value={selectedLabel} trailingIcon={ChevronDown} isInvalid={Boolean(error)} />
     ),
     row: <ListRow title={label} value={selectedLabel} showChevron />,
-    chip: <Chip label={selectedLabel} variant="dropdown" />,
+    chip: (
+      <View style={styles.chip}>
+        <Chip label={selectedLabel} variant="dropdown" />
+      </View>
+    ),
   };
 
   return (
@@ -50,3 +54,8 @@ export function SelectField<Value extends string>({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  // The native picker has no `hitSlop`, so the chip is stretched to a full touch target.
+  chip: { flexDirection: 'row', minHeight: sizes.touchTarget },
+});

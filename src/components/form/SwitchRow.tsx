@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
 
-import { brandColors } from '@/core/theme/colors';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
-import { useTheme } from '@/core/theme/ThemeProvider';
 
 import type { IconComponent } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
+import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps {
   label: string;
@@ -18,7 +16,7 @@ interface SwitchRowProps {
   disabled?: boolean;
 }
 
-/** The whole row is the control; the platform's switch only displays `value`. */
+/** The whole row is the touch target. */
 export function SwitchRow({
   label,
   description,
@@ -27,7 +25,6 @@ export function SwitchRow({
   icon,
   disabled,
 }: SwitchRowProps): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
 
   return (
@@ -45,16 +42,7 @@ export function SwitchRow({
         subtitle={description}
         icon={icon}
         disabled={disabled}
-        accessory={
-          <View aria-hidden style={styles.indicator}>
-            <Switch
-              value={value}
-              trackColor={{ false: colors.outlineVariant, true: colors.primary }}
-              ios_backgroundColor={colors.outlineVariant}
-              thumbColor={brandColors.white}
-            />
-          </View>
-        }
+        accessory={<SwitchIndicator isOn={value} />}
       />
     </Touchable>
   );
@@ -62,5 +50,4 @@ export function SwitchRow({
 
 const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.pressed },
-  indicator: { pointerEvents: 'none' },
 }));

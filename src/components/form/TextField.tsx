@@ -40,6 +40,8 @@ export function TextField({
         <AppTextInput
           accessibilityLabel={label}
           accessibilityHint={error ?? hint}
+          // iOS scrolls the form to the cursor only if a multiline input does not scroll itself.
+          scrollEnabled={false}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -59,10 +61,8 @@ export function TextField({
 const styles = StyleSheet.create({
   input: { flex: 1, minWidth: 0, minHeight: sizes.input, paddingHorizontal: sizes.listRowInset },
   mono: { fontFamily: fontFamilies.mono },
-  // `maxHeight` makes a long text scroll inside the field, which keeps its cursor above the keyboard.
   multiline: {
     minHeight: 76,
-    maxHeight: 200,
     paddingVertical: sizes.listRowInset,
     textAlignVertical: 'top',
   },

@@ -3,11 +3,10 @@ import { type ReactNode, useState } from 'react';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
-import { sizes } from '@/core/theme/tokens';
 
 import { Button } from '../Button';
 import { BottomSheet } from '../overlay/BottomSheet';
-import { getHitSlop, Touchable } from '../Touchable';
+import { Touchable } from '../Touchable';
 import type { SelectionProps } from './selection';
 
 interface WheelSelectProps<Value> extends SelectionProps<Value> {
@@ -47,7 +46,7 @@ export function WheelSelect<Value extends string>({
       <Touchable
         accessibilityLabel={label}
         aria-valuetext={selectedLabel}
-        hitSlop={getHitSlop(sizes.chip)}
+
         onPress={openSheet}
       >
         {children}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/core/theme/tokens';
 
 import { AppText } from '../AppText';
+import { SupportingText } from '../SupportingText';
 
 interface LargeTitleProps {
   title: string;
@@ -24,11 +25,7 @@ export function LargeTitle({ title, subtitle, actions, scientific }: LargeTitleP
         >
           {title}
         </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {subtitle}
-          </AppText>
-        )}
+        <SupportingText>{subtitle}</SupportingText>
       </View>
       {actions}
     </View>

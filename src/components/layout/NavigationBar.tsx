@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { spacing } from '@/core/theme/tokens';
 
+import { type NavigationProps, NavigationTabs } from './NavigationTabs';
 import { useToastClearance } from '../overlay/useToastClearance';
-import { type NavigationProps, NavigationTab } from './NavigationTab';
 
-export function NavigationBar({ items, activeKey, onSelect }: NavigationProps): ReactNode {
+export function NavigationBar(props: NavigationProps): ReactNode {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
@@ -23,15 +23,7 @@ export function NavigationBar({ items, activeKey, onSelect }: NavigationProps): 
         { paddingLeft: left, paddingRight: right, paddingBottom: Math.max(bottom, spacing.sm) },
       ]}
     >
-      {items.map((item) => (
-        <NavigationTab
-          key={item.key}
-          item={item}
-          isActive={item.key === activeKey}
-          onSelect={onSelect}
-          style={styles.tab}
-        />
-      ))}
+      <NavigationTabs {...props} tabStyle={styles.tab} />
     </View>
   );
 }
@@ -39,9 +31,11 @@ export function NavigationBar({ items, activeKey, onSelect }: NavigationProps): 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'space-around',
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderColor: colors.outlineVariant,
   },
-  tab: { flexGrow: 1, flexShrink: 1 },
+  // Slightly under a quarter, which leaves room for one long label at 320 dp.
+  tab: { flexShrink: 1, minWidth: '23%', paddingHorizontal: spacing.xs },
 }));

@@ -6,24 +6,16 @@ import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { spacing } from '@/core/theme/tokens';
 
 import { DryasMark } from '../DryasMark';
-import { type NavigationProps, NavigationTab } from './NavigationTab';
+import { type NavigationProps, NavigationTabs } from './NavigationTabs';
 
-export function NavigationRail({ items, activeKey, onSelect }: NavigationProps): ReactNode {
+export function NavigationRail(props: NavigationProps): ReactNode {
   const styles = useStyles();
   const { top, left } = useSafeAreaInsets();
 
   return (
     <View role="tablist" style={[styles.rail, { paddingTop: top + spacing.lg, paddingLeft: left }]}>
       <DryasMark size={48} variant="tile" />
-      {items.map((item) => (
-        <NavigationTab
-          key={item.key}
-          item={item}
-          isActive={item.key === activeKey}
-          onSelect={onSelect}
-          style={styles.tab}
-        />
-      ))}
+      <NavigationTabs {...props} tabStyle={styles.tab} />
     </View>
   );
 }

@@ -5,10 +5,11 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { spacing } from '@/core/theme/tokens';
 
 import { AppText } from '../AppText';
-import { BottomBar } from '../layout/BottomBar';
-import { useBottomPadding } from '../layout/useBottomPadding';
 import { type OverlayProps, Portal } from './Portal';
 import { SheetFrame } from './SheetFrame';
+import { BottomBar } from '../layout/BottomBar';
+import { useBottomPadding } from '../layout/useBottomPadding';
+import { SupportingText } from '../SupportingText';
 
 interface SheetContentProps {
   title?: ReactNode;
@@ -47,11 +48,7 @@ function SheetContent({ title, subtitle, footer, children }: SheetContentProps):
           <AppText variant="section" accessibilityRole="header">
             {title}
           </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="secondary" color="onSurfaceVariant">
-              {subtitle}
-            </AppText>
-          )}
+          <SupportingText>{subtitle}</SupportingText>
         </View>
       )}
       <ScrollView

@@ -69,6 +69,8 @@ const useStyles = createThemedStyles((colors) => ({
     width: '100%',
     maxWidth: sizes.formMaxWidth,
     backgroundColor: colors.background,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },

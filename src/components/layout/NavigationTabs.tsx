@@ -8,7 +8,7 @@ import { AppText } from '../AppText';
 import { Icon, type IconComponent } from '../Icon';
 import { Touchable } from '../Touchable';
 
-export interface NavigationItem {
+interface NavigationItem {
   key: string;
   label: string;
   icon: IconComponent;
@@ -20,6 +20,27 @@ export interface NavigationProps {
   onSelect: (key: string) => void;
 }
 
+interface NavigationTabsProps extends NavigationProps {
+  tabStyle: StyleProp<ViewStyle>;
+}
+
+export function NavigationTabs({
+  items,
+  activeKey,
+  onSelect,
+  tabStyle,
+}: NavigationTabsProps): ReactNode {
+  return items.map((item) => (
+    <NavigationTab
+      key={item.key}
+      item={item}
+      isActive={item.key === activeKey}
+      onSelect={onSelect}
+      style={tabStyle}
+    />
+  ));
+}
+
 interface NavigationTabProps {
   item: NavigationItem;
   isActive: boolean;
@@ -27,7 +48,7 @@ interface NavigationTabProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function NavigationTab({ item, isActive, onSelect, style }: NavigationTabProps): ReactNode {
+function NavigationTab({ item, isActive, onSelect, style }: NavigationTabProps): ReactNode {
   const styles = useStyles();
   const color = isActive ? 'primary' : 'onSurfaceVariant';
 
