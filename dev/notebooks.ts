@@ -4,7 +4,10 @@ import { seedStarterTree } from '@/db/taxa/seedStarterTree';
 import type { FileSystem } from '@/services/fileSystem';
 import type { SqlDriver } from '@/services/sqlDriver';
 
+import { generateNotebook, NOTEBOOK_SIZES } from './generator/generateNotebook';
 import type { PreviewOptions } from './previewOptions';
+import { copySampleImage } from './sample/copySampleImage';
+import { SAMPLE_IMAGES, type SampleImageName } from './sample/sampleImages';
 import { seedSampleNotebook } from './sample/seedSampleNotebook';
 import { startFileServer } from './services/fileSystem';
 import { openMemorySqlDriver, persistWrites } from './services/sqlDriver';
@@ -24,8 +27,7 @@ export async function openNotebook(name: NotebookName, fileSystem: FileSystem): 
   if (!isStored) await seedNotebook(name, await openDatabase(driver), fileSystem);
 
   // Storing a generated notebook after each write would distort the timings that it exists for.
-  const isGenerated = name === 'medium' || name === 'large';
-  if (isGenerated) return driver;
+  if (isGenerated(name)) return driver;
 
   await fileSystem.writeBytes(databaseUri, driver.exportBytes());
   return persistWrites(driver, (bytes) => fileSystem.writeBytes(databaseUri, bytes));
@@ -38,4 +40,15 @@ async function seedNotebook(
 ): Promise<void> {
   await seedStarterTree(database);
   if (name === 'sample') await seedSampleNotebook({ database, fileSystem, now: new Date() });
+  if (isGenerated(name)) {
+    const imageNames = Object.keys(SAMPLE_IMAGES) as SampleImageName[];
+    const photoFiles = await Promise.all(
+      imageNames.map((imageName) => copySampleImage(fileSystem, imageName)),
+    );
+    await generateNotebook(database, { ...NOTEBOOK_SIZES[name], seed: 1, photoFiles });
+  }
+}
+
+function isGenerated(name: NotebookName): name is keyof typeof NOTEBOOK_SIZES {
+  return name in NOTEBOOK_SIZES;
 }

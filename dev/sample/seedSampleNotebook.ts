@@ -1,19 +1,14 @@
-import { Asset } from 'expo-asset';
-
-import { createId } from '@/core/createId';
 import { getSightingTime } from '@/core/datetime/sightingTime';
 import type { Database } from '@/db/database';
 import { createObservation } from '@/db/observations/observationWrites';
 import { addSighting } from '@/db/sightings/sightingWrites';
 import { listTaxa } from '@/db/taxa/taxonQueries';
 import type { FileSystem } from '@/services/fileSystem';
-import { MEDIA_DIRECTORY, resolveMediaUri } from '@/services/mediaFiles';
-import type { MediaInput } from '@/types/media';
 import type { SightingInput } from '@/types/sighting';
 import type { Taxon } from '@/types/taxon';
 
+import { copySampleImage } from './copySampleImage';
 import { resolveSampleTime } from './resolveSampleTime';
-import { SAMPLE_IMAGES, type SampleImageName } from './sampleImages';
 import { SAMPLE_OBSERVATIONS } from './sampleObservations';
 import { SITES } from './sites';
 import type { SampleObservation, SampleSighting } from './types';
@@ -28,9 +23,7 @@ const ACCURACY_M_BY_SOURCE = { gps: 6, exif: 12, manual: null };
 
 /** `database` must already contain the starter tree. */
 export async function seedSampleNotebook(options: SeedOptions): Promise<void> {
-  const { database, fileSystem } = options;
-  const taxa = await listTaxa(database);
-  await fileSystem.createDirectory(resolveMediaUri(fileSystem, MEDIA_DIRECTORY));
+  const taxa = await listTaxa(options.database);
   for (const sample of SAMPLE_OBSERVATIONS) {
     const taxonId = sample.species === null ? null : getTaxonId(taxa, sample.species);
     await seedObservation(options, sample, taxonId);
@@ -59,24 +52,6 @@ async function seedObservation(
   for (const sighting of otherSightings) {
     await addSighting(database, observationId, createSightingInput(sighting, now));
   }
-}
-
-async function copySampleImage(fileSystem: FileSystem, name: SampleImageName): Promise<MediaInput> {
-  const { photo, thumbnail } = SAMPLE_IMAGES[name];
-  const id = createId();
-  const fileUri = `${MEDIA_DIRECTORY}${id}.jpg`;
-  const thumbUri = `${MEDIA_DIRECTORY}${id}.thumb.jpg`;
-  await fileSystem.copyFile(Asset.fromModule(photo).uri, resolveMediaUri(fileSystem, fileUri));
-  await fileSystem.copyFile(Asset.fromModule(thumbnail).uri, resolveMediaUri(fileSystem, thumbUri));
-  return {
-    id,
-    kind: 'photo',
-    fileUri,
-    thumbUri,
-    exifLat: null,
-    exifLon: null,
-    savedToLibrary: false,
-  };
 }
 
 function createSightingInput(sample: SampleSighting, now: Date): SightingInput {
