@@ -48,19 +48,12 @@ export function convertToWgs84({ easting, northing }: Lv95Position): Position {
 export function isInSwissRange(position: Position): boolean {
   const { easting, northing } = convertToLv95(position);
   return (
-    isInLv95Range('easting', Math.round(easting)) &&
-    isInLv95Range('northing', Math.round(northing)) &&
-    isNearOrigin(position)
+    isInLv95Range('easting', Math.round(easting)) && isInLv95Range('northing', Math.round(northing))
   );
 }
 
 export function isInLv95Range(axis: keyof Lv95Position, metres: number): boolean {
   return metres >= LV95_RANGE[axis].min && metres <= LV95_RANGE[axis].max;
-}
-
-/** Far from Bern, the polynomials can fold back into `LV95_RANGE`. */
-function isNearOrigin({ lat, lon }: Position): boolean {
-  return lat > 40 && lat < 55 && lon > 0 && lon < 15;
 }
 
 function estimateWgs84({ easting, northing }: Lv95Position): Position {

@@ -4,6 +4,8 @@ import { normalizeCoordinateText } from './normalizeCoordinateText';
 
 export type CoordinateResult = { ok: true; value: number } | CoordinateFailure;
 
+type GridCoordinateResult = { ok: true; value: number; isLv03: boolean } | CoordinateFailure;
+
 const MAX_COORDINATE_LENGTH = 60;
 
 const ANGLE_AXES = {
@@ -49,12 +51,12 @@ export function parseLongitude(text: string): CoordinateResult {
 }
 
 /** Accepts LV95 and LV03, and returns LV95. */
-export function parseEasting(text: string): CoordinateResult {
+export function parseEasting(text: string): GridCoordinateResult {
   return parseGridCoordinate(text, 'easting');
 }
 
 /** Accepts LV95 and LV03, and returns LV95. */
-export function parseNorthing(text: string): CoordinateResult {
+export function parseNorthing(text: string): GridCoordinateResult {
   return parseGridCoordinate(text, 'northing');
 }
 
@@ -93,7 +95,7 @@ function parseFormattedAngle(rawText: string, axis: keyof typeof ANGLE_AXES): Co
   return { ok: true, value: effectiveSign === '-' ? -magnitude : magnitude };
 }
 
-function parseGridCoordinate(rawText: string, axis: keyof Lv95Position): CoordinateResult {
+function parseGridCoordinate(rawText: string, axis: keyof Lv95Position): GridCoordinateResult {
   if (rawText.length > MAX_COORDINATE_LENGTH) return createFailure('unreadable');
   const text = normalizeCoordinateText(rawText);
   if (text === '') return createFailure('empty');
@@ -103,8 +105,9 @@ function parseGridCoordinate(rawText: string, axis: keyof Lv95Position): Coordin
   if (wholeMetres === undefined) return createFailure('unreadable');
 
   const metres = Number(`${wholeMetres.replace(/[ ',.]/g, '')}.${fraction}`);
-  const value = [metres, metres + lv03Offset].find((candidate) => isInLv95Range(axis, candidate));
-  return value === undefined ? createFailure(`${axis}Range`) : { ok: true, value };
+  const isLv03 = metres < lv03Offset;
+  const value = isLv03 ? metres + lv03Offset : metres;
+  return isInLv95Range(axis, value) ? { ok: true, value, isLv03 } : createFailure(`${axis}Range`);
 }
 
 function parseDecimal(text: string): number {

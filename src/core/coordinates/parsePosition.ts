@@ -1,18 +1,8 @@
-import type { Position } from '@/types/position';
-
-import { type CoordinateFailure, createFailure } from './coordinateError';
+import { createFailure } from './coordinateError';
 import { extractLinkCoordinates } from './extractLinkCoordinates';
-import { convertToWgs84 } from './lv95';
 import { normalizeCoordinateText } from './normalizeCoordinateText';
-import {
-  type CoordinateResult,
-  parseEasting,
-  parseLatitude,
-  parseLongitude,
-  parseNorthing,
-} from './parseCoordinate';
-
-export type PositionResult = { ok: true; position: Position } | CoordinateFailure;
+import { parseEasting, parseLatitude, parseLongitude, parseNorthing } from './parseCoordinate';
+import { parseSwissPair, parseWgs84Pair, type PositionResult } from './parsePair';
 
 const MAX_LINK_LENGTH = 2000;
 const MAX_PAIR_LENGTH = 120;
@@ -25,7 +15,7 @@ const UNSEPARATED_PAIR = /^([NS][\d.,°'"]+|[\d.,°'"]+[NS])(?=[\dEOW])/;
 export function parsePosition(rawText: string): PositionResult {
   if (rawText.length > MAX_LINK_LENGTH) return createFailure('unreadable');
   const linkCoordinates = extractLinkCoordinates(rawText);
-  if (linkCoordinates) return parsePair(...linkCoordinates);
+  if (linkCoordinates) return parseAnyPair(...linkCoordinates);
 
   const text = normalizeCoordinateText(rawText.replace(SYSTEM_NAME, ''));
   if (text === '') return createFailure('empty');
@@ -35,7 +25,7 @@ export function parsePosition(rawText: string): PositionResult {
   // Commas and spaces also occur inside a coordinate, so every separator is a candidate.
   const separatedText = text.replace(UNSEPARATED_PAIR, '$1 ');
   const results = Array.from(separatedText.matchAll(SEPARATOR), ({ 0: separator, index }) =>
-    parsePair(separatedText.slice(0, index), separatedText.slice(index + separator.length)),
+    parseAnyPair(separatedText.slice(0, index), separatedText.slice(index + separator.length)),
   );
   return results.filter((result) => result.ok).length > 1
     ? createFailure('ambiguous')
@@ -49,16 +39,14 @@ function isSingleCoordinate(text: string): boolean {
   return !isSpaceSeparatedPair && (parseLatitude(text).ok || parseLongitude(text).ok);
 }
 
-function parsePair(first: string, second: string): PositionResult {
+function parseAnyPair(first: string, second: string): PositionResult {
   const wgs84Result = parseWgs84Pair(first, second);
   if (wgs84Result.ok) return wgs84Result;
 
   // The Swiss ranges do not overlap, so either order is safe. WGS84 needs a letter to be swapped.
   const swissResults = [parseSwissPair(first, second), parseSwissPair(second, first)];
-  const isLongitudeFirst = /[A-Z]/.test(first + second);
-  const wgs84Results = isLongitudeFirst
-    ? [wgs84Result, parseWgs84Pair(second, first)]
-    : [wgs84Result];
+  const hasAxisLabel = /[A-Z]/.test(first + second);
+  const wgs84Results = hasAxisLabel ? [wgs84Result, parseWgs84Pair(second, first)] : [wgs84Result];
   return selectResult(
     hasGridMagnitude(first)
       ? [...swissResults, ...wgs84Results]
@@ -68,31 +56,6 @@ function parsePair(first: string, second: string): PositionResult {
 
 function hasGridMagnitude(text: string): boolean {
   return /^\D*\d{4}/.test(text.replace(/[ ']/g, ''));
-}
-
-function parseWgs84Pair(latitudeText: string, longitudeText: string): PositionResult {
-  const latitude = parseLatitude(latitudeText);
-  const longitude = parseLongitude(longitudeText);
-  if (!latitude.ok || !longitude.ok) return getPairFailure([latitude, longitude]);
-  return { ok: true, position: { lat: latitude.value, lon: longitude.value } };
-}
-
-function parseSwissPair(eastingText: string, northingText: string): PositionResult {
-  const easting = parseEasting(eastingText);
-  const northing = parseNorthing(northingText);
-  if (!easting.ok || !northing.ok) return getPairFailure([easting, northing]);
-  return {
-    ok: true,
-    position: convertToWgs84({ easting: easting.value, northing: northing.value }),
-  };
-}
-
-/** A range error is meaningful only when both halves are coordinates. */
-function getPairFailure(results: CoordinateResult[]): CoordinateFailure {
-  const errors = results.flatMap((result) => (result.ok ? [] : [result.error]));
-  if (errors.includes('unreadable')) return createFailure('unreadable');
-  if (errors.includes('empty')) return createFailure('incomplete');
-  return createFailure(errors[0] ?? 'unreadable');
 }
 
 /** Returns the first success, or else the first failure that names a cause. */

@@ -61,6 +61,10 @@ export function convertToUtcDate(observedAt: string): Date {
   return new Date(Date.UTC(parts.year, parts.month - 1, parts.day, hour, minute, second));
 }
 
+export function convertFromUtcDate(date: Date): string {
+  return date.toISOString().slice(0, 19);
+}
+
 /** Returns the instant at which the device's clock reads `observedAt`. */
 export function convertToDeviceDate(observedAt: string): Date {
   const utcDate = convertToUtcDate(observedAt);

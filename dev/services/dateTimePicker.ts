@@ -1,3 +1,0 @@
-export function createPreviewDateTimePicker(_options?: unknown): object {
-  return {};
-}

@@ -1,3 +1,0 @@
-export function createFakeDateTimePicker(_fileSystem?: unknown): object {
-  return {};
-}
