@@ -125,6 +125,17 @@ export const lookupCache = sqliteTable('lookup_cache', {
   fetchedAt: text('fetched_at').notNull(),
 });
 
+/** Index of the map tile files in the cache directory. Times are milliseconds since the epoch. */
+export const cachedTiles = sqliteTable('cached_tiles', {
+  key: text('key').primaryKey(),
+  byteCount: integer('byte_count').notNull(),
+  lastUsedAt: integer('last_used_at').notNull(),
+  expiresAt: integer('expires_at').notNull(),
+  mimeType: text('mime_type').notNull(),
+  etag: text('etag'),
+  lastModified: text('last_modified'),
+});
+
 export const metadata = sqliteTable('metadata', {
   key: text('key', { enum: ['starterTreeSeededAt', 'lastBackupAt'] }).primaryKey(),
   value: text('value').notNull(),

@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { motion } from '@/core/theme/tokens';
+import { TileCacheProvider } from '@/features/map/tiles/TileCacheProvider';
 
 /**
  * Modal routes are ordinary stack screens that slide up. A native modal would cover the overlay
@@ -32,14 +33,16 @@ export function RootLayout(): ReactNode {
   return (
     <GestureHandlerRootView>
       <NavigationThemeProvider value={navigationTheme}>
-        <OverlayProvider>
-          <Stack
-            screenOptions={({ route }) => ({
-              headerShown: false,
-              ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
-            })}
-          />
-        </OverlayProvider>
+        <TileCacheProvider>
+          <OverlayProvider>
+            <Stack
+              screenOptions={({ route }) => ({
+                headerShown: false,
+                ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
+              })}
+            />
+          </OverlayProvider>
+        </TileCacheProvider>
       </NavigationThemeProvider>
     </GestureHandlerRootView>
   );

@@ -1,3 +1,5 @@
-export function createFakeTileSource(_fileSystem?: unknown): object {
-  return {};
+import { createGreyTileSource } from '@dev/services/greyTileSource';
+
+export function createFakeTileSource() {
+  return { fetchTile: jest.fn(createGreyTileSource().fetchTile) };
 }

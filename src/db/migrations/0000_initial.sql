@@ -1,3 +1,13 @@
+CREATE TABLE `cached_tiles` (
+	`key` text PRIMARY KEY NOT NULL,
+	`byte_count` integer NOT NULL,
+	`last_used_at` integer NOT NULL,
+	`expires_at` integer NOT NULL,
+	`mime_type` text NOT NULL,
+	`etag` text,
+	`last_modified` text
+);
+--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`version` integer NOT NULL,

@@ -1,3 +1,0 @@
-export function createPreviewWebView(_options?: unknown): object {
-  return {};
-}

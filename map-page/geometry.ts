@@ -1,0 +1,43 @@
+import type { Position } from '@/types/position';
+
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  /** Above 180 when the bounds cross the antimeridian. */
+  east: number;
+}
+
+/** The narrowest bounds around `positions`, or null when there are none. */
+export function getEnclosingBounds(positions: readonly Position[]): Bounds | null {
+  const lons = new Float64Array(positions.map(({ lon }) => lon)).sort();
+  const minLon = lons[0];
+  const maxLon = lons[lons.length - 1];
+  if (minLon === undefined || maxLon === undefined) return null;
+
+  // The bounds are the complement of the widest gap between neighbouring longitudes.
+  let west = minLon;
+  let east = maxLon;
+  let previousLon = minLon;
+  for (const lon of lons) {
+    if (previousLon + 360 - lon < east - west) {
+      west = lon;
+      east = previousLon + 360;
+    }
+    previousLon = lon;
+  }
+
+  const south = positions.reduce((minLat, { lat }) => Math.min(minLat, lat), 90);
+  const north = positions.reduce((maxLat, { lat }) => Math.max(maxLat, lat), -90);
+  return { south, west, north, east };
+}
+
+/** The map repeats every 360°. Returns the copy of `lon` that is nearest to `centerLon`. */
+export function unwrapLongitude(lon: number, centerLon: number): number {
+  return lon + 360 * Math.round((centerLon - lon) / 360);
+}
+
+/** Converts a point on any copy of the map to WGS84 with six decimals (0.1 m). */
+export function convertToPosition({ lat, lng }: { lat: number; lng: number }): Position {
+  return { lat: Number(lat.toFixed(6)), lon: Number(unwrapLongitude(lng, 0).toFixed(6)) };
+}

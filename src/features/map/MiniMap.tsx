@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { QueryContent } from '@/components/QueryContent';
+import { Touchable } from '@/components/Touchable';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { createFilterParams } from '@/core/observation/filterParams';
+import { createThemedStyles } from '@/core/theme/createThemedStyles';
+import type { ObservationFilter } from '@/types/observation';
+import type { Position } from '@/types/position';
+
+import { MapView } from './MapView';
+import type { MapContent } from './page/useMapState';
+import { PositionMapOverlay } from './PositionMapOverlay';
+import { usePins } from './usePins';
+
+interface CommonProps {
+  /** Replaces the default action, which opens the map full screen. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+interface PositionProps extends CommonProps {
+  position: Position;
+  accuracyM?: number | null;
+}
+
+interface FilterProps extends CommonProps {
+  filter: ObservationFilter;
+}
+
+/** One position, or the pins of a filter. It takes only taps, so the page around it still scrolls. */
+export function MiniMap(props: PositionProps | FilterProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, props.style]}>
+      {'filter' in props ? <FilterMiniMap {...props} /> : <PositionMiniMap {...props} />}
+    </View>
+  );
+}
+
+function PositionMiniMap({ position, accuracyM = null, onPress }: PositionProps): ReactNode {
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const point = { ...position, accuracyM };
+  return (
+    <>
+      <StaticMap position={point} onPress={onPress ?? (() => setIsFullScreen(true))} />
+      <PositionMapOverlay
+        point={point}
+        visible={isFullScreen}
+        onClose={() => setIsFullScreen(false)}
+      />
+    </>
+  );
+}
+
+function FilterMiniMap({ filter, onPress }: FilterProps): ReactNode {
+  const pinsQuery = usePins(filter);
+
+  function openDistribution(): void {
+    router.push({ pathname: '/distribution', params: createFilterParams(filter) });
+  }
+
+  return (
+    <QueryContent query={pinsQuery}>
+      {(pins) => <StaticMap pins={pins} onPress={onPress ?? openDistribution} />}
+    </QueryContent>
+  );
+}
+
+function StaticMap({
+  onPress,
+  ...content
+}: Pick<MapContent, 'pins' | 'position'> & { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <MapView {...content} mode="static" style={StyleSheet.absoluteFill}>
+      <Touchable
+        accessibilityLabel={t('map.open')}
+        onPress={() => onPress()}
+        pressedStyle={styles.pressed}
+        style={StyleSheet.absoluteFill}
+      />
+    </MapView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: { height: 160, backgroundColor: colors.surfaceVariant },
+  pressed: { backgroundColor: colors.pressed },
+}));
