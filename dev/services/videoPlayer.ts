@@ -1,3 +1,0 @@
-export function createPreviewVideoPlayer(_options?: unknown): object {
-  return {};
-}

@@ -1,0 +1,54 @@
+import { Image } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { useZoomGesture } from './useZoomGesture';
+import { getFittedSize, type Size } from './zoomTransform';
+
+interface ZoomablePhotoProps {
+  uri: string;
+  accessibilityLabel: string;
+  viewport: Size;
+  isActive: boolean;
+  pagerGestures: readonly PanGesture[];
+  onError: () => void;
+}
+
+export function ZoomablePhoto({
+  uri,
+  accessibilityLabel,
+  viewport,
+  isActive,
+  pagerGestures,
+  onError,
+}: ZoomablePhotoProps): ReactNode {
+  const [imageSize, setImageSize] = useState<Size | null>(null);
+  const layout = { viewport, content: getFittedSize(imageSize ?? viewport, viewport) };
+  const { gesture, animatedStyle, isZoomed } = useZoomGesture({ layout, isActive, pagerGestures });
+
+  // The detector's view is not transformed, so its events are in viewport coordinates.
+  return (
+    <GestureDetector gesture={gesture}>
+      <View accessible role="img" accessibilityLabel={accessibilityLabel} style={styles.viewport}>
+        <Animated.View testID="zoom-layer" style={[StyleSheet.absoluteFill, animatedStyle]}>
+          <Image
+            source={{ uri }}
+            contentFit="contain"
+            cachePolicy="none"
+            // Only a zoomed photo is held in memory at its full resolution.
+            allowDownscaling={!isZoomed}
+            onLoad={({ source }) => setImageSize(source)}
+            onError={onError}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+});

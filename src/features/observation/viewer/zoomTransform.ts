@@ -1,0 +1,66 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+/** Scales about the viewport's centre, then translates by `x` and `y` dp. */
+export type ZoomTransform = Record<'scale' | 'x' | 'y', number>;
+
+export interface ZoomLayout {
+  viewport: Size;
+  /** The displayed size of the image at scale 1. */
+  content: Size;
+}
+
+export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
+export const MAX_SCALE = 8;
+
+/** The largest size with the aspect ratio of `image` that fits into `viewport`. */
+export function getFittedSize(image: Size, viewport: Size): Size {
+  const ratio = Math.min(viewport.width / image.width, viewport.height / image.height);
+  return { width: image.width * ratio, height: image.height * ratio };
+}
+
+// A worklet is not hoisted, so each one is declared before the worklets that call it.
+
+function clampOffset(offset: number, contentLength: number, viewportLength: number): number {
+  'worklet';
+  const limit = (contentLength - viewportLength) / 2;
+  return limit > 0 ? Math.min(Math.max(offset, -limit), limit) : 0;
+}
+
+/** Translates by `delta`, but no further than the image's edges. */
+export function panTransform(
+  { scale, x, y }: ZoomTransform,
+  delta: Point,
+  { viewport, content }: ZoomLayout,
+): ZoomTransform {
+  'worklet';
+  return {
+    scale,
+    x: clampOffset(x + delta.x, content.width * scale, viewport.width),
+    y: clampOffset(y + delta.y, content.height * scale, viewport.height),
+  };
+}
+
+/** Multiplies the scale by `factor`. `focalPoint`, in viewport coordinates, does not move. */
+export function scaleTransform(
+  transform: ZoomTransform,
+  factor: number,
+  focalPoint: Point,
+  layout: ZoomLayout,
+): ZoomTransform {
+  'worklet';
+  const scale = Math.min(Math.max(transform.scale * factor, 1), MAX_SCALE);
+  const growth = scale / transform.scale - 1;
+  const delta = {
+    x: (layout.viewport.width / 2 + transform.x - focalPoint.x) * growth,
+    y: (layout.viewport.height / 2 + transform.y - focalPoint.y) * growth,
+  };
+  return panTransform({ ...transform, scale }, delta, layout);
+}
