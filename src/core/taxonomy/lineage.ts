@@ -39,3 +39,10 @@ export function inferLineage(scientificName: string): LineageEntry[] {
   if (infraspecificPart) lineage.push({ name: binomial + infraspecificPart, rank: 'other' });
   return lineage;
 }
+
+/** The rank to preselect for a name that the user typed. */
+export function suggestRank(name: string): Rank {
+  if (/^\S+(?:idae|aceae)$/.test(name)) return 'family';
+  const isInfraspecific = inferLineage(name).at(-2)?.rank === 'species';
+  return isInfraspecific ? 'other' : 'species';
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { TreeRuleError } from '@/core/taxonomy/treeRules';
+import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
+import { addTaxonWithGenus } from '@/db/taxa/lineages';
+import { addTaxon, type TaxonFields } from '@/db/taxa/treeEdits';
+import type { Rank, Taxon } from '@/types/taxon';
+
+import { describeViolation } from '../describeViolation';
+import { ParentField } from './ParentField';
+import { TaxonFormSheet } from './TaxonFormSheet';
+import { useParentSelection } from './useParentSelection';
+import { useTaxonForm } from './useTaxonForm';
+
+interface AddTaxonSheetProps {
+  initialName?: string;
+  initialRank: Rank;
+  /** Null is the top level. When undefined, the name suggests the parent. */
+  initialParentId?: string | null;
+  submitLabel: string;
+  onAdded: (taxon: Taxon) => void;
+  onClose: () => void;
+}
+
+export function AddTaxonSheet({
+  initialName = '',
+  initialRank,
+  initialParentId,
+  submitLabel,
+  onAdded,
+  onClose,
+}: AddTaxonSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { showSaveError } = useSaveFeedback();
+  const form = useTaxonForm({ name: initialName, rank: initialRank, commonNames: {} });
+  const { isSubmitted } = useFormState({ control: form.control });
+  const selection = useParentSelection(form.control, initialParentId);
+  const { parentId, missingGenusName, addsGenus } = selection;
+  const isParentMissing = selection.isParentRequired && parentId === null;
+
+  const mutation = useDatabaseMutation(
+    (database, fields: TaxonFields) =>
+      missingGenusName !== null && addsGenus
+        ? addTaxonWithGenus(database, parentId, missingGenusName, fields)
+        : addTaxon(database, parentId, fields),
+    {
+      onSuccess: (taxon) => onAdded(taxon),
+      onError: (error) => {
+        if (!(error instanceof TreeRuleError)) return showSaveError(error);
+        const fieldName = error.violation.kind === 'duplicateName' ? 'name' : 'rank';
+        return form.setError(fieldName, { message: describeViolation(error.violation, t) });
+      },
+    },
+  );
+
+  function submitFields(fields: TaxonFields): void {
+    if (!isParentMissing) mutation.mutate(fields);
+  }
+
+  return (
+    <TaxonFormSheet
+      form={form}
+      title={t('taxonomy.form.addTitle')}
+      submitLabel={submitLabel}
+      isSaving={mutation.isPending}
+      onSubmit={submitFields}
+      onClose={onClose}
+    >
+      <ParentField
+        selection={selection}
+        error={isSubmitted && isParentMissing ? t('taxonomy.form.parentRequired') : undefined}
+      />
+    </TaxonFormSheet>
+  );
+}

@@ -1,0 +1,79 @@
+import Globe from 'lucide-react-native/icons/globe';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { SectionLabel } from '@/components/SectionLabel';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { suggestRank } from '@/core/taxonomy/lineage';
+import type { TaxonSummary } from '@/types/taxon';
+
+import { AddTaxonSheet } from '../form/AddTaxonSheet';
+import { LookupSheet } from '../lookup/LookupSheet';
+import { ExistingTaxonPicker, type TaxonPickerProps } from './ExistingTaxonPicker';
+
+interface OpenSheet {
+  kind: 'add' | 'lookup';
+  name: string;
+}
+
+/** Selects a taxon, and can add a missing one manually or from GBIF. */
+export function TaxonPicker(props: TaxonPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+
+  function selectAddedTaxon(taxon: TaxonSummary): void {
+    setSheet(null);
+    props.onChange(taxon);
+    props.onClose();
+  }
+
+  function renderSearchFooter(query: string): ReactNode {
+    // The search field does not capitalize, but a scientific name starts with a capital.
+    const name = query.charAt(0).toUpperCase() + query.slice(1).replace(/\s+/g, ' ');
+    return (
+      <>
+        <SectionLabel title={t('taxonomy.picker.notInTree')} />
+        <ListGroup>
+          <ListRow
+            icon={Plus}
+            title={t('taxonomy.picker.addUnder', { name })}
+            showChevron
+            onPress={() => setSheet({ kind: 'add', name })}
+          />
+          <ListRow
+            icon={Globe}
+            title={t('lookup.title')}
+            subtitle={t('lookup.privacyHint')}
+            showChevron
+            onPress={() => setSheet({ kind: 'lookup', name })}
+          />
+        </ListGroup>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ExistingTaxonPicker {...props} renderSearchFooter={renderSearchFooter} />
+      {sheet?.kind === 'lookup' && (
+        <LookupSheet
+          name={sheet.name}
+          onAdded={selectAddedTaxon}
+          onAddManually={() => setSheet({ ...sheet, kind: 'add' })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet?.kind === 'add' && (
+        <AddTaxonSheet
+          initialName={sheet.name}
+          initialRank={suggestRank(sheet.name)}
+          submitLabel={t('taxonomy.form.addAndUse')}
+          onAdded={selectAddedTaxon}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </>
+  );
+}
