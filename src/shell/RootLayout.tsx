@@ -11,6 +11,7 @@ import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { motion } from '@/core/theme/tokens';
 import { TileCacheProvider } from '@/features/map/tiles/TileCacheProvider';
+import { DraftProvider } from '@/features/observation/draft/DraftProvider';
 
 /**
  * Modal routes are ordinary stack screens that slide up. A native modal would cover the overlay
@@ -34,14 +35,16 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <NavigationThemeProvider value={navigationTheme}>
         <TileCacheProvider>
-          <OverlayProvider>
-            <Stack
-              screenOptions={({ route }) => ({
-                headerShown: false,
-                ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
-              })}
-            />
-          </OverlayProvider>
+          <DraftProvider>
+            <OverlayProvider>
+              <Stack
+                screenOptions={({ route }) => ({
+                  headerShown: false,
+                  ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
+                })}
+              />
+            </OverlayProvider>
+          </DraftProvider>
         </TileCacheProvider>
       </NavigationThemeProvider>
     </GestureHandlerRootView>

@@ -3,8 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { FloatingAddButton } from '@/components/FloatingAddButton';
 import { Screen } from '@/components/layout/Screen';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { CaptureSheet } from '@/features/capture/CaptureSheet';
+import { DraftList } from '@/features/capture/drafts/DraftList';
 import { ObservationGrid } from '@/features/observation/list/ObservationGrid';
+import { ObservationSplitView } from '@/features/observation/list/ObservationSplitView';
 import { useObservationCounts } from '@/features/observation/list/useObservationCounts';
+import { useObservationPages } from '@/features/observation/list/useObservationPages';
 
 import { GalleryEmptyState } from './GalleryEmptyState';
 import { GalleryHeader } from './GalleryHeader';
@@ -12,23 +16,32 @@ import { GalleryHeader } from './GalleryHeader';
 export function GalleryScreen(): ReactNode {
   const { t } = useTranslation();
   const counts = useObservationCounts({});
-  const [, setIsCaptureVisible] = useState(false);
+  const newestObservation = useObservationPages({}).query.data?.[0];
+  const [isCaptureVisible, setIsCaptureVisible] = useState(false);
   const isEmpty = counts?.observationCount === 0;
 
   return (
-    <Screen>
-      <ObservationGrid
-        filter={{}}
-        hasMonthHeadings
-        header={<GalleryHeader counts={counts} />}
-        emptyState={<GalleryEmptyState onCapture={() => setIsCaptureVisible(true)} />}
-      />
-      {!isEmpty && (
-        <FloatingAddButton
-          accessibilityLabel={t('gallery.newObservation')}
-          onPress={() => setIsCaptureVisible(true)}
+    <ObservationSplitView defaultObservationId={newestObservation?.id}>
+      <Screen>
+        <ObservationGrid
+          filter={{}}
+          hasMonthHeadings
+          header={
+            <>
+              <GalleryHeader counts={counts} />
+              <DraftList />
+            </>
+          }
+          emptyState={<GalleryEmptyState onCapture={() => setIsCaptureVisible(true)} />}
         />
-      )}
-    </Screen>
+        {!isEmpty && (
+          <FloatingAddButton
+            accessibilityLabel={t('gallery.newObservation')}
+            onPress={() => setIsCaptureVisible(true)}
+          />
+        )}
+        <CaptureSheet visible={isCaptureVisible} onClose={() => setIsCaptureVisible(false)} />
+      </Screen>
+    </ObservationSplitView>
   );
 }

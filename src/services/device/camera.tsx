@@ -1,23 +1,29 @@
-import { CameraView, Camera as ExpoCamera } from 'expo-camera';
+import { CameraView, Camera as ExpoCamera, type PermissionResponse } from 'expo-camera';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Camera, CameraViewProps } from '../camera';
+import type { PermissionStatus } from '../permission';
 
 const JPEG_QUALITY = 0.92;
 
 export function createDeviceCamera(): Camera {
   return {
     permission: {
-      getStatus: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+      getStatus: async () => readStatus(await ExpoCamera.getCameraPermissionsAsync()),
       requestAccess: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
     },
     microphonePermission: {
-      getStatus: async () => (await ExpoCamera.getMicrophonePermissionsAsync()).status,
+      getStatus: async () => readStatus(await ExpoCamera.getMicrophonePermissionsAsync()),
       requestAccess: async () => (await ExpoCamera.requestMicrophonePermissionsAsync()).status,
     },
     View: DeviceCameraView,
   };
+}
+
+/** Android reports an expired one-time grant as denied, although it would prompt again. */
+function readStatus({ status, canAskAgain }: PermissionResponse): PermissionStatus {
+  return status === 'denied' && canAskAgain ? 'undetermined' : status;
 }
 
 function DeviceCameraView({

@@ -1,0 +1,65 @@
+import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { getTaxonDisplayName } from '@/core/observation/displayName';
+import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
+import type { Draft } from '@/features/observation/draft/draft';
+import type { DraftSession } from '@/features/observation/draft/draftSession';
+import { undoSaveDraft } from '@/features/observation/draft/saveDraft';
+import { useToast } from '@/stores/toastStore';
+import type { TaxonSummary } from '@/types/taxon';
+
+interface QuickSaveRequest {
+  session: DraftSession;
+  taxon: TaxonSummary | null;
+}
+
+interface SavedDraft {
+  draft: Draft;
+  observationId: string;
+}
+
+/** Saves a draft without the editor. `onUndone` receives the draft once Undo has stored it again. */
+export function useQuickSave(
+  onUndone: (draft: Draft) => void,
+): (request: QuickSaveRequest) => void {
+  const { t, language } = useTranslation();
+  const { showSaved, showSaveError } = useSaveFeedback();
+  const { showToast } = useToast();
+
+  const { mutate: undoSave } = useDatabaseMutation(
+    (database, { draft, observationId }: SavedDraft) =>
+      undoSaveDraft(database, draft, observationId),
+    { onSuccess: (_result, { draft }) => onUndone(draft), onError: showSaveError },
+  );
+
+  function confirmSave(observationId: string | null, { session, taxon }: QuickSaveRequest): void {
+    if (observationId === null) return;
+    const draft = { ...session.store.getState().draft, taxonId: null };
+    const message = taxon
+      ? t('capture.camera.saved', { name: getTaxonDisplayName(taxon, language).text })
+      : t('capture.camera.savedUnidentified');
+    showSaved(message, () => undoSave({ draft, observationId }));
+  }
+
+  const { mutate: saveDraft } = useDatabaseMutation(
+    (_database, { session }: QuickSaveRequest) => session.saveDraft(),
+    {
+      onSuccess: confirmSave,
+      onError: showSaveError,
+    },
+  );
+  const { mutate: keepDraft } = useDatabaseMutation(
+    (_database, { session }: QuickSaveRequest) => session.keepDraft(),
+    {
+      onSuccess: () =>
+        showToast({ message: t('capture.camera.keptWithoutPosition'), tone: 'info' }),
+      onError: showSaveError,
+    },
+  );
+
+  return (request) => {
+    request.session.updateDraft({ taxonId: request.taxon?.id ?? null });
+    if (request.session.store.getState().draft.sighting?.position) saveDraft(request);
+    else keepDraft(request);
+  };
+}

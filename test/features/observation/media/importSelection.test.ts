@@ -1,0 +1,112 @@
+import { createDraft } from '@/features/observation/draft/draft';
+import type { DraftSession } from '@/features/observation/draft/draftSession';
+import { importSelection } from '@/features/observation/media/importSelection';
+import { validateSelection } from '@/features/observation/media/validateSelection';
+import {
+  buildDraft,
+  createDraftFixture,
+  type DraftFixture,
+  getDraft,
+} from '@test/support/draftFixture';
+
+const EXIF = {
+  GPSLatitude: 46.5,
+  GPSLongitude: 8.1,
+  DateTimeOriginal: '2025:08:02 14:05:00',
+  OffsetTimeOriginal: '+02:00',
+};
+
+let fixture: DraftFixture;
+let session: DraftSession;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2026-06-14T07:12:00+02:00') });
+  fixture = await createDraftFixture();
+  session = fixture.registry.startSession(createDraft());
+});
+
+async function importFiles(files: Parameters<DraftFixture['mediaPicker']['createSelection']>[0]) {
+  const selection = await fixture.mediaPicker.createSelection(files);
+  return importSelection(fixture, session, validateSelection(selection, 20));
+}
+
+function readOriginals() {
+  return getDraft(session).media.map(({ fileUri }) => fixture.readMediaFile(fileUri));
+}
+
+test('a blank draft takes the first time and position in the selection', async () => {
+  await importFiles([{ kind: 'video' }, { exif: EXIF }]);
+
+  expect(getDraft(session).sighting).toMatchObject({
+    observedAt: '2025-08-02T14:05:00',
+    utcOffsetMinutes: 120,
+    position: { lat: 46.5, lon: 8.1, source: 'exif' },
+  });
+});
+
+test.each(['0000:00:00 00:00:00', '', undefined])(
+  'the date %p falls back to now, labelled so',
+  async (DateTimeOriginal) => {
+    await importFiles([{ exif: { DateTimeOriginal } }]);
+
+    expect(getDraft(session).sighting).toMatchObject({
+      observedAt: '2026-06-14T07:12:00',
+      isPhotoDateMissing: true,
+    });
+  },
+);
+
+test('an edited draft keeps its sighting, and the photo its own position', async () => {
+  const { sighting } = buildDraft();
+  session.updateDraft({ sighting });
+
+  await importFiles([{ exif: EXIF }]);
+
+  expect(getDraft(session)).toMatchObject({ sighting, media: [{ exifLat: 46.5, exifLon: 8.1 }] });
+});
+
+test('names an unreadable file and keeps the others in order', async () => {
+  const problems = await importFiles([
+    { content: 'first' },
+    { fileName: 'cut.jpg', content: 'corrupt' },
+    { content: 'last' },
+  ]);
+
+  expect(problems.unreadableFileNames).toEqual(['cut.jpg']);
+  expect(readOriginals()).toEqual(['first', 'last']);
+});
+
+test('leaves no copy of an unreadable file', async () => {
+  await importFiles([{ content: 'corrupt' }]);
+
+  expect(fixture.fileSystem.files.size).toBe(0);
+});
+
+test('refuses by name only a video that is longer than 60 whole seconds', async () => {
+  const problems = await importFiles([
+    { kind: 'video', fileName: 'capped.mov', durationMs: 60_070 },
+    { kind: 'video', fileName: 'long.mov', durationMs: 61_000 },
+  ]);
+
+  expect(problems.tooLongFileNames).toEqual(['long.mov']);
+  expect(readOriginals()).toEqual(['capped.mov']);
+});
+
+test('imports the first 20 of 21 items and reports the limit', async () => {
+  const problems = await importFiles(Array.from({ length: 21 }, () => ({})));
+
+  expect(problems.exceededLimit).toBe(20);
+  expect(readOriginals()).toHaveLength(20);
+});
+
+test('decodes one image at a time', async () => {
+  await importFiles([{}, {}, {}]);
+
+  expect(fixture.imageProcessor.stats).toEqual({ maxOpenImageCount: 1, openImageCount: 0 });
+});
+
+test('does not report a full disk as an unreadable file', async () => {
+  fixture.imageProcessor.decodePhoto.mockRejectedValue(new Error('ENOSPC'));
+
+  expect(await importFiles([{}])).toMatchObject({ isStorageFull: true, unreadableFileNames: [] });
+});
