@@ -1,10 +1,10 @@
-import { convertToWgs84 } from '@/core/coordinates/lv95';
 import type { LocationPermission, LocationService } from '@/services/location';
 
 import type { PreviewOptions } from '../previewOptions';
 import { createPreviewPermission } from './permission';
 
-const POSITION = convertToWgs84({ easting: 2_634_812, northing: 1_160_247 });
+/** On the Gurten, near several sightings of the sample notebook. */
+const POSITION = { lat: 46.91613, lon: 7.44702 };
 const FIX_INTERVAL_MS = 500;
 
 /** The accuracies of successive fixes, in metres. The last one repeats. */

@@ -12,6 +12,7 @@ import { useTheme } from '@/core/theme/ThemeProvider';
 import { motion } from '@/core/theme/tokens';
 import { TileCacheProvider } from '@/features/map/tiles/TileCacheProvider';
 import { DraftProvider } from '@/features/observation/draft/DraftProvider';
+import { PositionTrackerProvider } from '@/features/position/tracker/PositionTrackerProvider';
 
 /**
  * Modal routes are ordinary stack screens that slide up. A native modal would cover the overlay
@@ -36,14 +37,16 @@ export function RootLayout(): ReactNode {
       <NavigationThemeProvider value={navigationTheme}>
         <TileCacheProvider>
           <DraftProvider>
-            <OverlayProvider>
-              <Stack
-                screenOptions={({ route }) => ({
-                  headerShown: false,
-                  ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
-                })}
-              />
-            </OverlayProvider>
+            <PositionTrackerProvider>
+              <OverlayProvider>
+                <Stack
+                  screenOptions={({ route }) => ({
+                    headerShown: false,
+                    ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
+                  })}
+                />
+              </OverlayProvider>
+            </PositionTrackerProvider>
           </DraftProvider>
         </TileCacheProvider>
       </NavigationThemeProvider>

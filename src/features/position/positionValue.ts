@@ -52,6 +52,10 @@ export function setManualPosition<Value extends PositionValue>(
   return { ...value, position: createManualPosition(position), fixTimestamp: null };
 }
 
+export function restartSearch<Value extends PositionValue>(value: Value): Value {
+  return { ...value, searchStartedAt: Date.now() };
+}
+
 /** Returns `value` itself when the rules for automatic fixes reject `fix`. */
 export function applyFix<Value extends PositionValue>(
   value: Value,

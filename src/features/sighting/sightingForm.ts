@@ -91,9 +91,3 @@ export function needsPositionConfirmation(value: SightingFormValue): boolean {
   const { fixTimestamp } = value;
   return fixTimestamp !== null && Math.abs(getEpochMs(value) - fixTimestamp) > MAX_FIX_OFFSET_MS;
 }
-
-/** Records the user's answer that the position applies at the sighting's time. */
-export function confirmPosition(value: SightingFormValue): SightingFormValue {
-  const fixTimestamp = value.position?.source === 'gps' ? getEpochMs(value) : null;
-  return { ...value, fixTimestamp, searchStartedAt: null };
-}

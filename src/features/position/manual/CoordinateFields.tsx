@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FieldError } from '@/components/form/FieldError';
@@ -26,12 +26,18 @@ const MIN_FIELD_WIDTH = 130;
 interface CoordinateFieldsProps {
   values: ManualPositionValues;
   onChange: (values: ManualPositionValues) => void;
+  focusedName: CoordinateFieldName | null;
+  onFocusChange: (name: CoordinateFieldName | null) => void;
 }
 
-export function CoordinateFields({ values, onChange }: CoordinateFieldsProps): ReactNode {
+export function CoordinateFields({
+  values,
+  onChange,
+  focusedName,
+  onFocusChange,
+}: CoordinateFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const [focusedName, setFocusedName] = useState<CoordinateFieldName | null>(null);
 
   const fields = FIELD_NAMES[values.format].map((name) => {
     const isTyping = name === focusedName && isPartialInput(values.format, values[name]);
@@ -52,7 +58,7 @@ export function CoordinateFields({ values, onChange }: CoordinateFieldsProps): R
   }
 
   function handleBlur(name: CoordinateFieldName): void {
-    setFocusedName((currentName) => (currentName === name ? null : currentName));
+    if (name === focusedName) onFocusChange(null);
     const splitValues = splitPair(name, values[name]);
     if (splitValues) onChange(splitValues);
   }
@@ -83,7 +89,7 @@ export function CoordinateFields({ values, onChange }: CoordinateFieldsProps): R
             returnKeyType="done"
             selectTextOnFocus
             onChangeText={(text) => handleChangeText(name, text)}
-            onFocus={() => setFocusedName(name)}
+            onFocus={() => onFocusChange(name)}
             onBlur={() => handleBlur(name)}
             style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
           />

@@ -1,4 +1,5 @@
 import type { CoordinateError } from '@/core/coordinates/coordinateError';
+import { getDistanceM } from '@/core/coordinates/distance';
 import { formatPosition } from '@/core/coordinates/formatPosition';
 import {
   parseEasting,
@@ -104,6 +105,16 @@ export function getFieldError(
 
   const fieldsResult = parseFields(values);
   return !fieldsResult.ok && fieldsResult.error === rangeError ? rangeError : null;
+}
+
+/** A change of format alone is no input. */
+export function hasUnsavedInput(
+  values: ManualPositionValues,
+  initialPosition: Position | null,
+): boolean {
+  const position = readPosition(values);
+  if (position && initialPosition) return getDistanceM(position, initialPosition) > 0;
+  return FIELD_NAMES[values.format].some((name) => values[name] !== '');
 }
 
 /** True for text that further typing can make valid, such as `-`, `46.` and `2 63`. */

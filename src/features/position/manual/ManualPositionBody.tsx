@@ -1,0 +1,84 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { type ReactNode, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { PickerMap } from '@/features/map/PickerMap';
+import type { LocationFix } from '@/types/position';
+
+import { PositionBanner } from '../PositionBanner';
+import { isLocationBlocked } from '../tracker/watchLocation';
+import { useCurrentPosition } from '../useCurrentPosition';
+import { CoordinateFields } from './CoordinateFields';
+import {
+  type CoordinateFieldName,
+  createManualValues,
+  type ManualPositionValues,
+  readPosition,
+} from './manualPositionForm';
+
+interface ManualPositionBodyProps {
+  values: ManualPositionValues;
+  onChange: (values: ManualPositionValues) => void;
+  onSelectFix?: (fix: LocationFix) => void;
+}
+
+export function ManualPositionBody({
+  values,
+  onChange,
+  onSelectFix,
+}: ManualPositionBodyProps): ReactNode {
+  const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isLocateRequested, setIsLocateRequested] = useState(false);
+  const { access, fix } = useCurrentPosition(isLocateRequested);
+  const [focusedName, setFocusedName] = useState<CoordinateFieldName | null>(null);
+
+  /** The fields lie below the map, which is the part that the keyboard cuts off. */
+  function revealFields(): void {
+    if (focusedName) scrollViewRef.current?.scrollToEnd();
+  }
+
+  return (
+    <ScrollBody ref={scrollViewRef} onLayout={revealFields}>
+      {isLocationBlocked(access) && <PositionBanner notice={access} />}
+      <Card style={styles.map}>
+        <PickerMap
+          position={readPosition(values)}
+          onChange={(position) => onChange(createManualValues(position, values.format))}
+          userPosition={fix}
+          isLocating={isLocateRequested && fix === null && !isLocationBlocked(access)}
+          onLocate={isLocationBlocked(access) ? undefined : () => setIsLocateRequested(true)}
+        />
+      </Card>
+      <CoordinateFields
+        focusedName={focusedName}
+        onFocusChange={setFocusedName}
+        values={values}
+        onChange={onChange}
+      />
+      <AppText variant="secondary" color="onSurfaceVariant">
+        {t('position.manual.hint')}
+      </AppText>
+      {fix && onSelectFix && (
+        <Button
+          variant="text"
+          size="small"
+          icon={LocateFixed}
+          label={t('position.useCurrent')}
+          onPress={() => onSelectFix(fix)}
+          style={styles.link}
+        />
+      )}
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, minHeight: 200 },
+  link: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+
+import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
+import { addSighting, deleteSighting, updateSighting } from '@/db/sightings/sightingWrites';
+import type { SightingInput } from '@/types/sighting';
+
+interface SaveSightingOptions {
+  observationId: string;
+  /** The sighting to update; undefined adds one. */
+  sightingId: string | undefined;
+  onSaved: () => void;
+}
+
+interface SaveSighting {
+  saveSighting: (input: SightingInput) => void;
+  isSaving: boolean;
+}
+
+export function useSaveSighting({
+  observationId,
+  sightingId,
+  onSaved,
+}: SaveSightingOptions): SaveSighting {
+  const { t } = useTranslation();
+  const { showSaved, showSaveError } = useSaveFeedback();
+  // `isPending` changes only with the next render, which a second tap can precede.
+  const isSubmittedRef = useRef(false);
+
+  const undoMutation = useDatabaseMutation(deleteSighting, { onError: showSaveError });
+  const saveMutation = useDatabaseMutation(
+    async (database, input: SightingInput) => {
+      if (sightingId === undefined) return addSighting(database, observationId, input);
+      await updateSighting(database, sightingId, input);
+      return null;
+    },
+    {
+      onSuccess: (addedId) => {
+        showSaved(t('sighting.saved'), addedId ? () => undoMutation.mutate(addedId) : undefined);
+        onSaved();
+      },
+      onError: (error) => {
+        isSubmittedRef.current = false;
+        showSaveError(error);
+      },
+    },
+  );
+
+  function saveSighting(input: SightingInput): void {
+    if (isSubmittedRef.current) return;
+    isSubmittedRef.current = true;
+    saveMutation.mutate(input);
+  }
+
+  return { saveSighting, isSaving: saveMutation.isPending };
+}
