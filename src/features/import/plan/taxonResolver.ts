@@ -1,0 +1,93 @@
+import { groupByKey } from '@/core/collections/groupByKey';
+import { resolveLineage } from '@/core/taxonomy/resolveLineage';
+import { createTaxonIndex } from '@/core/taxonomy/taxonIndex';
+import { HYPHENS, transliterateText } from '@/core/text/foldText';
+import type { LocalizedNames, Taxon } from '@/types/taxon';
+
+import type { Identification } from '../rows/importRecord';
+
+/** The name is the same in every language, so that later imports find the root again. */
+const UNPLACED_ROOT_NAME = 'Unplaced';
+const UNPLACED_COMMON_NAMES: LocalizedNames = {
+  de: 'Nicht eingeordnet',
+  fr: 'Non classés',
+  it: 'Non classificati',
+};
+
+export interface Placement {
+  taxon: Taxon | null;
+  isUnplaced: boolean;
+}
+
+interface TaxonResolver {
+  resolveTaxon: (identification: Identification) => Placement;
+  /** The taxa that `resolveTaxon` has added so far, parents first. */
+  createdTaxa: Taxon[];
+}
+
+export function createTaxonResolver(taxa: readonly Taxon[]): TaxonResolver {
+  const index = createTaxonIndex(taxa);
+  const findByCommonName = createCommonNameLookup(taxa);
+  const createdTaxa: Taxon[] = [];
+  // Rows with the same names share one `lineage` array.
+  const placements = new Map<Identification['lineage'], Placement>();
+
+  function findOrCreateTaxon({
+    scientificName,
+    commonNames,
+    lineage,
+  }: Identification): Taxon | null {
+    const taxonName = lineage.at(-1)?.name ?? '';
+    // A column of scientific names often holds a few common names too.
+    if (scientificName === null || index.findByName(taxonName).length === 0) {
+      const namedTaxon = findByCommonName(scientificName ?? commonNames[0] ?? '');
+      if (namedTaxon && lineage[0]?.rank !== 'kingdom') return namedTaxon;
+    }
+    if (lineage.length === 0) return null;
+
+    const resolved = resolveLineage(index, lineage, UNPLACED_ROOT_NAME);
+    for (const taxon of resolved.createdTaxa) {
+      createdTaxa.push(
+        isUnplacedRoot(taxon) ? { ...taxon, commonNames: UNPLACED_COMMON_NAMES } : taxon,
+      );
+    }
+    return resolved.taxon;
+  }
+
+  function resolveTaxon(identification: Identification): Placement {
+    let placement = placements.get(identification.lineage);
+    if (!placement) {
+      const taxon = findOrCreateTaxon(identification);
+      placement = { taxon, isUnplaced: index.getPath(taxon?.id ?? null).some(isUnplacedRoot) };
+      placements.set(identification.lineage, placement);
+    }
+    return placement;
+  }
+
+  return { resolveTaxon, createdTaxa };
+}
+
+function isUnplacedRoot({ parentId, name }: Taxon): boolean {
+  return parentId === null && name === UNPLACED_ROOT_NAME;
+}
+
+/** The lookup returns null for a name that several taxa have, unless only one is a species. */
+function createCommonNameLookup(taxa: readonly Taxon[]): (name: string) => Taxon | null {
+  const entries = taxa.flatMap((taxon) =>
+    Object.values(taxon.commonNames).map((name) => ({ name, taxon })),
+  );
+  const entriesByKey = groupByKey(entries, ({ name }) => createCommonNameKey(name));
+
+  return (name) => {
+    const matches = [
+      ...new Set(entriesByKey.get(createCommonNameKey(name))?.map(({ taxon }) => taxon)),
+    ];
+    const [match, otherMatch] =
+      matches.length > 1 ? matches.filter(({ rank }) => rank === 'species') : matches;
+    return match && !otherMatch ? match : null;
+  };
+}
+
+export function createCommonNameKey(name: string): string {
+  return transliterateText(name).replace(HYPHENS, '').replace(/ /g, '');
+}

@@ -1,0 +1,58 @@
+import { validate as isUuid } from 'uuid';
+
+import type { DateOrder } from '../table/fields';
+import { createFieldReader, type Layout } from '../table/layout';
+import { hasContent, type Row } from '../table/readRows';
+import { createRowKey } from './importKey';
+import {
+  type ImportRecord,
+  isRowProblem,
+  type RecordOrigin,
+  type RowProblem,
+} from './importRecord';
+import { createIdentificationReader } from './readIdentification';
+import { readExportedText, readSighting, type RowContent } from './readSighting';
+
+/** The parser numbers rows that have the same key, so it must see each row once, in file order. */
+export function createRowParser(
+  layout: Layout,
+  dateOrder: DateOrder,
+): (row: Row) => ImportRecord | RowProblem {
+  const readIdentification = createIdentificationReader(layout);
+  const occurrenceCounts = new Map<string, number>();
+
+  return ({ cells, line, hasStrayQuote }) => {
+    if (hasStrayQuote) return { reason: 'strayQuote' };
+    // An unquoted delimiter shifts the cells after it: `46,95,7,44` would be read as 46° N, 95° E.
+    if (cells.slice(layout.columnNames.length).some(hasContent)) return { reason: 'extraCells' };
+
+    const readField = createFieldReader(layout, cells);
+    const content = { layout, cells, readField };
+    const sighting = readSighting(content, dateOrder);
+    if (isRowProblem(sighting)) return sighting;
+
+    const identification = readIdentification(readField);
+    const rowKey = createRowKey(layout.format, readField('sourceId'), sighting, identification);
+    const occurrenceIndex = occurrenceCounts.get(rowKey) ?? 0;
+    occurrenceCounts.set(rowKey, occurrenceIndex + 1);
+
+    return {
+      ...sighting,
+      ...identification,
+      line,
+      importKey: occurrenceIndex === 0 ? rowKey : `${occurrenceIndex}:${rowKey}`,
+      origin: layout.format?.id === 'dryas' ? readOrigin(content, occurrenceIndex) : null,
+    };
+  };
+}
+
+function readOrigin(content: RowContent, occurrenceIndex: number): RecordOrigin {
+  const sightingId = content.readField('sourceId');
+  const observationId = content.readField('observationId');
+  return {
+    // A row that was copied in a spreadsheet repeats the id of its original.
+    sightingId: occurrenceIndex === 0 && isUuid(sightingId) ? sightingId : null,
+    observationId: isUuid(observationId) ? observationId : null,
+    observationNotes: readExportedText(content, 'observationNotes'),
+  };
+}

@@ -1,0 +1,48 @@
+const WORD = /^[a-zë]{2,}$/i;
+/** A stray digit or punctuation mark after the epithet is a typing error. */
+const EPITHET = /^([a-zë][a-zë-]*[a-zë])[\d.,;]*$/i;
+const LATIN_ENDING = /(?:a|ae|i|o|um|us|is|es|as|ns|os|ps|x|or|er|on|ale|are|ense|tre)$/i;
+const HYBRID_SIGN = /^[x×]$/i;
+/** These words replace the epithet, or cast doubt on it. */
+const UNDETERMINED = /^(?:spp?|spec|species|indet|cf|aff|nr|sect|subg|subgen|gen|hybride?)\.?\d*$/i;
+const AUTHOR_PARTICLE = /^(?:de|van|von|du|la|le)$/;
+const SUBGENUS = /^(\S+) \([A-Z][a-z]+\)(?= [a-z])/;
+
+/**
+ * Reduces a name to the species or the group that it certainly denotes, in the form that
+ * `inferLineage` reads: `Motacilla alba alba / yarrellii` becomes `Motacilla alba`, and
+ * `Empidonax alnorum/traillii` becomes `Empidonax sp.`. Other text is returned unchanged.
+ */
+export function reduceScientificName(name: string): string {
+  const [firstWord = '', secondWord = '', thirdWord = ''] = name
+    .replace(SUBGENUS, '$1')
+    .replace(/[/×]/g, ' $& ')
+    .trim()
+    .split(/[\s_]+/);
+  if (!WORD.test(firstWord) || secondWord === '/') return name;
+
+  const genus = firstWord.charAt(0).toUpperCase() + firstWord.slice(1).toLowerCase();
+  if (UNDETERMINED.test(secondWord)) return `${genus} sp.`;
+  if (HYBRID_SIGN.test(secondWord)) {
+    return /^[a-zë-]+$/.test(thirdWord) ? `${genus} × ${thirdWord}` : name;
+  }
+
+  const epithet = readEpithet(secondWord, thirdWord);
+  if (epithet === null) return genus;
+  const isPairOrHybrid = thirdWord === '/' || HYBRID_SIGN.test(thirdWord);
+  return isPairOrHybrid ? `${genus} sp.` : `${genus} ${epithet}`;
+}
+
+/** Tells `Parus major` from `Great tit` well enough to suggest a column mapping. */
+export function isLikelyBinomial(name: string): boolean {
+  const [, epithet = ''] = reduceScientificName(name).split(' ');
+  return epithet === 'sp.' || LATIN_ENDING.test(epithet);
+}
+
+function readEpithet(word: string, nextWord: string): string | null {
+  const [, epithet] = EPITHET.exec(word) ?? [];
+  if (!epithet || AUTHOR_PARTICLE.test(epithet)) return null;
+  if (epithet === epithet.toLowerCase()) return epithet;
+  // A capitalized word is an author (`Bombus Latreille`) unless it is Latin (`Erica Carnea`).
+  return nextWord === '' && LATIN_ENDING.test(word) ? epithet.toLowerCase() : null;
+}

@@ -1,0 +1,44 @@
+/** Groups: hour, minute, second, A or P, zone. */
+const TIME_PATTERN =
+  /^(\d{1,2})(?:[:.h](\d{2})(?::(\d{2})(?:[.,]\d+)?)?|(?= ?(?:[ap]\.?m|h|uhr)))(?: ?(?:([ap])\.?m\.?|h|uhr))? ?(z|utc|gmt|[+-]\d{2}(?::?\d{2})?|[a-z]{2,3}t)?$/;
+const TIME_RANGE = /^(\d{1,2}:\d{2}) ?[-–/] ?\d{1,2}:\d{2}$/;
+
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
+export interface TimeOfDay {
+  hour: number;
+  minute: number;
+  second: number;
+  utcOffsetMinutes: number | null;
+}
+
+/** Reads `16:05`, `4:05 PM`, `16h05`, `16.05 Uhr` and `16:05:30+02:00`. */
+export function parseTimeText(text: string): TimeOfDay | null {
+  const match = TIME_PATTERN.exec(text.toLowerCase().replace(/\s+/g, ' '));
+  if (!match) return null;
+  const hour = convertTo24Hours(Number(match[1]), match[4]);
+  const minute = Number(match[2] ?? 0);
+  const second = Number(match[3] ?? 0);
+  if (hour > 23 || minute > 59 || second > 59) return null;
+  return { hour, minute, second, utcOffsetMinutes: parseUtcOffset(match[5]) };
+}
+
+/** In a time column, `10:00-11:00` is a period, which counts as its start, and not a UTC offset. */
+export function parseTimeCell(text: string): TimeOfDay | null {
+  return text === '' ? null : parseTimeText(TIME_RANGE.exec(text)?.[1] ?? text);
+}
+
+function convertTo24Hours(hour: number, meridiem: string | undefined): number {
+  if (meridiem === undefined || hour > 12) return hour;
+  return (hour % 12) + (meridiem === 'p' ? 12 : 0);
+}
+
+/** An abbreviation such as CST gives null, because several zones share it. */
+function parseUtcOffset(zone: string | undefined): number | null {
+  if (zone === undefined) return null;
+  if (/^(z|utc|gmt|[+-][0:]+)$/.test(zone)) return 0;
+  const [, sign, hours, minutes] = /^([+-])(\d{2}):?(\d{2})?$/.exec(zone) ?? [];
+  const offsetMinutes = Number(hours) * 60 + Number(minutes ?? 0);
+  if (!sign || offsetMinutes > MAX_UTC_OFFSET_MINUTES) return null;
+  return sign === '-' ? -offsetMinutes : offsetMinutes;
+}

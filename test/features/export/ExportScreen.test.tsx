@@ -1,0 +1,55 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { FakeServices } from '@test/fakes/createFakeServices';
+import { createTestDatabase } from '@test/support/createTestDatabase';
+import { insertObservation } from '@test/support/factories';
+import { renderApp } from '@test/support/renderApp';
+
+async function openExport(url = '/export') {
+  const database = await createTestDatabase();
+  await insertObservation(database, { taxonName: 'Vulpes vulpes', sightings: [{}, {}] });
+  await insertObservation(database, { taxonName: 'Aves' });
+  const app = await renderApp({ url, database });
+  await screen.findByRole('button', { name: 'Share file' });
+  return app;
+}
+
+async function readSharedText({ sharing, fileSystem }: FakeServices) {
+  await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
+  return Buffer.from(await fileSystem.readBytes(sharing.shareFile.mock.calls[0][0])).toString();
+}
+
+it('shares the sightings that the route parameters select', async () => {
+  const { user, services } = await openExport('/export?text=vulpes');
+  await user.press(screen.getByRole('button', { name: 'Share file' }));
+  expect((await readSharedText(services)).match(/HumanObservation,[^,]+/g)).toEqual([
+    'HumanObservation,Vulpes vulpes',
+    'HumanObservation,Vulpes vulpes',
+  ]);
+});
+
+it('rounds the positions when the grid is chosen', async () => {
+  const { user, services } = await openExport();
+  await user.press(screen.getByRole('radio', { name: /Rounded to a 5 km grid/ }));
+  await user.press(screen.getByRole('button', { name: 'Share file' }));
+  expect(await readSharedText(services)).not.toContain('46.951,7.439');
+});
+
+it('names the file that it saved to a directory', async () => {
+  const { user } = await openExport();
+  await user.press(screen.getByRole('radio', { name: /GPX waypoints/ }));
+  await user.press(screen.getByRole('button', { name: 'Save to a folder' }));
+  expect(await screen.findByText(/^Saved as dryas-2026-06-14-\d{6}\.gpx$/)).toBeOnTheScreen();
+});
+
+it('explains a full disk', async () => {
+  const { user, services } = await openExport();
+  services.fileSystem.availableBytes = 0;
+  await user.press(screen.getByRole('button', { name: 'Share file' }));
+  expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();
+});
+
+it('says that an empty notebook has nothing to export', async () => {
+  await renderApp({ url: '/export' });
+  expect(await screen.findByText('Nothing to export')).toBeOnTheScreen();
+});
