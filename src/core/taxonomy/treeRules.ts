@@ -61,9 +61,6 @@ export function isRanked({ rank }: { rank: Rank }): boolean {
   return rank !== 'other';
 }
 
-/** The usual rank of a child of the last taxon of `parentPath`. */
-export function suggestChildRank(parentPath: readonly TaxonSummary[]): Rank {
-  const ancestor = parentPath.findLast(isRanked);
-  if (!ancestor) return parentPath.length === 0 ? 'kingdom' : 'other';
-  return RANKS[RANKS.indexOf(ancestor.rank) + 1] ?? 'other';
+export function suggestChildRank(parentRank: Rank): Rank {
+  return RANKS[RANKS.indexOf(parentRank) + 1] ?? 'other';
 }

@@ -1,6 +1,6 @@
 import { and, eq, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
-import { groupByKey } from '@/core/collections/groupByKey';
+import { sortParentsFirst } from '@/core/taxonomy/sortParentsFirst';
 import { createTaxonIndex, type TaxonIndex } from '@/core/taxonomy/taxonIndex';
 import { createNameKey } from '@/core/text/nameKey';
 import type { Taxon } from '@/types/taxon';
@@ -44,12 +44,7 @@ export async function getTaxon(database: Database, taxonId: string): Promise<Tax
 
 /** Returns every taxon, parents before children. */
 export async function listTaxa(database: Database): Promise<Taxon[]> {
-  const taxaByParent = groupByKey(await selectTaxa(database), (taxon) => taxon.parentId);
-  const queue = taxaByParent.get(null) ?? [];
-  for (const parent of queue) {
-    for (const child of taxaByParent.get(parent.id) ?? []) queue.push(child);
-  }
-  return queue;
+  return sortParentsFirst(await selectTaxa(database));
 }
 
 /** From the root to `taxonId`, inclusive. Empty when `taxonId` is null or does not exist. */

@@ -13,6 +13,7 @@ import type { Taxon } from '@/types/taxon';
 import type { Database } from '../database';
 import { observations, taxa } from '../schema';
 import { createTaxonKeys, insertTaxa } from './insertTaxa';
+import { getTaxonContents } from './taxonContents';
 import {
   findChildByName,
   getTaxon,
@@ -20,7 +21,6 @@ import {
   listCollidingChildren,
   listRankedDescendants,
 } from './taxonQueries';
-import { getTaxonContents } from './treeNodes';
 
 // An edit that would violate a tree rule rejects with a TreeRuleError and changes nothing.
 

@@ -1,4 +1,3 @@
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -12,7 +11,7 @@ import { getTaxonDisplayName, isItalicRank } from '@/core/observation/displayNam
 import type { Taxon } from '@/types/taxon';
 
 import { getGroupIcon } from '../getGroupIcon';
-import { ExistingTaxonPicker } from '../picker/ExistingTaxonPicker';
+import { ParentPicker } from '../picker/ParentPicker';
 import type { ParentSelection } from './useParentSelection';
 
 interface ParentFieldProps {
@@ -74,11 +73,9 @@ export function ParentField({ selection, error }: ParentFieldProps): ReactNode {
           />
         </ListGroup>
       )}
-      <ExistingTaxonPicker
+      <ParentPicker
         visible={isPickerOpen}
         title={label}
-        clearLabel={t('taxonomy.topLevel')}
-        clearIcon={ArrowUpToLine}
         value={parentId}
         onChange={(taxon) => setParentId(taxon?.id ?? null)}
         onClose={() => setIsPickerOpen(false)}

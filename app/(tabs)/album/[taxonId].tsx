@@ -1,0 +1,1 @@
+export { AlbumTaxonScreen as default } from '@/features/album/AlbumScreen';

@@ -1,0 +1,1 @@
+export { UnidentifiedScreen as default } from '@/features/album/UnidentifiedScreen';

@@ -1,0 +1,1 @@
+export { TreeEditorScreen as default } from '@/features/taxonomy/tree/TreeEditorScreen';

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { PhotoTile } from '@/components/PhotoTile';
+import { Thumbnail } from '@/components/Thumbnail';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { getTaxonDisplayName } from '@/core/observation/displayName';
+import type { AlbumChild } from '@/db/album/albumQueries';
+import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { TaxonCaption } from '@/features/taxonomy/TaxonCaption';
+import { useMediaUri } from '@/services/useMediaUri';
+import type { TaxonSummary } from '@/types/taxon';
+
+import { useAlbumNavigation } from './useAlbumNavigation';
+
+const COVER_ASPECT_RATIO = 5 / 3;
+
+interface AlbumChildItemProps {
+  child: AlbumChild;
+  parentPath: readonly TaxonSummary[];
+}
+
+/** A tile with a cover for a recorded taxon, and a list row for any other. */
+export function AlbumChildItem({ child, parentPath }: AlbumChildItemProps): ReactNode {
+  const { t, language, formatNumber } = useTranslation();
+  const { openChild } = useAlbumNavigation();
+  const coverUri = useMediaUri(child.coverThumbUri);
+  const { text, isItalic } = getTaxonDisplayName(child, language);
+  const icon = getGroupIcon([...parentPath, child].map(({ name }) => name));
+  const count = child.observationCount;
+
+  const itemProps = {
+    title: <AppText scientific={isItalic}>{text}</AppText>,
+    subtitle: <TaxonCaption taxon={child} />,
+    accessibilityLabel: `${text}, ${t('common.observationCount', { count })}`,
+    onPress: () => openChild(child.id),
+  };
+
+  if (count === 0) {
+    return (
+      <ListRow
+        {...itemProps}
+        leading={<Thumbnail uri={null} fallbackIcon={icon} />}
+        value={formatNumber(count)}
+        showChevron
+      />
+    );
+  }
+  return (
+    <PhotoTile
+      {...itemProps}
+      uri={coverUri}
+      fallbackIcon={icon}
+      aspectRatio={COVER_ASPECT_RATIO}
+      trailing={<Badge label={formatNumber(count)} />}
+    />
+  );
+}
