@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { HighlightedText } from '@/components/HighlightedText';
+import { ListRow } from '@/components/ListRow';
+import { Thumbnail } from '@/components/Thumbnail';
+import { useDateFormatter } from '@/core/datetime/useDateFormatter';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { useObservationName } from '@/core/observation/useObservationName';
+import { findMatchRanges } from '@/core/text/findMatchRanges';
+import { useMediaUri } from '@/services/useMediaUri';
+import type { ObservationSummary } from '@/types/observation';
+
+interface ObservationPickerRowProps {
+  observation: ObservationSummary;
+  searchText: string;
+  onPress: () => void;
+}
+
+export function ObservationPickerRow({
+  observation,
+  searchText,
+  onPress,
+}: ObservationPickerRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatRecent } = useDateFormatter();
+  const getObservationName = useObservationName();
+  const thumbnailUri = useMediaUri(observation.coverThumbUri);
+  const { text, isItalic } = getObservationName(observation);
+  const countText = t('common.sightingCount', { count: observation.sightingCount });
+
+  return (
+    <ListRow
+      leading={<Thumbnail uri={thumbnailUri} />}
+      title={
+        <HighlightedText
+          text={text}
+          ranges={findMatchRanges(text, searchText)}
+          scientific={isItalic}
+        />
+      }
+      subtitle={`${formatRecent(observation.lastObservedAt)} · ${countText}`}
+      onPress={onPress}
+    />
+  );
+}
