@@ -27,6 +27,11 @@ export function createPreviewServices(): Services {
     appVersion: appConfig.expo.version,
     openSqlDriver: () => openNotebook(options.notebook, fileSystem),
     getDeviceLocales: getLocales,
+    appearance: {
+      setNativeTheme: (theme) => {
+        document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+      },
+    },
     appState: {
       isForeground: () => !document.hidden,
       subscribe: (onChange) => {

@@ -1,5 +1,6 @@
 import type { DeviceLocale } from '@/core/i18n/resolveLocale';
 
+import type { Appearance } from './appearance';
 import type { AppState } from './appState';
 import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
@@ -26,6 +27,7 @@ export interface Services {
   appVersion: string;
   openSqlDriver: () => Promise<SqlDriver>;
   getDeviceLocales: () => DeviceLocale[];
+  appearance: Appearance;
   appState: AppState;
   camera: Camera;
   clipboard: Clipboard;

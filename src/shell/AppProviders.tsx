@@ -25,6 +25,10 @@ export function AppProviders({ services, settingsStore, children }: AppProviders
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = theme === 'system' ? systemColorScheme : theme;
 
+  useEffect(() => {
+    services.appearance.setNativeTheme(theme);
+  }, [services, theme]);
+
   return (
     <ServicesContext value={services}>
       <SettingsStoreContext value={settingsStore}>

@@ -25,6 +25,7 @@ export function createFakeServices(fileSystem = createFakeFileSystem()) {
     appVersion: '1.2.3',
     openSqlDriver: async () => createNodeSqlDriver(),
     getDeviceLocales: () => [{ languageCode: 'en', regionCode: 'GB' }],
+    appearance: { setNativeTheme: jest.fn() },
     appState: createFakeAppState(),
     camera: createFakeCamera(fileSystem),
     clipboard: { copyText: createAsyncSpy() },

@@ -1,4 +1,5 @@
 import type { PluralMessage } from './defineMessages';
+import { about } from './locales/about';
 import { album } from './locales/album';
 import { backup } from './locales/backup';
 import { batchImport } from './locales/batchImport';
@@ -15,15 +16,18 @@ import { importRecords } from './locales/importRecords';
 import { lookup } from './locales/lookup';
 import { map } from './locales/map';
 import { position } from './locales/position';
+import { privacy } from './locales/privacy';
 import { quickRecord } from './locales/quickRecord';
 import { repair } from './locales/repair';
 import { search } from './locales/search';
 import { settings } from './locales/settings';
 import { shell } from './locales/shell';
 import { sighting } from './locales/sighting';
+import { storage } from './locales/storage';
 import { taxonomy } from './locales/taxonomy';
 
 export const namespaces = {
+  about,
   album,
   backup,
   batchImport,
@@ -40,12 +44,14 @@ export const namespaces = {
   lookup,
   map,
   position,
+  privacy,
   quickRecord,
   repair,
   search,
   settings,
   shell,
   sighting,
+  storage,
   taxonomy,
 };
 

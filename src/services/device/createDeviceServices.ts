@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 
 import type { Services } from '../services';
+import { createDeviceAppearance } from './appearance';
 import { APP_VERSION } from './appInfo';
 import { createDeviceAppState } from './appState';
 import { createDeviceCamera } from './camera';
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     openSqlDriver: openDeviceSqlDriver,
     getDeviceLocales: getLocales,
     keyValueStorage: AsyncStorage,
+    appearance: createDeviceAppearance(),
     appState: createDeviceAppState(),
     camera: createDeviceCamera(),
     clipboard: createDeviceClipboard(),
