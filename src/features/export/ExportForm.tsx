@@ -9,12 +9,12 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { ChoiceList } from '@/components/form/ChoiceList';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import type { OutputDestination } from '@/services/outputFile';
 
-import { ChoiceList } from './ChoiceList';
 import type { ExportOptions } from './exportSightings';
 
 const FORMATS = [

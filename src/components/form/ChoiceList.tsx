@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { IconComponent } from '@/components/Icon';
-import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
-import { SectionLabel } from '@/components/SectionLabel';
-import { Touchable } from '@/components/Touchable';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
+
+import type { IconComponent } from '../Icon';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { SectionLabel } from '../SectionLabel';
+import { Touchable } from '../Touchable';
 
 interface ChoiceListProps<Value> {
   label: string;
