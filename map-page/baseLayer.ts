@@ -4,10 +4,10 @@ import { TILE_PROVIDERS } from '@/features/map/tiles/tileProviders';
 import type { BaseMap } from '@/types/settings';
 
 import { postEvent } from './bridge';
-import type { Bounds } from './geometry';
 import type { TileRequests } from './tileRequests';
 
-export const SWITZERLAND: Bounds = { south: 45.8, west: 5.93, north: 47.83, east: 10.52 };
+/** The bounding box of Switzerland. */
+export const SWISS_COVERAGE = L.latLngBounds([45.8, 5.93], [47.83, 10.52]);
 
 /** swisstopo answers 400 for a tile outside this grid. */
 const SWISS_TILE_GRID = L.latLngBounds([44.312, 3.894], [48.704, 13.651]);
@@ -37,9 +37,7 @@ class MessageTileLayer extends L.GridLayer {
 }
 
 function isInSwissCoverage(map: L.Map): boolean {
-  const { south, west, north, east } = SWITZERLAND;
-  const bounds = L.latLngBounds([south, west], [north, east]);
-  return map.getZoom() >= SWISS_MIN_ZOOM && bounds.contains(map.getCenter());
+  return map.getZoom() >= SWISS_MIN_ZOOM && SWISS_COVERAGE.contains(map.getCenter());
 }
 
 interface BaseLayer {

@@ -9,7 +9,7 @@ import {
   parsePins,
 } from '@/features/map/page/protocol';
 
-import { createBaseLayer, SWITZERLAND } from './baseLayer';
+import { createBaseLayer, SWISS_COVERAGE } from './baseLayer';
 import { postEvent, subscribeToCommands } from './bridge';
 import { createCamera } from './camera';
 import { convertToPosition, getEnclosingBounds } from './geometry';
@@ -28,8 +28,8 @@ const markerRemovers = new Map<MarkerKind, () => void>();
 
 const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 const map = L.map('map', {
-  center: [0, 0],
-  zoom: 0,
+  center: SWISS_COVERAGE.getCenter(),
+  zoom: 7,
   minZoom: 0,
   maxZoom: MAX_ZOOM,
   zoomSnap: 0.5,
@@ -112,7 +112,6 @@ function handleCommand(command: MapCommand): void {
 }
 
 L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
-camera.fitBounds(SWITZERLAND);
 map.on('click', ({ latlng }) => pickPosition(latlng));
 map.on('moveend', () => {
   const viewport = { center: convertToPosition(map.getCenter()), zoom: map.getZoom() };

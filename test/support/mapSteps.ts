@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import {
   type MapCommand,
@@ -44,4 +44,8 @@ export function getMapMarker(services: FakeServices, kind: MarkerKind = 'positio
 export function getMapPins(services: FakeServices) {
   const command = listMapCommands(services, 'setPins').at(-1);
   return command ? parsePins(command.pinsJson) : [];
+}
+
+export function waitForMapPins(services: FakeServices, expectedCount: number) {
+  return waitFor(() => expect(getMapPins(services)).toHaveLength(expectedCount));
 }

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { SelectField } from '@/components/form/SelectField';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { sizes, spacing } from '@/core/theme/tokens';
+import type { MonthCount } from '@/db/distribution/monthCounts';
+import type { Period } from '@/db/distribution/pinQueries';
+import { MonthChart } from '@/features/map/chart/MonthChart';
+import { sumByMonth } from '@/features/map/chart/sumByMonth';
+import type { ObservationFilter } from '@/types/observation';
+
+import { useChartSummary } from './useChartSummary';
+
+const ALL_YEARS = 'all';
+
+/** In a lower portrait window, the large chart would leave too little room for the map. */
+const MIN_HEIGHT_FOR_LARGE_CHART = 700;
+
+interface ChartPanelProps {
+  filter: ObservationFilter;
+  monthCounts: readonly MonthCount[];
+  period: Period;
+  onChangePeriod: (period: Period) => void;
+}
+
+export function ChartPanel({
+  filter,
+  monthCounts,
+  period,
+  onChangePeriod,
+}: ChartPanelProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const counts = sumByMonth(monthCounts, period.year);
+  const summary = useChartSummary(filter, period, counts);
+  const years = [...new Set(monthCounts.map(({ year }) => year))].reverse();
+
+  return (
+    <View style={styles.panel}>
+      <SectionHeader
+        title={t('distribution.chartTitle')}
+        trailing={
+          <SelectField
+            variant="chip"
+            label={t('distribution.year')}
+            options={[
+              { value: ALL_YEARS, label: t('distribution.allYears') },
+              ...years.map((year) => ({ value: year, label: year })),
+            ]}
+            value={period.year ?? ALL_YEARS}
+            onChange={(value) =>
+              onChangePeriod({ ...period, year: value === ALL_YEARS ? null : value })
+            }
+          />
+        }
+      />
+      <View style={styles.summaryRow}>
+        <AppText variant="secondary" color="onSurfaceVariant" style={styles.summary}>
+          {summary}
+        </AppText>
+        {period.month !== null && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('distribution.allMonths')}
+            onPress={() => onChangePeriod({ ...period, month: null })}
+          />
+        )}
+      </View>
+      <MonthChart
+        counts={counts}
+        size={width > height || height >= MIN_HEIGHT_FOR_LARGE_CHART ? 'large' : 'small'}
+        selectedMonth={period.month}
+        onSelectMonth={(month) => onChangePeriod({ ...period, month })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // As tall as its button, so that selecting a month does not resize the map.
+  summaryRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.chip,
+  },
+  summary: { flex: 1 },
+});
