@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   controls: {
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   hidden: { opacity: 0 },

@@ -11,7 +11,7 @@ import type { TaxonSummary } from '@/types/taxon';
 const RECENT_SPECIES_COUNT = 8;
 
 interface QuickSaveChipsProps {
-  /** The list is read while hidden, so that the chips never reorder under a finger. */
+  /** The species are read while hidden too, so that all chips appear together. */
   visible: boolean;
   onSelect: (taxon: TaxonSummary | null) => void;
 }

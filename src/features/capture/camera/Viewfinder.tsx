@@ -13,6 +13,8 @@ import { clampZoom, ZOOM_STEP, ZoomButtons } from './ZoomButtons';
 
 /** iOS crops a photo to its preview, so the preview has the shape of the sensor. */
 const SENSOR_ASPECT_RATIO = 4 / 3;
+/** On a short screen, the chips extend beyond the narrow preview. */
+const MIN_OVERLAY_WIDTH = 440;
 
 export type ViewfinderStatus = 'starting' | 'ready' | 'failed';
 
@@ -61,29 +63,32 @@ export function Viewfinder({
 
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
-      <GestureDetector gesture={pinchGesture}>
-        <View collapsable={false} style={[styles.preview, { width, aspectRatio }]}>
-          {isFocused && cameraProps && (
-            <camera.View
-              {...cameraProps}
-              zoom={zoom}
-              onReady={() => onChangeStatus('ready')}
-              onError={() => onChangeStatus('failed')}
-            />
-          )}
+      <View style={[styles.frame, { minWidth: Math.min(bounds.width, MIN_OVERLAY_WIDTH) }]}>
+        <GestureDetector gesture={pinchGesture}>
+          <View collapsable={false} style={[styles.preview, { width, aspectRatio }]}>
+            {isFocused && cameraProps && (
+              <camera.View
+                {...cameraProps}
+                zoom={zoom}
+                onReady={() => onChangeStatus('ready')}
+                onError={() => onChangeStatus('failed')}
+              />
+            )}
+          </View>
+        </GestureDetector>
+        <View style={[styles.overlay, styles.header]}>{header}</View>
+        <View style={[styles.overlay, styles.footer]}>
+          <ZoomButtons zoom={zoom} onChange={setZoom} />
+          {children}
         </View>
-      </GestureDetector>
-      <View style={[styles.overlay, styles.header]}>{header}</View>
-      <View style={[styles.overlay, styles.footer]}>
-        <ZoomButtons zoom={zoom} onChange={setZoom} />
-        {children}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  frame: { alignItems: 'center' },
   preview: { overflow: 'hidden', backgroundColor: 'black' },
   overlay: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { createDraft, type Draft } from '@/features/observation/draft/draft';
+import { createDraft } from '@/features/observation/draft/draft';
 import { useDraftRegistry } from '@/features/observation/draft/DraftProvider';
 import { type DraftSession, isBlankDraft } from '@/features/observation/draft/draftSession';
 import type { TaxonSummary } from '@/types/taxon';
@@ -21,12 +21,11 @@ export function useCameraSession(draftId = ''): CameraSession {
   const [session, setSession] = useState(
     () => registry.findSession(draftId) ?? registry.startSession(createDraft()),
   );
-  const saveDraft = useQuickSave(resumeDraft);
+  const saveDraft = useQuickSave(resumeSession);
 
-  /** When the next find already has a shot, `draft` stays in the gallery's draft list instead. */
-  function resumeDraft(draft: Draft): void {
-    const resumedSession = registry.startSession(draft, { isStored: true });
-    setSession((current) => (isBlankDraft(current.store.getState()) ? resumedSession : current));
+  /** When the next find already has a shot, the earlier draft stays in the gallery's list. */
+  function resumeSession(earlierSession: DraftSession): void {
+    setSession((current) => (isBlankDraft(current.store.getState()) ? earlierSession : current));
   }
 
   function saveAsTaxon(taxon: TaxonSummary | null): void {

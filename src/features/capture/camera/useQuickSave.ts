@@ -3,6 +3,7 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
 import type { Draft } from '@/features/observation/draft/draft';
+import { useDraftRegistry } from '@/features/observation/draft/DraftProvider';
 import type { DraftSession } from '@/features/observation/draft/draftSession';
 import { undoSaveDraft } from '@/features/observation/draft/saveDraft';
 import { useToast } from '@/stores/toastStore';
@@ -18,18 +19,22 @@ interface SavedDraft {
   observationId: string;
 }
 
-/** Saves a draft without the editor. `onUndone` receives the draft once Undo has stored it again. */
+/** Saves a draft without the editor. `onReopen` receives it back after Undo or a failure. */
 export function useQuickSave(
-  onUndone: (draft: Draft) => void,
+  onReopen: (session: DraftSession) => void,
 ): (request: QuickSaveRequest) => void {
   const { t, language } = useTranslation();
+  const registry = useDraftRegistry();
   const { showSaved, showSaveError } = useSaveFeedback();
   const { showToast } = useToast();
 
   const { mutate: undoSave } = useDatabaseMutation(
     (database, { draft, observationId }: SavedDraft) =>
       undoSaveDraft(database, draft, observationId),
-    { onSuccess: (_result, { draft }) => onUndone(draft), onError: showSaveError },
+    {
+      onSuccess: (_result, { draft }) => onReopen(registry.startSession(draft, { isStored: true })),
+      onError: showSaveError,
+    },
   );
 
   function confirmSave(observationId: string | null, { session, taxon }: QuickSaveRequest): void {
@@ -41,11 +46,16 @@ export function useQuickSave(
     showSaved(message, () => undoSave({ draft, observationId }));
   }
 
+  function handleError(error: Error, { session }: QuickSaveRequest): void {
+    showSaveError(error);
+    onReopen(session);
+  }
+
   const { mutate: saveDraft } = useDatabaseMutation(
     (_database, { session }: QuickSaveRequest) => session.saveDraft(),
     {
       onSuccess: confirmSave,
-      onError: showSaveError,
+      onError: handleError,
     },
   );
   const { mutate: keepDraft } = useDatabaseMutation(
@@ -53,7 +63,7 @@ export function useQuickSave(
     {
       onSuccess: () =>
         showToast({ message: t('capture.camera.keptWithoutPosition'), tone: 'info' }),
-      onError: showSaveError,
+      onError: handleError,
     },
   );
 

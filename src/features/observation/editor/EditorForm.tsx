@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { Controller } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -30,6 +30,12 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
   const isNew = useStore(session.store, ({ draft }) => draft.base === null);
   const scrollRef = useRef<ScrollView>(null);
   const sightingRef = useRef<SightingSectionHandle>(null);
+  const notesRef = useRef<TextInput>(null);
+
+  /** iOS does not scroll a multiline field above the keyboard. The notes are the last field. */
+  function revealFocusedNotes(): void {
+    if (notesRef.current?.isFocused()) scrollRef.current?.scrollToEnd();
+  }
 
   function submitForm(existingObservationId?: string): void {
     if (isNew) sightingRef.current?.checkSighting(() => actions.saveDraft(existingObservationId));
@@ -42,7 +48,11 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
         title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
         onClose={router.back}
       />
-      <ScrollBody ref={scrollRef}>
+      <ScrollBody
+        ref={scrollRef}
+        onLayout={revealFocusedNotes}
+        onContentSizeChange={revealFocusedNotes}
+      >
         <MediaStrip session={session} />
         <Controller
           control={control}
@@ -57,7 +67,7 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
           onKeepAsDraft={actions.keepDraft}
         />
         <CommonNamesField control={control} />
-        <NotesField control={control} />
+        <NotesField inputRef={notesRef} control={control} />
       </ScrollBody>
       <BottomBar>
         <AutosaveBanner session={session} />

@@ -1,8 +1,8 @@
 import Eye from 'lucide-react-native/icons/eye';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -13,7 +13,11 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { MarkdownNotes } from '../../notes/MarkdownNotes';
 import type { EditorFieldProps } from '../useEditorForm';
 
-export function NotesField({ control }: EditorFieldProps): ReactNode {
+interface NotesFieldProps extends EditorFieldProps {
+  inputRef: Ref<TextInput>;
+}
+
+export function NotesField({ control, inputRef }: NotesFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'notesMd' }).field;
   const [isPreview, setIsPreview] = useState(false);
@@ -37,6 +41,7 @@ export function NotesField({ control }: EditorFieldProps): ReactNode {
         </Card>
       ) : (
         <TextField
+          ref={inputRef}
           label={t('editor.notes.title')}
           hideLabel
           multiline

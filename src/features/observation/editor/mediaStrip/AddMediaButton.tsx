@@ -4,6 +4,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Images from 'lucide-react-native/icons/images';
 import Video from 'lucide-react-native/icons/video';
 import { type ReactNode, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -35,6 +36,7 @@ export function AddMediaButton({ session, mediaCount }: AddMediaButtonProps): Re
   const access = useMediaAccess();
   const { pickMedia, addToDraft } = useLibraryPicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isPicking, setIsPicking] = useState(false);
 
   function openSheet(): void {
     if (mediaCount < MAX_MEDIA_COUNT) setIsSheetVisible(true);
@@ -47,8 +49,11 @@ export function AddMediaButton({ session, mediaCount }: AddMediaButtonProps): Re
   }
 
   async function importFromLibrary(): Promise<void> {
-    setIsSheetVisible(false);
+    // The sheet covers Save until the system has copied the selection, which can take a while.
+    setIsPicking(true);
     const selection = await pickMedia(MAX_MEDIA_COUNT - mediaCount, session.id);
+    setIsPicking(false);
+    setIsSheetVisible(false);
     if (selection) await addToDraft(session, selection);
   }
 
@@ -60,9 +65,13 @@ export function AddMediaButton({ session, mediaCount }: AddMediaButtonProps): Re
         style={[styles.button, mediaCount === 0 && styles.wideButton]}
       >
         <Icon icon={ImagePlus} size={24} color="primary" />
-        {mediaCount === 0 && (
+        {mediaCount === 0 ? (
           <AppText variant="label" color="primary" align="center">
             {t('editor.media.add')}
+          </AppText>
+        ) : (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {mediaCount}/{MAX_MEDIA_COUNT}
           </AppText>
         )}
       </Touchable>
@@ -76,19 +85,20 @@ export function AddMediaButton({ session, mediaCount }: AddMediaButtonProps): Re
           <ListRow
             icon={Camera}
             title={t('capture.photo')}
-            disabled={access.isCameraDenied}
+            disabled={access.isCameraDenied || isPicking}
             onPress={() => openCamera('photo')}
           />
           <ListRow
             icon={Video}
             title={t('capture.video')}
-            disabled={access.isCameraDenied}
+            disabled={access.isCameraDenied || isPicking}
             onPress={() => openCamera('video')}
           />
           <ListRow
             icon={Images}
             title={t('capture.library')}
-            disabled={access.isLibraryDenied}
+            disabled={access.isLibraryDenied || isPicking}
+            accessory={isPicking && <ActivityIndicator />}
             onPress={importFromLibrary}
           />
         </ListGroup>

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -26,6 +26,12 @@ export function MediaStrip({ session }: { session: DraftSession }): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [selectedItem, setSelectedItem] = useState<MediaInput | null>(null);
   const mediaCount = media.length + pendingCount;
+  const previousCountRef = useRef(mediaCount);
+
+  useEffect(() => {
+    if (mediaCount > previousCountRef.current) scrollRef.current?.scrollToEnd();
+    previousCountRef.current = mediaCount;
+  }, [mediaCount, scrollRef]);
 
   function removeItem(item: MediaInput): void {
     const index = media.indexOf(item);

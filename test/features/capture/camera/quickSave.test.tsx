@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressButton, startCapture, takePhoto } from '@test/support/captureSteps';
+import { countTaps } from '@test/support/countTaps';
+import { createTestDatabase } from '@test/support/createTestDatabase';
+import { readObservations } from '@test/support/draftFixture';
+import { insertObservation } from '@test/support/factories';
+import { renderApp } from '@test/support/renderApp';
+
+const FOX_WITH_PHOTO = { taxon: { name: 'Vulpes vulpes' }, media: [{ kind: 'photo' }] };
+const EARLIER_FOX = { media: [] };
+
+let app: Awaited<ReturnType<typeof renderApp>>;
+
+beforeEach(async () => {
+  const database = await createTestDatabase();
+  await insertObservation(database, { taxonName: 'Vulpes vulpes' });
+  app = await renderApp({ database });
+});
+
+async function photographFox() {
+  await takePhoto(app.user);
+  await pressButton(app.user, 'Save as Red fox');
+}
+
+async function photographFirstFox() {
+  await startCapture(app.user, 'Camera photo');
+  await photographFox();
+}
+
+test('a photo of a recent species takes 4 taps from the gallery', async () => {
+  expect(await countTaps(app.user, photographFirstFox)).toBe(4);
+  expect(await readObservations(app.database)).toMatchObject([FOX_WITH_PHOTO, EARLIER_FOX]);
+});
+
+test('each further one takes 2 taps', async () => {
+  await photographFirstFox();
+
+  expect(await countTaps(app.user, photographFox)).toBe(2);
+  expect(await readObservations(app.database)).toMatchObject([
+    FOX_WITH_PHOTO,
+    FOX_WITH_PHOTO,
+    EARLIER_FOX,
+  ]);
+});
+
+test('Undo returns the photo to the camera, where another chip can save it', async () => {
+  await photographFirstFox();
+
+  await pressButton(app.user, 'Undo');
+  await pressButton(app.user, 'Identify later');
+
+  expect(await readObservations(app.database)).toMatchObject([
+    { taxon: null, media: [{ kind: 'photo' }] },
+    EARLIER_FOX,
+  ]);
+});
+
+test('Undo after the camera is closed leaves a draft', async () => {
+  await photographFirstFox();
+  await pressButton(app.user, 'Close');
+
+  await pressButton(app.user, 'Undo');
+  await pressButton(app.user, /^Continue draft/);
+
+  expect(await screen.findByRole('button', { name: 'Photo 1, Cover' })).toBeOnTheScreen();
+});
+
+test('without a position, a chip keeps a named draft and says so', async () => {
+  app.services.location.fix = null;
+
+  await photographFirstFox();
+
+  expect(await screen.findByText(/^No position for this shot/)).toBeOnTheScreen();
+  await pressButton(app.user, 'Close');
+  expect(
+    await screen.findByRole('button', { name: /^Continue draft: Red fox.*Needs a position/ }),
+  ).toBeOnTheScreen();
+});
