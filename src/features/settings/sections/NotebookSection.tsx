@@ -8,11 +8,13 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { useBackupReminder } from '@/features/backup/useBackupReminder';
 
 import { ResetTreeRow } from './ResetTreeRow';
 
 export function NotebookSection(): ReactNode {
   const { t } = useTranslation();
+  const backupReminder = useBackupReminder();
 
   return (
     <>
@@ -21,6 +23,7 @@ export function NotebookSection(): ReactNode {
         <ListRow
           icon={Archive}
           title={t('backup.title')}
+          subtitle={backupReminder}
           showChevron
           onPress={() => router.navigate('/backup')}
         />

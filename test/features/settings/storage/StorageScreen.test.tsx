@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTileStore } from '@/features/map/tiles/tileStore';
+import { resolveMediaUri } from '@/services/mediaFiles';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { createTestDatabase } from '@test/support/createTestDatabase';
+import { writeMedia } from '@test/support/factories';
+import { renderApp } from '@test/support/renderApp';
+
+const TILE = {
+  bytes: new Uint8Array(40_000),
+  mimeType: 'image/png',
+  etag: null,
+  lastModified: null,
+  expiresAt: 0,
+};
+
+async function renderStorage(services = createFakeServices()) {
+  const { fileSystem } = services;
+  const database = await createTestDatabase();
+  const { fileUri } = await writeMedia(fileSystem);
+  await fileSystem.writeBytes(resolveMediaUri(fileSystem, fileUri), new Uint8Array(2_500_000));
+  const tileStore = createTileStore(database, fileSystem);
+  tileStore.writeTile('osm-0-0-0', TILE);
+  await tileStore.flushChanges();
+  return renderApp({ url: '/storage', database, services });
+}
+
+async function clearSavedMaps({ user }: Awaited<ReturnType<typeof renderStorage>>) {
+  await screen.findByLabelText('Saved maps, 40 kB');
+  await user.press(screen.getByRole('button', { name: 'Clear saved maps' }));
+  await user.press(await screen.findByRole('button', { name: 'Clear' }));
+}
+
+test('the page lists the size of each category', async () => {
+  await renderStorage();
+
+  expect(await screen.findByLabelText('Saved maps, 40 kB')).toBeVisible();
+  expect(screen.getByLabelText('Photos and videos, 2.5 MB')).toBeVisible();
+  expect(screen.getByLabelText(/^Records and tree, [\d.]+ MB$/)).toBeVisible();
+});
+
+test('saved maps can be cleared', async () => {
+  await clearSavedMaps(await renderStorage());
+
+  expect(await screen.findByLabelText('Saved maps, 0 kB')).toBeVisible();
+});
+
+test('a write does not measure the media directory again', async () => {
+  const services = createFakeServices();
+  const getDirectoryBytes = jest.spyOn(services.fileSystem, 'getDirectoryBytes');
+
+  await clearSavedMaps(await renderStorage(services));
+
+  await screen.findByLabelText('Saved maps, 0 kB');
+  expect(getDirectoryBytes).toHaveBeenCalledTimes(1);
+});
+
+test('a failed measurement can be retried', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.fileSystem, 'getDirectoryBytes').mockRejectedValueOnce(new Error('EIO'));
+  const { user } = await renderStorage(services);
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByLabelText('Photos and videos, 2.5 MB')).toBeVisible();
+});
