@@ -16,7 +16,6 @@ const UNDETERMINED_SPECIES = new RegExp(`^(${GENUS}) (?:spp?|spec)\\.?$`);
 const SPECIES_NAME = new RegExp(
   `^(${GENUS}) ((?:× ?|x )?${EPITHET})( (?:(?:subsp|ssp|var|f)\\. )?${EPITHET})??(?: ${AUTHORSHIP})?$`,
 );
-const HYBRID_FORMULA = /^\S+ \S.* x /;
 const SUPRAGENERIC_SUFFIX = /(?:idae|inae|aceae|formes)$/;
 
 /** Returns the part of a lineage that `scientificName` itself states, without the authorship. */
@@ -29,7 +28,7 @@ export function inferLineage(scientificName: string): LineageEntry[] {
   }
 
   const [, genus, epithet, infraspecificPart] = SPECIES_NAME.exec(name) ?? [];
-  if (!genus || HYBRID_FORMULA.test(name)) return [{ name, rank: 'other' }];
+  if (!genus) return [{ name, rank: 'other' }];
 
   const binomial = `${genus} ${epithet}`;
   const lineage: LineageEntry[] = [

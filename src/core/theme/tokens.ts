@@ -13,6 +13,6 @@ export const sizes = {
   formMaxWidth: 640,
 } as const;
 
-export const breakpoints = { tablet: 768, wide: 1000 } as const;
+export const breakpoints = { narrow: 375, tablet: 768, wide: 1000 } as const;
 
 export const motion = { shortMs: 200, longMs: 300 } as const;

@@ -41,7 +41,8 @@ export async function searchTaxa(
   return selectTaxonListItems(database, inArray(taxa.id, bestIds), [
     desc(isRecorded),
     desc(sql`(${isScientificName} OR ${commonName} = ${nameKey})`),
-    desc(sql`instr(' ' || ${commonName} || ' ' || ${taxa.nameKey}, ${` ${nameKey}`}) > 0`),
+    desc(sql`instr(' ' || ${commonName}, ${` ${nameKey}`}) > 0`),
+    desc(sql`instr(${taxa.nameKey}, ${nameKey}) = 1`),
     desc(wordScore),
     desc(isSpecies),
     asc(taxa.nameKey),

@@ -59,7 +59,7 @@ export function loadIndexForNames(database: Database, names: string[]): Promise<
   return loadWithAncestors(database, isInList(taxa.nameKey, names.map(createNameKey)));
 }
 
-async function loadWithAncestors(database: Database, condition: SQL): Promise<TaxonIndex> {
+export async function loadWithAncestors(database: Database, condition: SQL): Promise<TaxonIndex> {
   const isOnPath = sql`${taxa.id} IN (
     WITH RECURSIVE path(id) AS (
       SELECT id FROM taxa WHERE ${condition}

@@ -7,6 +7,7 @@ import { PhotoTile } from '@/components/PhotoTile';
 import { Thumbnail } from '@/components/Thumbnail';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { AlbumChild } from '@/db/album/albumQueries';
 import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
 import { TaxonCaption } from '@/features/taxonomy/TaxonCaption';
@@ -26,6 +27,7 @@ interface AlbumChildItemProps {
 export function AlbumChildItem({ child, parentPath }: AlbumChildItemProps): ReactNode {
   const { t, language, formatNumber } = useTranslation();
   const { openChild } = useAlbumNavigation();
+  const { isNarrow } = useBreakpoint();
   const coverUri = useMediaUri(child.coverThumbUri);
   const { text, isItalic } = getTaxonDisplayName(child, language);
   const icon = getGroupIcon([...parentPath, child].map(({ name }) => name));
@@ -54,7 +56,8 @@ export function AlbumChildItem({ child, parentPath }: AlbumChildItemProps): Reac
       uri={coverUri}
       fallbackIcon={icon}
       aspectRatio={COVER_ASPECT_RATIO}
-      trailing={<Badge label={formatNumber(count)} />}
+      badge={isNarrow && <Badge tone="overPhoto" label={formatNumber(count)} />}
+      trailing={!isNarrow && <Badge label={formatNumber(count)} />}
     />
   );
 }

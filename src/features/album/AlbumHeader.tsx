@@ -16,6 +16,8 @@ import { EditTreeButton } from './EditTreeButton';
 import { useAlbumNavigation } from './useAlbumNavigation';
 import { useAlbumTitle } from './useAlbumTitle';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface AlbumHeaderProps {
   node: AlbumNode;
   viewSwitch: ReactNode;
@@ -30,7 +32,8 @@ export function AlbumHeader({ node, viewSwitch }: AlbumHeaderProps): ReactNode {
     t('common.observationCount', { count: node.observationCount }),
     taxon?.rank !== 'species' && t('common.speciesCount', { count: node.speciesCount }),
   ]
-    .filter(Boolean)
+    .filter((text) => text !== false)
+    .map((text) => text.replace(' ', NO_BREAK_SPACE))
     .join(' · ');
 
   function openDistribution(): void {
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md / 2,

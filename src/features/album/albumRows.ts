@@ -14,7 +14,9 @@ export function createAlbumRows(
   ownObservations: readonly ObservationSummary[],
   columnCount: number,
 ): AlbumRow[] {
-  const recorded = node.children.filter((child) => child.observationCount > 0);
+  const recorded = node.children
+    .filter((child) => child.observationCount > 0)
+    .sort((left, right) => right.observationCount - left.observationCount);
   const unrecorded = node.children.filter((child) => child.observationCount === 0);
   const rows: AlbumRow[] = [];
 

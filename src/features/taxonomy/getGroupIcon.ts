@@ -5,6 +5,7 @@ import Flower from 'lucide-react-native/icons/flower-2';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Microscope from 'lucide-react-native/icons/microscope';
 import PawPrint from 'lucide-react-native/icons/paw-print';
+import Rabbit from 'lucide-react-native/icons/rabbit';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Shell from 'lucide-react-native/icons/shell';
 import Shrimp from 'lucide-react-native/icons/shrimp';
@@ -28,7 +29,9 @@ import {
 
 const ICONS_BY_NAME = new Map<string, IconComponent>([
   ['animalia', PawPrint],
-  ['mammalia', Squirrel],
+  ['mammalia', PawPrint],
+  ['rodentia', Squirrel],
+  ['lagomorpha', Rabbit],
   ['aves', Bird],
   ['reptilia', Turtle],
   ['squamata', Turtle],

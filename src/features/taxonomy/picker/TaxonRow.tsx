@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -9,6 +10,8 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { findOtherLanguageMatch } from '@/core/taxonomy/nameMatching';
 import { findMatchRanges } from '@/core/text/findMatchRanges';
+import { spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { TaxonListItem } from '@/db/taxa/taxonListItems';
 import { useMediaUri } from '@/services/useMediaUri';
 
@@ -30,6 +33,13 @@ export function TaxonRow({ taxon, query = '', ...rowProps }: TaxonRowProps): Rea
   const coverUri = useMediaUri(taxon.coverThumbUri);
   const { text, isItalic } = getTaxonDisplayName(taxon, language);
   const otherMatch = findOtherLanguageMatch(taxon, query, language);
+  const isBadgeBelow = useBreakpoint().isNarrow || Boolean(rowProps.trailing);
+  const seenBadge = taxon.sightingCount > 0 && (
+    <Badge
+      label={t('taxonomy.picker.seenCount', { total: taxon.sightingCount })}
+      style={isBadgeBelow && styles.badgeBelow}
+    />
+  );
 
   return (
     <ListRow
@@ -39,11 +49,7 @@ export function TaxonRow({ taxon, query = '', ...rowProps }: TaxonRowProps): Rea
         <HighlightedText text={text} ranges={findMatchRanges(text, query)} scientific={isItalic} />
       }
       subtitle={<TaxonCaption taxon={taxon} query={query} showRank={taxon.rank !== 'species'} />}
-      accessory={
-        taxon.sightingCount > 0 && (
-          <Badge label={t('taxonomy.picker.seenCount', { total: taxon.sightingCount })} />
-        )
-      }
+      accessory={!isBadgeBelow && seenBadge}
     >
       {otherMatch && (
         <AppText variant="caption" color="onSurfaceVariant">
@@ -54,6 +60,11 @@ export function TaxonRow({ taxon, query = '', ...rowProps }: TaxonRowProps): Rea
           />
         </AppText>
       )}
+      {isBadgeBelow && seenBadge}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  badgeBelow: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { selectOption } from '@test/components/form/selectOption';
+import { pressButton } from '@test/support/captureSteps';
+import { pickTaxon, startManualAdd } from '@test/support/taxonSteps';
+import { formatPath, getParentName, getPathByName } from '@test/support/taxonTree';
+
+import { expectFieldText, renderOpenPicker } from '../renderTaxonField';
+
+async function openAddSheet(name: string, parentName?: string) {
+  const app = await renderOpenPicker();
+  await startManualAdd(app.user, name);
+  if (parentName) {
+    await pressButton(app.user, 'Parent group');
+    await pickTaxon(app.user, parentName);
+  }
+  return app;
+}
+
+describe('adding a name in the picker', () => {
+  it('preselects the genus of a binomial typed in lower case', async () => {
+    const { user, database } = await openAddSheet('vulpes lagopus');
+
+    await pressButton(user, 'Add and use');
+
+    expect(await getParentName(database, 'Vulpes lagopus')).toBe('Vulpes');
+  });
+
+  it('selects the added taxon', async () => {
+    const { user } = await openAddSheet('Vulpes lagopus');
+
+    await user.paste(screen.getByLabelText('Common name (English)'), ' Arctic fox ');
+    await pressButton(user, 'Add and use');
+
+    await expectFieldText('Arctic fox');
+  });
+
+  it('adds a missing genus too', async () => {
+    const { user, database } = await openAddSheet('Puma concolor', 'Felidae');
+
+    await pressButton(user, 'Add and use');
+
+    const path = await getPathByName(database, 'Puma concolor');
+    expect(formatPath(path.slice(-3))).toBe('Felidae/Puma/Puma concolor');
+  });
+
+  it('asks which of two homonymous genera is meant', async () => {
+    const { user, database } = await openAddSheet('Prunella hyssopifolia');
+
+    await pressButton(user, /^Plants/);
+    await pressButton(user, 'Add and use');
+
+    const path = await getPathByName(database, 'Prunella hyssopifolia');
+    expect(formatPath(path.slice(-3))).toBe('Lamiaceae/Prunella/Prunella hyssopifolia');
+  });
+
+  it('requires a parent', async () => {
+    const { user } = await openAddSheet('Puma concolor');
+
+    await pressButton(user, 'Add and use');
+
+    expect(await screen.findByText('Choose the group that it belongs to.')).toBeOnTheScreen();
+  });
+
+  it('explains a duplicate name', async () => {
+    const { user } = await openAddSheet('Vulpes vulpes');
+
+    await pressButton(user, 'Add and use');
+
+    expect(await screen.findByText(/already an entry called Vulpes vulpes/)).toBeOnTheScreen();
+  });
+
+  it('explains a rank above that of the parent', async () => {
+    const { user } = await openAddSheet('Primates', 'Felidae');
+
+    await selectOption('Rank', 'Order');
+    await pressButton(user, 'Add and use');
+
+    expect(
+      await screen.findByText(/^Primates \(order\) cannot be under Felidae/),
+    ).toBeOnTheScreen();
+  });
+
+  it('asks before discarding typed text', async () => {
+    const { user } = await openAddSheet('Vulpes lagopus');
+    await user.paste(screen.getByLabelText('Common name (English)'), 'Arctic fox');
+
+    await pressButton(user, 'Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
