@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -16,6 +16,9 @@ interface SheetContentProps {
   subtitle?: ReactNode;
   /** Pinned below the scrolling `children`. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
+  /** Called when the scrolling area is laid out, as happens when the keyboard opens. */
+  onScrollLayout?: () => void;
   children: ReactNode;
 }
 
@@ -37,7 +40,14 @@ export function BottomSheet({
   );
 }
 
-function SheetContent({ title, subtitle, footer, children }: SheetContentProps): ReactNode {
+function SheetContent({
+  title,
+  subtitle,
+  footer,
+  scrollRef,
+  onScrollLayout,
+  children,
+}: SheetContentProps): ReactNode {
   const bottomPadding = useBottomPadding();
   const hasFooter = Boolean(footer);
 
@@ -52,6 +62,8 @@ function SheetContent({ title, subtitle, footer, children }: SheetContentProps):
         </View>
       )}
       <ScrollView
+        ref={scrollRef}
+        onLayout={onScrollLayout}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

@@ -7,6 +7,7 @@ export function normalizeCoordinateText(text: string): string {
     .replace(/[’‘′´`ʼ]/g, "'")
     .replace(/[”“″]|''/g, '"')
     .replace(/[\s()[\]]+/g, ' ')
+    .replace(/[,;] ?$/, '') // Left over from copying part of a list.
     .trim()
     .toUpperCase();
 }

@@ -8,8 +8,14 @@ const MAX_LINK_LENGTH = 2000;
 const MAX_PAIR_LENGTH = 120;
 const SYSTEM_NAME = /(WGS ?84|LV ?95|LV ?03|MN ?95|MN ?03|CH1903\+?):?/gi;
 const SEPARATOR = / ?[,;/|] ?| /g;
+/** Two plain numbers are a pair, although `46 7` could also be degrees and minutes. */
+const NUMBER_PAIR = /^(-?\d+(?:[.,]\d+)?) (-?\d+(?:[.,]\d+)?)$/;
+/** As in `2600000,1200000`, where the comma is no decimal separator. */
+const COMMA_SEPARATED_GRID_PAIR = /^\d{5,7},\d{5,7}$/;
 /** As in `46°57'N7°26'E` and `N46.95E7.43`. */
-const UNSEPARATED_PAIR = /^([NS][\d.,°'"]+|[\d.,°'"]+[NS])(?=[\dEOW])/;
+const UNSEPARATED_PAIR = /^([NS][\d.,°'"]+(?=[EOW])|[\d.,°'"]+[NS](?=\d))/;
+/** As in `46.95 - 7.43`, where the dash is either a separator or a sign. */
+const DETACHED_DASH = /[^,;/|:] - /;
 
 /** Reads a WGS84, LV95 or LV03 pair, a `geo:` URI or a map link. */
 export function parsePosition(rawText: string): PositionResult {
@@ -20,7 +26,12 @@ export function parsePosition(rawText: string): PositionResult {
   const text = normalizeCoordinateText(rawText.replace(SYSTEM_NAME, ''));
   if (text === '') return createFailure('empty');
   if (text.length > MAX_PAIR_LENGTH) return createFailure('unreadable');
-  if (isSingleCoordinate(text)) return createFailure('incomplete');
+  if (isGridCoordinate(text)) return createFailure('incomplete');
+
+  const [, firstNumber, secondNumber] = NUMBER_PAIR.exec(text) ?? [];
+  if (firstNumber && secondNumber) return parseAnyPair(firstNumber, secondNumber);
+  if (parseLatitude(text).ok || parseLongitude(text).ok) return createFailure('incomplete');
+  if (DETACHED_DASH.test(text)) return createFailure('ambiguous');
 
   // Commas and spaces also occur inside a coordinate, so every separator is a candidate.
   const separatedText = text.replace(UNSEPARATED_PAIR, '$1 ');
@@ -32,11 +43,8 @@ export function parsePosition(rawText: string): PositionResult {
     : selectResult(results);
 }
 
-/** `46,951` is one coordinate, whereas `46 7` is a pair and not degrees and minutes. */
-function isSingleCoordinate(text: string): boolean {
-  if (parseEasting(text).ok || parseNorthing(text).ok) return !/^\d{6,7},\d{6,7}$/.test(text);
-  const isSpaceSeparatedPair = /^[\d-]+ [\d.,]+$/.test(text);
-  return !isSpaceSeparatedPair && (parseLatitude(text).ok || parseLongitude(text).ok);
+function isGridCoordinate(text: string): boolean {
+  return !COMMA_SEPARATED_GRID_PAIR.test(text) && (parseEasting(text).ok || parseNorthing(text).ok);
 }
 
 function parseAnyPair(first: string, second: string): PositionResult {

@@ -6,6 +6,8 @@ type FormatDate = (observedAt: string) => string;
 
 /** Every function omits the time when `observedAt` is a date alone. */
 export interface DateFormatter {
+  /** `YYYY-MM-DD`. */
+  today: string;
   /** "Today, 07:12", "Yesterday", "12 June" or "4 Mar 2025". */
   formatRecent: FormatDate;
   /** "Today", "Yesterday", "12 June" or "4 Mar 2025". */
@@ -28,7 +30,6 @@ export interface DateFormatter {
 const DAY_MS = 86_400_000;
 const RELATIVE_DAYS = ['today', 'yesterday'] as const;
 
-/** `today` is `YYYY-MM-DD`. */
 export function createDateFormatter({ t, locale }: Translator, today: string): DateFormatter {
   const todayDate = convertToUtcDate(today);
 
@@ -83,6 +84,7 @@ export function createDateFormatter({ t, locale }: Translator, today: string): D
   );
 
   return {
+    today,
     formatRecent: (observedAt) =>
       getDatePart(observedAt) === today ? formatDateTime(observedAt) : formatDay(observedAt),
     formatDay,

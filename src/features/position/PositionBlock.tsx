@@ -25,6 +25,7 @@ interface PositionBlockProps<Value extends PositionValue> {
   /** Receives automatic fixes. */
   onRefine: (value: Value) => void;
   note?: string;
+  initialCenter?: Position | null;
   /** Offered while no position can be found. */
   onKeepAsDraft?: () => void;
 }
@@ -34,6 +35,7 @@ export function PositionBlock<Value extends PositionValue>({
   onChange,
   onRefine,
   note,
+  initialCenter,
   onKeepAsDraft,
 }: PositionBlockProps<Value>): ReactNode {
   const { position, searchStartedAt } = value;
@@ -79,6 +81,7 @@ export function PositionBlock<Value extends PositionValue>({
       <ManualPositionOverlay
         visible={manualEntryState === 'open'}
         initialPosition={position}
+        initialCenter={initialCenter}
         onSubmit={handleSubmit}
         onSelectFix={handleSelectFix}
         onClose={() => setManualEntryState('closed')}

@@ -15,6 +15,7 @@ import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 import { PositionBlock } from '@/features/position/PositionBlock';
+import type { Position } from '@/types/position';
 
 import { DateTimeOverlay } from './DateTimeOverlay';
 import type { SightingError, SightingFormValue } from './sightingForm';
@@ -25,6 +26,8 @@ interface SightingFieldsProps {
   /** Receives automatic fixes in place of `onChange`, so that they do not count as edits. */
   onRefine?: (value: SightingFormValue) => void;
   error?: SightingError | null;
+  /** Where the map of manual entry starts while there is no position. */
+  initialCenter?: Position | null;
   onKeepAsDraft?: () => void;
 }
 
@@ -33,11 +36,13 @@ export function SightingFields({
   onChange,
   onRefine,
   error,
+  initialCenter,
   onKeepAsDraft,
 }: SightingFieldsProps): ReactNode {
   const { t } = useTranslation();
   const dateTimeText = useDateFormatter().formatDateTime(value.observedAt);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const dateNote = value.isPhotoDateMissing ? t('sighting.noPhotoDate') : undefined;
   const showsPhotoNote = value.isPhotoPositionMissing && value.position?.source !== 'manual';
 
   function handleSelectTime(observedAt: string): void {
@@ -49,30 +54,23 @@ export function SightingFields({
 
   return (
     <View style={styles.fields}>
+      {error === 'positionRequired' && (
+        <FieldError message={t('sighting.errors.positionRequired')} />
+      )}
       <PositionBlock
         value={value}
         onChange={onChange}
         onRefine={onRefine ?? onChange}
         note={showsPhotoNote ? t('position.noPhotoPosition') : undefined}
+        initialCenter={initialCenter}
         onKeepAsDraft={onKeepAsDraft}
       />
-      {error === 'positionRequired' && (
-        <FieldError message={t('sighting.errors.positionRequired')} />
-      )}
       <ListGroup>
         <ListRow
           icon={Calendar}
           title={dateTimeText}
-          subtitle={
-            value.isPhotoDateMissing && (
-              <AppText color="warning">{t('sighting.noPhotoDate')}</AppText>
-            )
-          }
-          accessibilityLabel={[
-            t('sighting.dateTime'),
-            dateTimeText,
-            value.isPhotoDateMissing && t('sighting.noPhotoDate'),
-          ]
+          subtitle={dateNote && <AppText color="warning">{dateNote}</AppText>}
+          accessibilityLabel={[t('sighting.dateTime'), dateTimeText, dateNote]
             .filter(Boolean)
             .join(', ')}
           showChevron

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,13 +11,12 @@ import type { OverlayProps } from '@/components/overlay/Portal';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
-import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
-import { listSightings } from '@/db/sightings/sightingQueries';
 import type { ObservationSummary } from '@/types/observation';
 import type { Sighting } from '@/types/sighting';
 
 import { SightingFields } from './SightingFields';
 import { convertToSightingForm, createSightingForm, type SightingFormValue } from './sightingForm';
+import { usePreviousSighting } from './usePreviousSighting';
 import { useSaveSighting } from './useSaveSighting';
 import { useSightingChecks } from './useSightingChecks';
 import { WereYouHereDialog } from './WereYouHereDialog';
@@ -44,6 +44,9 @@ function SightingEditor({ observation, sighting, onClose }: SightingSheetProps):
   // The form's own `isDirty` would count an automatic fix as an edit.
   const [hasEditedFields, setHasEditedFields] = useState(false);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  const [isNoteFocused, setIsNoteFocused] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const previousSighting = usePreviousSighting(observation.id, sighting);
 
   function handleChange(editedValue: SightingFormValue): void {
     setHasEditedFields(true);
@@ -63,8 +66,9 @@ function SightingEditor({ observation, sighting, onClose }: SightingSheetProps):
   const checks = useSightingChecks({
     value,
     onChange: handleChange,
-    previousPosition: usePreviousSighting(observation.id, sighting),
+    previousPosition: previousSighting,
     onPassed: (input) => saveSighting({ ...input, note: note.trim() || null }),
+    onFailed: () => scrollRef.current?.scrollTo({ y: 0 }),
   });
 
   return (
@@ -74,6 +78,8 @@ function SightingEditor({ observation, sighting, onClose }: SightingSheetProps):
         title={t(sighting ? 'sighting.editTitle' : 'sighting.addTitle')}
         subtitle={<Subtitle observation={observation} showLastSeen={!sighting} />}
         footer={<Button label={t('sighting.save')} loading={isSaving} onPress={checks.runChecks} />}
+        scrollRef={scrollRef}
+        onScrollLayout={() => isNoteFocused && scrollRef.current?.scrollToEnd()}
         onClose={requestClose}
       >
         <SightingFields
@@ -81,6 +87,7 @@ function SightingEditor({ observation, sighting, onClose }: SightingSheetProps):
           onChange={handleChange}
           onRefine={setValue}
           error={checks.error}
+          initialCenter={previousSighting}
         />
         <TextField
           label={t('sighting.note')}
@@ -89,6 +96,8 @@ function SightingEditor({ observation, sighting, onClose }: SightingSheetProps):
           multiline
           value={note}
           onChangeText={setNote}
+          onFocus={() => setIsNoteFocused(true)}
+          onBlur={() => setIsNoteFocused(false)}
         />
       </BottomSheet>
       <WereYouHereDialog {...checks.dialogProps} />
@@ -119,17 +128,4 @@ function Subtitle({
       {showLastSeen && ` · ${t('sighting.lastSeen', { date })}`}
     </>
   );
-}
-
-/** The sighting before `sighting`, or the latest one when adding. */
-function usePreviousSighting(
-  observationId: string,
-  sighting: Sighting | undefined,
-): Sighting | null {
-  const cursor = sighting ? { time: sighting.observedAt, id: sighting.id } : null;
-  const { data: page } = useDatabaseQuery(
-    ['previousSightings', observationId, cursor],
-    (database) => listSightings(database, observationId, cursor),
-  );
-  return page?.items[0] ?? null;
 }

@@ -18,6 +18,8 @@ interface SightingChecksOptions {
   previousPosition?: Position | null;
   /** `input.note` is null. */
   onPassed: (input: SightingInput) => void;
+  /** Called for each run that ends with an error, which the caller scrolls into view. */
+  onFailed?: () => void;
 }
 
 interface SightingChecks {
@@ -33,6 +35,7 @@ export function useSightingChecks({
   onChange,
   previousPosition = null,
   onPassed,
+  onFailed,
 }: SightingChecksOptions): SightingChecks {
   const [hasFailed, setHasFailed] = useState(false);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
@@ -45,8 +48,8 @@ export function useSightingChecks({
   function runChecks(): void {
     const hasError = getSightingError(value) !== null;
     setHasFailed(hasError);
-    if (hasError) return;
-    if (needsPositionConfirmation(value)) setIsDialogVisible(true);
+    if (hasError) onFailed?.();
+    else if (needsPositionConfirmation(value)) setIsDialogVisible(true);
     else submitValue(value);
   }
 

@@ -24,6 +24,10 @@ test.each([
   '46,951° N, 7,439° O',
   'N 46.951 E 7.439',
   'n46.951e7.439',
+  'N46.951 E7.439',
+  'N46.951,E7.439',
+  'N46 57.06 E7 26.34',
+  '46.951, 7.439,',
   '7.439 E, 46.951 N',
   'lat: 46.951, lon: 7.439',
   'Longitude 7.439 Latitude 46.951',
@@ -116,6 +120,7 @@ test.each([
   ['2 600 000', 'incomplete'],
   ['46° 57′ 3″ N', 'incomplete'],
   ['46,9,7', 'ambiguous'],
+  ['46.951 - 7.439', 'ambiguous'],
   ['46 57 7 26', 'ambiguous'],
   ['91, 7', 'latitudeRange'],
   ['geo:91,7', 'latitudeRange'],
@@ -147,4 +152,8 @@ test('reads back every formatted WGS84 position', () => {
       expect(parsePosition(formatPosition(position, 'wgs84').text)).toEqual(buildSuccess(position));
     }),
   );
+});
+
+test('reads decimal commas even where a fraction resembles whole degrees', () => {
+  expect(parsePosition('46,051 7,439')).toEqual(buildSuccess({ lat: 46.051, lon: 7.439 }));
 });

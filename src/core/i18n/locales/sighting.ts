@@ -13,20 +13,20 @@ export const sighting = defineMessages({
     saved: 'Sighting saved',
     discardTitle: 'Discard your changes?',
     errors: {
-      positionRequired: 'A sighting needs a position. Wait for GPS or enter it manually.',
+      positionRequired: 'A sighting needs a position. Without GPS, enter it manually.',
       futureTime: 'This time is in the future. Choose an earlier one.',
     },
     wereYouHere: {
       title: 'Were you here?',
       message:
-        'This sighting’s time (%{date}) is not when its position was recorded. Where were you then?',
+        'The GPS position is from a different time than the sighting. Where were you on %{date}?',
       keep: 'Yes, keep this position',
       previous: 'Same as the previous sighting',
       map: 'Choose on the map',
     },
   },
   de: {
-    addTitle: 'Sichtung hinzufügen',
+    addTitle: 'Sichtung erfassen',
     editTitle: 'Sichtung bearbeiten',
     lastSeen: 'zuletzt gesehen: %{date}',
     dateTime: 'Datum und Uhrzeit',
@@ -38,7 +38,7 @@ export const sighting = defineMessages({
     discardTitle: 'Änderungen verwerfen?',
     errors: {
       positionRequired:
-        'Eine Sichtung braucht eine Position. Warte auf das GPS oder gib sie von Hand ein.',
+        'Eine Sichtung braucht eine Position. Gib sie von Hand ein, wenn das GPS keine liefert.',
       futureTime: 'Dieser Zeitpunkt liegt in der Zukunft. Wähle einen früheren.',
     },
     wereYouHere: {
@@ -53,23 +53,22 @@ export const sighting = defineMessages({
   fr: {
     addTitle: 'Ajouter un relevé',
     editTitle: 'Modifier le relevé',
-    lastSeen: 'dernier relevé : %{date}',
+    lastSeen: 'dernier relevé : %{date}',
     dateTime: 'Date et heure',
     count: 'Nombre',
     note: 'Note (facultative)',
-    noPhotoDate: 'Aucune date dans cette photo : l’heure de l’import est utilisée',
+    noPhotoDate: 'Aucune date dans cette photo : l’heure de l’import est utilisée',
     save: 'Enregistrer le relevé',
     saved: 'Relevé enregistré',
-    discardTitle: 'Abandonner vos modifications ?',
+    discardTitle: 'Abandonner vos modifications ?',
     errors: {
-      positionRequired:
-        'Un relevé nécessite une position. Attendez le GPS ou saisissez-la à la main.',
+      positionRequired: 'Un relevé nécessite une position. Sans GPS, saisissez-la à la main.',
       futureTime: 'Ce moment est dans le futur. Choisissez un moment antérieur.',
     },
     wereYouHere: {
-      title: 'Étiez-vous ici ?',
+      title: 'Étiez-vous ici ?',
       message:
-        'La position n’a pas été enregistrée au moment du relevé (%{date}). Où étiez-vous alors ?',
+        'La position n’a pas été enregistrée au moment du relevé (%{date}). Où étiez-vous alors ?',
       keep: 'Oui, garder cette position',
       previous: 'Comme le relevé précédent',
       map: 'Choisir sur la carte',
@@ -87,8 +86,7 @@ export const sighting = defineMessages({
     saved: 'Avvistamento salvato',
     discardTitle: 'Scartare le modifiche?',
     errors: {
-      positionRequired:
-        'Un avvistamento richiede una posizione. Attendi il GPS o inseriscila a mano.',
+      positionRequired: 'Un avvistamento richiede una posizione. Senza GPS, inseriscila a mano.',
       futureTime: 'Questo momento è nel futuro. Scegline uno precedente.',
     },
     wereYouHere: {

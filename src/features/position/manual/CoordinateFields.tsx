@@ -17,6 +17,7 @@ import {
   isPartialInput,
   type ManualPositionValues,
   parsePairInField,
+  translateHemisphere,
 } from './manualPositionForm';
 
 /** The `numeric` keypad of iOS has no minus sign. */
@@ -36,7 +37,7 @@ export function CoordinateFields({
   focusedName,
   onFocusChange,
 }: CoordinateFieldsProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { fontScale } = useWindowDimensions();
 
   const fields = FIELD_NAMES[values.format].map((name) => {
@@ -87,8 +88,8 @@ export function CoordinateFields({
             autoComplete="off"
             autoCorrect={false}
             returnKeyType="done"
-            selectTextOnFocus
-            onChangeText={(text) => handleChangeText(name, text)}
+            selectTextOnFocus={values.exactPosition !== null}
+            onChangeText={(text) => handleChangeText(name, translateHemisphere(text, language))}
             onFocus={() => onFocusChange(name)}
             onBlur={() => handleBlur(name)}
             style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}

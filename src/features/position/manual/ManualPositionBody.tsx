@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { PickerMap } from '@/features/map/PickerMap';
-import type { LocationFix } from '@/types/position';
+import type { LocationFix, Position } from '@/types/position';
 
 import { PositionBanner } from '../PositionBanner';
 import { isLocationBlocked } from '../tracker/watchLocation';
@@ -24,12 +24,14 @@ import {
 interface ManualPositionBodyProps {
   values: ManualPositionValues;
   onChange: (values: ManualPositionValues) => void;
+  initialCenter?: Position | null;
   onSelectFix?: (fix: LocationFix) => void;
 }
 
 export function ManualPositionBody({
   values,
   onChange,
+  initialCenter,
   onSelectFix,
 }: ManualPositionBodyProps): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +52,7 @@ export function ManualPositionBody({
         <PickerMap
           position={readPosition(values)}
           onChange={(position) => onChange(createManualValues(position, values.format))}
+          initialCenter={initialCenter}
           userPosition={fix}
           isLocating={isLocateRequested && fix === null && !isLocationBlocked(access)}
           onLocate={isLocationBlocked(access) ? undefined : () => setIsLocateRequested(true)}
@@ -79,6 +82,6 @@ export function ManualPositionBody({
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 200 },
+  map: { flexGrow: 1, minHeight: 260 },
   link: { alignSelf: 'flex-start' },
 });

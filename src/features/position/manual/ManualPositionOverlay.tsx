@@ -17,6 +17,8 @@ import { createManualValues, hasUnsavedInput, readPosition } from './manualPosit
 
 interface ManualPositionOverlayProps extends OverlayProps {
   initialPosition: Position | null;
+  /** Where the map starts when `initialPosition` is null. */
+  initialCenter?: Position | null;
   onSubmit: (position: Position) => void;
   /** Adds "Use my current position" while there is a fix. */
   onSelectFix?: (fix: LocationFix) => void;
@@ -29,6 +31,7 @@ export function ManualPositionOverlay(props: ManualPositionOverlayProps): ReactN
 
 function ManualPositionEditor({
   initialPosition,
+  initialCenter,
   onSubmit,
   onSelectFix,
   onClose,
@@ -52,7 +55,12 @@ function ManualPositionEditor({
       <FullScreenOverlay visible onClose={requestClose}>
         <Screen>
           <ScreenHeader title={t('position.title')} onClose={requestClose} />
-          <ManualPositionBody values={values} onChange={onChange} onSelectFix={onSelectFix} />
+          <ManualPositionBody
+            values={values}
+            onChange={onChange}
+            initialCenter={initialPosition ? null : initialCenter}
+            onSelectFix={onSelectFix}
+          />
           <BottomBar>
             <Button
               label={t('position.manual.submit')}

@@ -10,7 +10,7 @@ import {
 import { parseSwissPair, parseWgs84Pair, type PositionResult } from '@/core/coordinates/parsePair';
 import { parsePosition } from '@/core/coordinates/parsePosition';
 import type { Position } from '@/types/position';
-import type { CoordinateFormat } from '@/types/settings';
+import type { CoordinateFormat, Language } from '@/types/settings';
 
 export const FIELD_NAMES = {
   wgs84: ['latitude', 'longitude'],
@@ -122,6 +122,12 @@ export function isPartialInput(format: CoordinateFormat, text: string): boolean 
   const minDigitCount = format === 'lv95' ? 7 : 1;
   const digitCount = text.replace(/\D/g, '').length;
   return /[-+.,\s]$/.test(text) || (digitCount > 0 && digitCount < minDigitCount);
+}
+
+/** The parser reads O as the German "Ost", but in French and Italian it means west. */
+export function translateHemisphere(text: string, language: Language): string {
+  const isRomanceLanguage = language === 'fr' || language === 'it';
+  return isRomanceLanguage ? text.replace(/(^|[^a-z])o(?![a-z])/gi, '$1W') : text;
 }
 
 function parseFields(values: ManualPositionValues): PositionResult {

@@ -3,6 +3,7 @@ import {
   createManualValues,
   getFieldError,
   readPosition,
+  translateHemisphere,
 } from '@/features/position/manual/manualPositionForm';
 
 const PARIS = { lat: 48.8566, lon: 2.3522 };
@@ -39,4 +40,12 @@ test('a northing with a dropped digit is not read as LV03', () => {
 
 test('an invalid pair in one field reports the pair’s error', () => {
   expect(getFieldError({ ...EMPTY_LV95, easting: '95.1, 7.4' }, 'easting')).toBe('latitudeRange');
+});
+
+test.each([
+  ['de', '4° 29′ O'],
+  ['fr', '4° 29′ W'],
+  ['it', '4° 29′ W'],
+] as const)('in %s, "4° 29′ O" becomes "%s"', (language, expected) => {
+  expect(translateHemisphere('4° 29′ O', language)).toBe(expected);
 });
