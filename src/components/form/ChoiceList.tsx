@@ -12,7 +12,7 @@ import { Touchable } from '../Touchable';
 interface ChoiceListProps<Value> {
   label: string;
   choices: readonly { value: Value; icon: IconComponent; title: string; description: string }[];
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
 }
 

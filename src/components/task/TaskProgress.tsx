@@ -40,7 +40,12 @@ export function TaskProgress({ task, title, message }: TaskProgressProps): React
           {message}
         </AppText>
       )}
-      <Button label={t('common.cancel')} variant="outline" onPress={task.cancel} />
+      <Button
+        label={t('common.cancel')}
+        variant="outline"
+        onPress={task.cancel}
+        style={styles.cancelButton}
+      />
     </ScrollBody>
   );
 }
@@ -52,5 +57,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.xxl,
   },
+  cancelButton: { minWidth: 160, marginTop: spacing.sm },
   progressBar: { width: '100%', maxWidth: 320 },
 });

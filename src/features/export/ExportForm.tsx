@@ -5,11 +5,12 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Share from 'lucide-react-native/icons/share';
 import Table from 'lucide-react-native/icons/table';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ChoiceList } from '@/components/form/ChoiceList';
+import { FieldError } from '@/components/form/FieldError';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useTranslation } from '@/core/i18n/I18nProvider';
@@ -28,15 +29,28 @@ const PRECISIONS = [
   { value: 'grid', icon: Grid3x3 },
 ] as const;
 
-interface ExportFormProps {
-  header: ReactNode;
-  options: ExportOptions;
-  onChange: (options: ExportOptions) => void;
-  onExport: (destination: OutputDestination) => void;
+/** `precision` has no default, so that exact positions are never shared by oversight. */
+export interface ExportChoices {
+  format: ExportOptions['format'];
+  precision: ExportOptions['precision'] | null;
 }
 
-export function ExportForm({ header, options, onChange, onExport }: ExportFormProps): ReactNode {
+interface ExportFormProps {
+  header: ReactNode;
+  choices: ExportChoices;
+  onChange: (choices: ExportChoices) => void;
+  onExport: (options: ExportOptions) => void;
+}
+
+export function ExportForm({ header, choices, onChange, onExport }: ExportFormProps): ReactNode {
   const { t } = useTranslation();
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function submitChoices(destination: OutputDestination): void {
+    const { format, precision } = choices;
+    setIsSubmitted(true);
+    if (precision) onExport({ format, precision, destination });
+  }
 
   return (
     <>
@@ -50,8 +64,8 @@ export function ExportForm({ header, options, onChange, onExport }: ExportFormPr
             title: t(`exportRecords.precisions.${value}.title`),
             description: t(`exportRecords.precisions.${value}.description`),
           }))}
-          value={options.precision}
-          onChange={(precision) => onChange({ ...options, precision })}
+          value={choices.precision}
+          onChange={(precision) => onChange({ ...choices, precision })}
         />
         <ChoiceList
           label={t('exportRecords.formatLabel')}
@@ -61,24 +75,27 @@ export function ExportForm({ header, options, onChange, onExport }: ExportFormPr
             title: t(`exportRecords.formats.${value}.title`),
             description: t(`exportRecords.formats.${value}.description`),
           }))}
-          value={options.format}
-          onChange={(format) => onChange({ ...options, format })}
+          value={choices.format}
+          onChange={(format) => onChange({ ...choices, format })}
         />
         <AppText variant="caption" color="onSurfaceVariant">
           {t('exportRecords.noMedia')}
         </AppText>
       </ScrollBody>
       <BottomBar>
+        {isSubmitted && !choices.precision && (
+          <FieldError message={t('exportRecords.precisionMissing')} />
+        )}
         <Button
           label={t('exportRecords.share')}
           icon={Share}
-          onPress={() => onExport('shareSheet')}
+          onPress={() => submitChoices('shareSheet')}
         />
         <Button
           label={t('exportRecords.saveToDirectory')}
           icon={FolderDown}
           variant="text"
-          onPress={() => onExport('directory')}
+          onPress={() => submitChoices('directory')}
         />
       </BottomBar>
     </>

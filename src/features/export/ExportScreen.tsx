@@ -17,16 +17,15 @@ import { createFilterParams, parseFilterParams } from '@/core/observation/filter
 import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
 import { countSightings } from '@/db/sightings/sightingQueries';
 
-import { ExportForm } from './ExportForm';
-import type { ExportOptions } from './exportSightings';
+import { type ExportChoices, ExportForm } from './ExportForm';
 import { useExport } from './useExport';
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const filter = parseFilterParams(useLocalSearchParams());
   const isFiltered = Object.keys(createFilterParams(filter)).length > 0;
-  const [options, setOptions] = useState<ExportOptions>({ format: 'csv', precision: 'exact' });
-  const { task, errorMessage } = useExport(filter, options);
+  const [choices, setChoices] = useState<ExportChoices>({ format: 'csv', precision: null });
+  const { task, errorMessage } = useExport(filter);
   const countQuery = useDatabaseQuery(['exportedSightingCount', filter], (database) =>
     countSightings(database, filter),
   );
@@ -58,7 +57,7 @@ export function ExportScreen(): ReactNode {
       </>
     );
     return (
-      <ExportForm header={header} options={options} onChange={setOptions} onExport={task.start} />
+      <ExportForm header={header} choices={choices} onChange={setChoices} onExport={task.start} />
     );
   }
 

@@ -22,11 +22,11 @@ const EXPORT_PAGE_SIZE = 500;
 export interface ExportOptions {
   format: ExportFormat;
   precision: PositionPrecision;
+  destination: OutputDestination;
 }
 
 interface ExportRequest extends ExportOptions {
   filter: ObservationFilter;
-  destination: OutputDestination;
 }
 
 interface ExportDependencies {

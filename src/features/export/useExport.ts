@@ -5,16 +5,15 @@ import { useSaveFeedback } from '@/components/useSaveFeedback';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { isStorageFullError } from '@/core/isStorageFullError';
 import { useDatabase } from '@/db/hooks/useDatabase';
-import type { OutputDestination } from '@/services/outputFile';
 import { useServices } from '@/services/useServices';
 import type { ObservationFilter } from '@/types/observation';
 
 import { type ExportOptions, exportSightings } from './exportSightings';
 
-export function useExport(
-  filter: ObservationFilter,
-  options: ExportOptions,
-): { task: Task<OutputDestination>; errorMessage: string | null } {
+export function useExport(filter: ObservationFilter): {
+  task: Task<ExportOptions>;
+  errorMessage: string | null;
+} {
   const translator = useTranslation();
   const database = useDatabase();
   const services = useServices();
@@ -23,9 +22,9 @@ export function useExport(
   const { t } = translator;
 
   const task = useTask(
-    (destination: OutputDestination, reportProgress) => {
+    (options: ExportOptions, reportProgress) => {
       setErrorMessage(null);
-      const request = { ...options, filter, destination };
+      const request = { ...options, filter };
       return exportSightings({ database, services, translator }, request, reportProgress);
     },
     {

@@ -14,18 +14,31 @@ async function openExport(url = '/export') {
   return app;
 }
 
+async function openExactExport(url?: string) {
+  const app = await openExport(url);
+  await app.user.press(screen.getByRole('radio', { name: /Exact/ }));
+  return app;
+}
+
 async function readSharedText({ sharing, fileSystem }: FakeServices) {
   await waitFor(() => expect(sharing.shareFile).toHaveBeenCalled());
   return Buffer.from(await fileSystem.readBytes(sharing.shareFile.mock.calls[0][0])).toString();
 }
 
 it('shares the sightings that the route parameters select', async () => {
-  const { user, services } = await openExport('/export?text=vulpes');
+  const { user, services } = await openExactExport('/export?text=vulpes');
   await user.press(screen.getByRole('button', { name: 'Share file' }));
   expect((await readSharedText(services)).match(/HumanObservation,[^,]+/g)).toEqual([
     'HumanObservation,Vulpes vulpes',
     'HumanObservation,Vulpes vulpes',
   ]);
+});
+
+it('exports nothing until the precision is chosen', async () => {
+  const { user, services } = await openExport();
+  await user.press(screen.getByRole('button', { name: 'Share file' }));
+  expect(await screen.findByText('First choose exact or rounded positions.')).toBeOnTheScreen();
+  expect(services.sharing.shareFile).not.toHaveBeenCalled();
 });
 
 it('rounds the positions when the grid is chosen', async () => {
@@ -36,14 +49,14 @@ it('rounds the positions when the grid is chosen', async () => {
 });
 
 it('names the file that it saved to a directory', async () => {
-  const { user } = await openExport();
+  const { user } = await openExactExport();
   await user.press(screen.getByRole('radio', { name: /GPX waypoints/ }));
   await user.press(screen.getByRole('button', { name: 'Save to a folder' }));
   expect(await screen.findByText(/^Saved as dryas-2026-06-14-\d{6}\.gpx$/)).toBeOnTheScreen();
 });
 
 it('explains a full disk', async () => {
-  const { user, services } = await openExport();
+  const { user, services } = await openExactExport();
   services.fileSystem.availableBytes = 0;
   await user.press(screen.getByRole('button', { name: 'Share file' }));
   expect(await screen.findByText(/out of storage/)).toBeOnTheScreen();

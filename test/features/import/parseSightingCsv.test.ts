@@ -41,6 +41,7 @@ describe('files as people save them', () => {
     ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n,,,,\n\n')],
     ['an upper-case header', CLEAN_TEXT.replace(HEADER, HEADER.toUpperCase())],
     ['spaces around cells', CLEAN_TEXT.replaceAll(',', ' , ')],
+    ['exponent notation', CLEAN_TEXT.replace('46.951', '4.6951E+01')],
     ['NA for an empty cell', CLEAN_TEXT.replace(',\n', ',NA\n')],
   ])('gives the same result with %s', (_variant, text) => {
     expect(readContent(text)).toEqual(readContent(CLEAN_TEXT));
@@ -50,6 +51,8 @@ describe('files as people save them', () => {
 describe('skipped rows', () => {
   it.each([
     ['Parus major,,46.9,7.4,', 'missingDate'],
+    ['Parus major,45429,46.9,7.4,', 'serialDate'],
+    ['Parus major,2024-05-01,46.9,(7.4),', 'invalidPosition'],
     ['Parus major,2999-01-01,46.9,7.4,', 'futureDate'],
     ['Parus major,2024-05-01,,7.4,', 'missingPosition'],
     ['Parus major,2024-05-01,0,0,', 'missingPosition'],
@@ -122,7 +125,7 @@ describe('column mapping', () => {
   });
 });
 
-it.each(['10-20', '2.000', '0'])('keeps the uncertain count %s in the note', (count) => {
+it.each(['10-20', '2.5', '0'])('keeps the uncertain count %s in the note', (count) => {
   expect(parseLines([HEADER, `Parus major,2024-05-01,46.9,7.4,${count}`]).records).toMatchObject([
     { individualCount: null, note: `Count: ${count}` },
   ]);
@@ -134,6 +137,19 @@ it.each([
   ['a file without coordinates', 'Species,Date\nParus major,2024-05-01', 'missingColumns'],
 ])('refuses %s', (_description, text, code) => {
   expect(parseSightingCsv(text)).toEqual({ ok: false, error: { code } });
+});
+
+it.each([
+  ['46.9', '1.500', 1.5],
+  ['46.9', '1,500', 1500],
+  ['46,9', '1.500', 1500],
+  ['46,9', '1,500', 1.5],
+  ['47', '1.500', null],
+  ['47', '1’500 m', 1500],
+  ['47', '±2 km', 2000],
+])('beside the latitude %s, reads the accuracy %s as %s', (lat, text, accuracyM) => {
+  const { records } = parseLines(['Date;Lat;Lon;Accuracy', `2024-05-01;${lat};7;${text}`]);
+  expect(records).toMatchObject([{ accuracyM }]);
 });
 
 it('refuses a file with too many rows', () => {

@@ -100,6 +100,12 @@ describe('taxa', () => {
     expect(await getImportedPath(createSheet(['rotfuchs'], 'Art'))).toMatch(/Vulpes vulpes$/);
   });
 
+  it('keeps a common name in the scientific name column whole', async () => {
+    expect(await getImportedPath(createSheet(['Kleiner Testfalter']))).toBe(
+      'Unplaced > Kleiner Testfalter',
+    );
+  });
+
   it('keeps an unknown common name whole', async () => {
     expect(await getImportedPath(createSheet(['Klein geaderd witje'], 'Species'))).toBe(
       'Unplaced > Klein geaderd witje',

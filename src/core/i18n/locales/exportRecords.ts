@@ -26,6 +26,7 @@ export const exportRecords = defineMessages({
       },
       gpx: { title: 'GPX waypoints', description: 'For map apps and GPS devices.' },
     },
+    precisionMissing: 'First choose exact or rounded positions.',
     noMedia: 'An export has no photos or videos. To keep everything, make a backup.',
     share: 'Share file',
     saveToDirectory: 'Save to a folder',
@@ -59,6 +60,7 @@ export const exportRecords = defineMessages({
       },
       gpx: { title: 'GPX-Wegpunkte', description: 'Für Karten-Apps und GPS-Geräte.' },
     },
+    precisionMissing: 'Wähle zuerst genaue oder gerundete Positionen.',
     noMedia:
       'Ein Export enthält keine Fotos und Videos. Um alles aufzubewahren, erstelle eine Sicherung.',
     share: 'Datei teilen',
@@ -97,6 +99,7 @@ export const exportRecords = defineMessages({
       },
       gpx: { title: 'Points GPX', description: 'Pour les applis de cartes et les GPS.' },
     },
+    precisionMissing: 'Choisissez d’abord des positions exactes ou arrondies.',
     noMedia:
       'Un export ne contient ni photos ni vidéos. Pour tout conserver, faites une sauvegarde.',
     share: 'Partager le fichier',
@@ -132,6 +135,7 @@ export const exportRecords = defineMessages({
       },
       gpx: { title: 'Punti GPX', description: 'Per app di mappe e dispositivi GPS.' },
     },
+    precisionMissing: 'Prima scegli tra posizioni esatte e arrotondate.',
     noMedia: 'Un’esportazione non contiene foto né video. Per conservare tutto, crea un backup.',
     share: 'Condividi il file',
     saveToDirectory: 'Salva in una cartella',

@@ -108,6 +108,7 @@ export const importRecords = defineMessages({
     skipReasons: {
       missingDate: 'No date',
       invalidDate: 'Not a full, valid date',
+      serialDate: 'Date saved as a number. Format the column as dates.',
       futureDate: 'Date in the future',
       missingPosition: 'No position',
       invalidPosition: 'Unreadable coordinates',
@@ -240,6 +241,7 @@ export const importRecords = defineMessages({
     skipReasons: {
       missingDate: 'Kein Datum',
       invalidDate: 'Datum unvollständig oder ungültig',
+      serialDate: 'Datum als Zahl gespeichert. Formatiere die Spalte als Datum.',
       futureDate: 'Datum in der Zukunft',
       missingPosition: 'Keine Position',
       invalidPosition: 'Koordinaten unlesbar',
@@ -371,6 +373,7 @@ export const importRecords = defineMessages({
     skipReasons: {
       missingDate: 'Pas de date',
       invalidDate: 'Date incomplète ou non valide',
+      serialDate: 'Date enregistrée comme nombre. Mettez la colonne au format date.',
       futureDate: 'Date dans le futur',
       missingPosition: 'Pas de position',
       invalidPosition: 'Coordonnées illisibles',
@@ -502,6 +505,7 @@ export const importRecords = defineMessages({
     skipReasons: {
       missingDate: 'Nessuna data',
       invalidDate: 'Data incompleta o non valida',
+      serialDate: 'Data salvata come numero. Formatta la colonna come data.',
       futureDate: 'Data nel futuro',
       missingPosition: 'Nessuna posizione',
       invalidPosition: 'Coordinate illeggibili',

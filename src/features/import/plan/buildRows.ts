@@ -1,10 +1,9 @@
-import { createId } from '@/core/createId';
 import type { Observation } from '@/types/observation';
 import type { Sighting } from '@/types/sighting';
 import type { Taxon } from '@/types/taxon';
 
-import type { ImportRecord } from '../rows/importRecord';
 import { createCommonNameKey } from './taxonResolver';
+import type { ImportRecord } from '../rows/importRecord';
 
 /**
  * A row from a Dryas export keeps its id but can lack notes or the exact position. This `updatedAt`
@@ -16,13 +15,14 @@ const EPOCH_TIMESTAMP = new Date(0).toISOString();
 const AUTHORSHIP = /^ \(?[A-ZÀ-Þ](?!.* (?:subsp|ssp|var|f|x|×)\.? [a-zA-Z]).*(?:\.|\d{4})/;
 
 interface RowContext {
+  id: string;
   taxon: Taxon | null;
   timestamp: string;
 }
 
 export function buildObservation(
   record: ImportRecord,
-  { id, taxon, timestamp }: RowContext & { id: string },
+  { id, taxon, timestamp }: RowContext,
 ): Observation {
   const { origin } = record;
   return {
@@ -37,11 +37,11 @@ export function buildObservation(
 
 export function buildSighting(
   record: ImportRecord,
-  { observationId, taxon, timestamp }: RowContext & { observationId: string },
+  { id, observationId, taxon, timestamp }: RowContext & { observationId: string },
 ): Sighting {
-  const originalId = record.origin?.sightingId;
+  const hasOriginalId = id === record.origin?.sightingId;
   return {
-    id: originalId ?? createId(),
+    id,
     observationId,
     observedAt: record.observedAt,
     utcOffsetMinutes: record.utcOffsetMinutes,
@@ -51,9 +51,9 @@ export function buildSighting(
     source: record.source,
     individualCount: record.individualCount,
     note: hasFinerName(record, taxon) ? prependNames(record) : record.note,
-    importKey: originalId ? null : record.importKey,
+    importKey: hasOriginalId ? null : record.importKey,
     createdAt: timestamp,
-    updatedAt: originalId ? EPOCH_TIMESTAMP : timestamp,
+    updatedAt: hasOriginalId ? EPOCH_TIMESTAMP : timestamp,
   };
 }
 

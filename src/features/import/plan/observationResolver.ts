@@ -3,8 +3,8 @@ import type { ExistingObservation } from '@/db/import/importQueries';
 import type { Observation } from '@/types/observation';
 import type { Taxon } from '@/types/taxon';
 
-import type { ImportRecord } from '../rows/importRecord';
 import { buildObservation } from './buildRows';
+import type { ImportRecord } from '../rows/importRecord';
 
 interface ObservationResolver {
   resolveObservationId: (record: ImportRecord, taxon: Taxon | null) => string;

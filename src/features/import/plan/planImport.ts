@@ -4,10 +4,11 @@ import type { ImportRows } from '@/db/import/importWrites';
 import type { Sighting } from '@/types/sighting';
 import type { Taxon } from '@/types/taxon';
 
-import type { ImportRecord } from '../rows/importRecord';
 import { buildSighting } from './buildRows';
+import { createIdSequence } from './createIdSequence';
 import { createObservationResolver } from './observationResolver';
 import { createTaxonResolver } from './taxonResolver';
+import type { ImportRecord } from '../rows/importRecord';
 
 const RECORDS_PER_STEP = 200;
 
@@ -40,6 +41,7 @@ export function* planImport(
     notebook.observations,
     timestamp,
   );
+  const createSightingId = createIdSequence();
   const sightings: Sighting[] = [];
   const species = new Set<Taxon>();
   const unplacedTaxa = new Set<Taxon | null>();
@@ -47,7 +49,8 @@ export function* planImport(
   for (const record of newRecords) {
     const { taxon, isUnplaced } = resolveTaxon(record);
     const observationId = resolveObservationId(record, taxon);
-    sightings.push(buildSighting(record, { observationId, taxon, timestamp }));
+    const id = record.origin?.sightingId ?? createSightingId();
+    sightings.push(buildSighting(record, { id, observationId, taxon, timestamp }));
 
     if (taxon?.rank === 'species') species.add(taxon);
     if (isUnplaced) unplacedTaxa.add(taxon);

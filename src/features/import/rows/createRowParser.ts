@@ -1,8 +1,5 @@
 import { validate as isUuid } from 'uuid';
 
-import type { DateOrder } from '../table/fields';
-import { createFieldReader, type Layout } from '../table/layout';
-import { hasContent, type Row } from '../table/readRows';
 import { createRowKey } from './importKey';
 import {
   type ImportRecord,
@@ -11,7 +8,10 @@ import {
   type RowProblem,
 } from './importRecord';
 import { createIdentificationReader } from './readIdentification';
-import { readExportedText, readSighting, type RowContent } from './readSighting';
+import { readNote, readSighting, type RowContent } from './readSighting';
+import type { DateOrder } from '../table/fields';
+import { createFieldReader, type Layout } from '../table/layout';
+import { hasContent, type Row } from '../table/readRows';
 
 /** The parser numbers rows that have the same key, so it must see each row once, in file order. */
 export function createRowParser(
@@ -36,13 +36,12 @@ export function createRowParser(
     const occurrenceIndex = occurrenceCounts.get(rowKey) ?? 0;
     occurrenceCounts.set(rowKey, occurrenceIndex + 1);
 
-    return {
-      ...sighting,
-      ...identification,
+    // Spreading both objects would take a third of the parsing time.
+    return Object.assign(sighting, identification, {
       line,
       importKey: occurrenceIndex === 0 ? rowKey : `${occurrenceIndex}:${rowKey}`,
-      origin: layout.format?.id === 'dryas' ? readOrigin(content, occurrenceIndex) : null,
-    };
+      origin: layout.isDryasExport ? readOrigin(content, occurrenceIndex) : null,
+    });
   };
 }
 
@@ -53,6 +52,6 @@ function readOrigin(content: RowContent, occurrenceIndex: number): RecordOrigin 
     // A row that was copied in a spreadsheet repeats the id of its original.
     sightingId: occurrenceIndex === 0 && isUuid(sightingId) ? sightingId : null,
     observationId: isUuid(observationId) ? observationId : null,
-    observationNotes: readExportedText(content, 'observationNotes'),
+    observationNotes: readNote(content, 'observationNotes'),
   };
 }

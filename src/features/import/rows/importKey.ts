@@ -1,7 +1,8 @@
+import { foldText } from '@/core/text/foldText';
 import type { SightingInput } from '@/types/sighting';
 
-import type { Format } from '../table/formats';
 import type { Identification } from './importRecord';
+import type { Format } from '../table/formats';
 
 const UUID_OR_URI = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|^(?:https?|urn):/i;
 
@@ -20,7 +21,7 @@ export function createRowKey(
   if (sourceId === '') {
     const { individualCount, note } = sighting;
     const values = [name, describeEvent(sighting), individualCount, note];
-    return `${prefix}:${hashText(values.join('\0'))}`;
+    return `${prefix}:${hashText(foldText(values.join('|')))}`;
   }
   if (format?.idScope === 'checklist') return `${prefix}:${sourceId}:${name}`;
   // Two datasets can both number their records from 1.

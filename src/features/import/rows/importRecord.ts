@@ -26,6 +26,7 @@ export interface RecordOrigin {
 export type SkipReason =
   | 'missingDate'
   | 'invalidDate'
+  | 'serialDate'
   | 'futureDate'
   | 'missingPosition'
   | 'invalidPosition'

@@ -3,11 +3,11 @@ import { splitListCell } from '@/core/csv/listCell';
 import { inferLineage, type LineageEntry } from '@/core/taxonomy/lineage';
 import { type Rank, RANKS } from '@/types/taxon';
 
+import type { Identification } from './importRecord';
 import { type Field, LINEAGE_FIELDS } from '../table/fields';
 import type { Layout, ReadField } from '../table/layout';
 import { getGroupLineage } from '../values/groupLineage';
 import { reduceScientificName } from '../values/scientificName';
-import type { Identification } from './importRecord';
 
 const NAME_FIELDS: readonly Field[] = [
   'scientificName',
@@ -16,6 +16,8 @@ const NAME_FIELDS: readonly Field[] = [
   'group',
   ...LINEAGE_FIELDS,
 ];
+/** Several words without an author's abbreviation, bracket or year. */
+const PLAIN_WORDS = /^\S+ [^.(\d]+$/;
 /** Also finds the family in "Tits, Chickadees (Paridae)". */
 const FAMILY_NAME = /\b[a-z]+ae\b/i;
 
@@ -30,10 +32,9 @@ export function createIdentificationReader(
     const cacheKey = fields.map(readField).join('\0');
     let identification = cache.get(cacheKey);
     if (!identification) {
-      identification =
-        layout.format?.id === 'dryas'
-          ? readExportedNames(readField)
-          : readForeignNames(readField, layout);
+      identification = layout.isDryasExport
+        ? readExportedNames(readField)
+        : readForeignNames(readField, layout);
       cache.set(cacheKey, identification);
     }
     return identification;
@@ -98,6 +99,16 @@ function completeLineage(
     return [...ancestors.filter(({ rank }) => rank !== 'genus'), ...nameLineage];
   }
 
+  // Without any sign of a scientific name, `Grosser Fuchs` is not the genus `Grosser`.
+  if (
+    ancestors.length === 0 &&
+    !statedRank &&
+    group.rank === 'other' &&
+    PLAIN_WORDS.test(scientificName)
+  ) {
+    return [{ name: scientificName, rank: 'other' }];
+  }
+
   const ancestorIndex = ancestors.findLastIndex(({ name }) => name === group.name);
   if (ancestorIndex !== -1) return ancestors.slice(0, ancestorIndex + 1);
   const rank =
@@ -117,5 +128,8 @@ function readRank(readField: ReadField): Rank | undefined {
 }
 
 function normalizeName(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ');
+  return text
+    .normalize('NFC')
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
 }

@@ -1,20 +1,25 @@
+import { createFailure } from '@/core/coordinates/coordinateError';
 import { parseSwissPair, parseWgs84Pair, type PositionResult } from '@/core/coordinates/parsePair';
 import { parsePosition } from '@/core/coordinates/parsePosition';
 import type { Position } from '@/types/position';
 import type { CoordinateFormat } from '@/types/settings';
 
-import type { ReadField } from '../table/layout';
 import type { RowProblem } from './importRecord';
+import type { Layout, ReadField } from '../table/layout';
+import { expandExponent } from '../values/numberText';
+
+/** A spreadsheet's accounting format writes a negative number like this. */
+const BRACKETED_NUMBER = /^\(\d+(?:[.,]\d+)?\)$/;
 
 export function readPosition(
   readField: ReadField,
-  coordinateFormat: CoordinateFormat,
+  { coordinateFormat, isDryasExport }: Layout,
 ): Position | RowProblem {
   const north = readField('privateNorth') || readField('north');
   const east = readField('privateEast') || readField('east');
   if (north === '' || east === '') return { reason: 'missingPosition' };
 
-  const result = parseCells(north, east, coordinateFormat);
+  const result = parseCells(expandExponent(north), expandExponent(east), coordinateFormat);
   if (!result.ok) {
     return {
       reason: result.error.endsWith('Range') ? 'positionOutOfRange' : 'invalidPosition',
@@ -23,7 +28,8 @@ export function readPosition(
   }
   // Devices and databases write 0/0 when they have no position.
   const { position } = result;
-  return position.lat === 0 && position.lon === 0 ? { reason: 'missingPosition' } : position;
+  const isPlaceholder = position.lat === 0 && position.lon === 0 && !isDryasExport;
+  return isPlaceholder ? { reason: 'missingPosition' } : position;
 }
 
 function parseCells(
@@ -31,6 +37,8 @@ function parseCells(
   east: string,
   coordinateFormat: CoordinateFormat,
 ): PositionResult {
+  if (BRACKETED_NUMBER.test(north) || BRACKETED_NUMBER.test(east))
+    return createFailure('ambiguous');
   const result =
     coordinateFormat === 'lv95' ? parseSwissPair(east, north) : parseWgs84Pair(north, east);
   // A column that holds both coordinates is mapped to both fields.

@@ -2,6 +2,7 @@ import { convertToUtcDate, createObservedAt } from '@/core/datetime/observedAt';
 import { getEpochMs, isFutureTime } from '@/core/datetime/sightingTime';
 import type { SightingTime } from '@/types/sighting';
 
+import type { RowProblem } from './importRecord';
 import type { DateOrder } from '../table/fields';
 import type { ReadField } from '../table/layout';
 import { parseDateText, type WrittenDate } from '../values/dateText';
@@ -11,9 +12,10 @@ import {
   parseTimeText,
   type TimeOfDay,
 } from '../values/timeText';
-import type { RowProblem } from './importRecord';
 
 const EMBEDDED_TIME = /\d{1,2}:\d{2}(?::\d{2})?(?:\s?[ap]m)?/i;
+/** A spreadsheet's day number, which counts from either 1900 or 1904. */
+const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
 const UTC_OFFSET_STEP_MINUTES = 15;
 
 interface TimeOptions {
@@ -29,7 +31,7 @@ export function readTime(readField: ReadField, options: TimeOptions): SightingTi
   const date = parseDateText(value, options.dateOrder);
   const attachedTime = date?.timeText ? parseTimeText(date.timeText) : null;
   if (!date || (date.timeText && !attachedTime)) {
-    return { reason: 'invalidDate', value };
+    return { reason: SERIAL_DATE.test(value) ? 'serialDate' : 'invalidDate', value };
   }
 
   const hasAttachedTime =

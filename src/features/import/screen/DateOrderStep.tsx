@@ -8,9 +8,9 @@ import { createObservedAt } from '@/core/datetime/observedAt';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 
+import { StepIntroduction } from './StepIntroduction';
 import type { DateOrder } from '../table/fields';
 import { parseDateText } from '../values/dateText';
-import { StepIntroduction } from './StepIntroduction';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 

@@ -11,10 +11,10 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { COORDINATE_FORMATS } from '@/types/settings';
 
-import { type ColumnMapping, listMissingFields, type MappableField } from '../table/fields';
-import type { ColumnSamples } from '../table/suggestMapping';
 import { ColumnField } from './ColumnField';
 import { StepIntroduction } from './StepIntroduction';
+import { type ColumnMapping, listMissingFields, type MappableField } from '../table/fields';
+import type { ColumnSamples } from '../table/suggestMapping';
 
 interface MappingStepProps {
   samples: ColumnSamples;

@@ -12,9 +12,9 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
 import type { ImportPreview } from '../previewImport';
-import type { SkippedRow } from '../rows/importRecord';
 import type { ImportSource } from './importStep';
 import { PreviewSummary } from './PreviewSummary';
+import type { SkippedRow } from '../rows/importRecord';
 
 const MAX_VALUE_LENGTH = 80;
 

@@ -26,6 +26,9 @@ export function PreviewSummary({
 }: PreviewSummaryProps): ReactNode {
   const { t, formatNumber } = useTranslation();
   const sightingCount = plan.rows.sightings.length;
+  const formatName = source.table.format?.name ?? t('importRecords.ownSheet');
+  // On Android, the picker can give a document id such as `msf:1042` instead of a name.
+  const hasFileName = source.fileName.includes('.');
   const figures = (
     [
       { key: 'species', count: plan.speciesCount },
@@ -45,7 +48,7 @@ export function PreviewSummary({
             ? t('importRecords.preview.title', { count: sightingCount })
             : t('importRecords.preview.emptyTitle')
         }
-        message={`${source.table.format?.name ?? t('importRecords.ownSheet')} · ${source.fileName}`}
+        message={hasFileName ? `${formatName} · ${source.fileName}` : formatName}
       />
       {figures.length > 0 && (
         <ListGroup>

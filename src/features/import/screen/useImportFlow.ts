@@ -8,7 +8,6 @@ import { writeImportRows } from '@/db/import/importWrites';
 import type { PickedFile } from '@/services/documentPicker';
 import { useServices } from '@/services/useServices';
 
-import type { ImportPlan } from '../plan/planImport';
 import {
   type ImportErrorCode,
   type ImportSource,
@@ -17,6 +16,7 @@ import {
   previewSource,
   type StepResult,
 } from './importStep';
+import type { ImportPlan } from '../plan/planImport';
 
 export type FileErrorCode = ImportErrorCode | 'unreadable';
 

@@ -19,6 +19,8 @@ const MISSING_VALUE = /^(?:NA|#?N\/A|n\/a|NULL|null|NaN|[-–—])$/;
 /** Where a table has each field. */
 export interface Layout {
   format: Format | null;
+  /** Its values are literal: no placeholder stands for a missing one. */
+  isDryasExport: boolean;
   coordinateFormat: CoordinateFormat;
   columnNames: readonly string[];
   columnIndexes: Partial<Record<Field, number[]>>;
@@ -36,13 +38,20 @@ export function resolveLayout(table: Table, mapping: ColumnMapping): Layout | nu
   const hasMappedColumns = MAPPABLE_FIELDS.some((field) => mapping[field]);
   if (format && !hasMappedColumns) {
     const columnIndexes = findColumnIndexes(columnNames, format.columns);
-    return { format, coordinateFormat: 'wgs84', columnNames, columnIndexes };
+    return {
+      format,
+      isDryasExport: format.id === 'dryas',
+      coordinateFormat: 'wgs84',
+      columnNames,
+      columnIndexes,
+    };
   }
 
   const sheetMapping = hasMappedColumns ? mapping : suggestMapping(sampleColumns(table));
   if (listMissingFields(sheetMapping).length > 0) return null;
   return {
     format: null,
+    isDryasExport: false,
     coordinateFormat: sheetMapping.coordinateFormat ?? 'wgs84',
     columnNames,
     columnIndexes: findColumnIndexes(columnNames, listSheetColumns(columnNames, sheetMapping)),
@@ -50,14 +59,13 @@ export function resolveLayout(table: Table, mapping: ColumnMapping): Layout | nu
 }
 
 export function createFieldReader(
-  { columnIndexes, format }: Layout,
+  { columnIndexes, isDryasExport }: Layout,
   cells: readonly string[],
 ): ReadField {
-  const hasMissingValueMarkers = format?.id !== 'dryas';
   return (field) => {
     for (const index of columnIndexes[field] ?? []) {
       const text = cells[index]?.trim();
-      if (text && !(hasMissingValueMarkers && MISSING_VALUE.test(text))) return text;
+      if (text && (isDryasExport || !MISSING_VALUE.test(text))) return text;
     }
     return '';
   };

@@ -1,11 +1,17 @@
 import { parse, type ParseError } from 'papaparse';
 
 /** The text is parsed in chunks, so that the cells of a large file are never in memory at once. */
-const CHUNK_LENGTH = 32 * 1024;
+const CHUNK_LENGTH = 16 * 1024;
+/** A stray quote wastes the rest of its chunk, and the next line can have one too. */
+const RECOVERY_CHUNK_LENGTH = 64;
 const MAX_ROW_LENGTH = 1024 * 1024;
 const BYTE_ORDER_MARK = '\uFEFF';
+const CELL_CONTENT = /[^\s,;|]/;
 
-type Newline = '\n' | '\r';
+interface Dialect {
+  delimiter: string;
+  newline: '\n' | '\r';
+}
 
 export interface Row {
   cells: string[];
@@ -27,16 +33,20 @@ export function* readRows(text: string, delimiter: string): Generator<Row, void,
   const newline = /\r*\n|\r/.exec(text)?.[0] === '\r' ? '\r' : '\n';
   let offset = 0;
   let line = 1;
+  let chunkLength = CHUNK_LENGTH;
 
   while (offset < text.length) {
     // Papa Parse would drop the mark without counting it in its offsets.
     while (text[offset] === BYTE_ORDER_MARK) offset++;
-    for (const row of parseNextRows(text, offset, delimiter, newline)) {
+    for (const row of parseNextRows(text, offset, chunkLength, { delimiter, newline })) {
       offset += row.sourceText.length;
       if (row.cells.some(hasContent)) {
-        yield { cells: row.cells, line, endOffset: offset, hasStrayQuote: row.hasStrayQuote };
+        // Tab-separated files, such as GBIF's, contain quotes as ordinary characters.
+        const hasStrayQuote = row.hasStrayQuote && delimiter !== '\t';
+        yield { cells: row.cells, line, endOffset: offset, hasStrayQuote };
       }
       line += row.sourceText.split(newline).length - 1;
+      chunkLength = row.hasStrayQuote ? RECOVERY_CHUNK_LENGTH : CHUNK_LENGTH;
     }
   }
 }
@@ -58,30 +68,31 @@ export function takeRows(rows: Iterable<Row>, maxRowCount: number): Row[] {
 function parseNextRows(
   text: string,
   offset: number,
-  delimiter: string,
-  newline: Newline,
+  chunkLength: number,
+  dialect: Dialect,
 ): ParsedRow[] {
   function sliceLines(minLength: number): string {
-    const newlineIndex = text.indexOf(newline, offset + minLength);
+    const newlineIndex = text.indexOf(dialect.newline, offset + minLength);
     return text.slice(offset, newlineIndex === -1 ? text.length : newlineIndex + 1);
   }
 
-  for (let length = CHUNK_LENGTH; length <= MAX_ROW_LENGTH; length *= 2) {
-    const { rows, error } = parseUntilError(sliceLines(length), delimiter, newline);
+  for (let length = chunkLength; length <= MAX_ROW_LENGTH; length *= 2) {
+    const chunk = sliceLines(length);
+    // Excel can append a million empty rows.
+    if (!CELL_CONTENT.test(chunk)) return [{ cells: [], sourceText: chunk, hasStrayQuote: false }];
+    const { rows, error } = parseUntilError(chunk, dialect);
     if (rows.length > 0) return rows;
     // Only an unclosed quote can be the result of a chunk that ends inside a cell.
     if (error?.code !== 'MissingQuotes') break;
   }
 
-  // Tab-separated files, such as GBIF's, contain quotes as ordinary characters.
   const sourceText = sliceLines(0);
-  return [{ cells: sourceText.split(delimiter), sourceText, hasStrayQuote: delimiter !== '\t' }];
+  return [{ cells: sourceText.split(dialect.delimiter), sourceText, hasStrayQuote: true }];
 }
 
 function parseUntilError(
   chunk: string,
-  delimiter: string,
-  newline: Newline,
+  { delimiter, newline }: Dialect,
 ): { rows: ParsedRow[]; error: ParseError | undefined } {
   const rows: ParsedRow[] = [];
   let error: ParseError | undefined;

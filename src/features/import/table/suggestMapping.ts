@@ -1,10 +1,11 @@
 import { parseEasting, parseNorthing } from '@/core/coordinates/parseCoordinate';
 
-import { isLikelyBinomial } from '../values/scientificName';
 import { findColumnHints } from './columnHints';
 import { readDataRows, type Table } from './detectTable';
 import type { ColumnMapping } from './fields';
 import { takeRows } from './readRows';
+import { expandExponent } from '../values/numberText';
+import { isLikelyBinomial } from '../values/scientificName';
 
 const SAMPLED_ROW_COUNT = 200;
 
@@ -28,7 +29,9 @@ export function suggestMapping(samples: ColumnSamples): ColumnMapping {
 
   function hasMostly(columnName: string | undefined, isMatch: (value: string) => boolean): boolean {
     const values = samples.get(columnName ?? '') ?? [];
-    return values.length > 0 && values.filter(isMatch).length >= values.length / 2;
+    return (
+      values.length > 0 && values.map(expandExponent).filter(isMatch).length >= values.length / 2
+    );
   }
 
   if (mapping.commonName || hasMostly(species, isLikelyBinomial)) {

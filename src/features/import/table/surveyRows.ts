@@ -1,10 +1,10 @@
 import type { Steps } from '@/core/progress';
 
 import { MAX_ROW_COUNT } from '../limits';
-import { detectDateOrder } from '../values/dateText';
 import { readDataRows, type Table } from './detectTable';
 import type { DateOrder } from './fields';
 import { createFieldReader, type Layout } from './layout';
+import { detectDateOrder } from '../values/dateText';
 
 export const ROWS_PER_STEP = 500;
 /** The survey's share of the time that parsing takes. */

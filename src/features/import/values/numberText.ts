@@ -1,22 +1,46 @@
-const PLAIN_COUNT = /^(\d{1,6})(?:[.,]0{1,2})?$/;
-const GROUPED_COUNT = /^[1-9]\d{0,2}['’\s.,]\d{3}$/;
-/** Two, written with three decimals, or two thousand. */
-const AMBIGUOUS_COUNT = /[.,]000$/;
+export type DecimalSeparator = '.' | ',';
+
+const MAX_COUNT = 999_999;
+const DECIMAL = /^\d{1,9}(?:[.,]\d+)?(?:e[+-]?0?\d)?$/i;
+/** The separator can be either a decimal or a thousands separator. */
+const THREE_DIGIT_FRACTION = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const EXPONENTIAL = /^-?\d(?:[.,]\d+)?e\+\d{1,2}$/i;
 /** Groups: number, unit. */
-const DISTANCE = /^[±<]?(\d+(?:[.,]\d+)?)(k?m)?$/i;
-const AMBIGUOUS_DISTANCE = /^[1-9]\d{0,2},\d{3}$/;
+const DISTANCE = /^[±<]?(.*?)(k?m)?$/is;
+
+/** Returns null unless `text` has exactly one of the two separators, once. */
+export function detectDecimalSeparator(text: string): DecimalSeparator | null {
+  const separators = text.replace(/[^.,]+/g, '');
+  return separators === '.' || separators === ',' ? separators : null;
+}
 
 /** Returns null unless `text` is one unambiguous whole number. */
-export function parseCount(text: string): number | null {
-  const match = PLAIN_COUNT.exec(text);
-  if (match) return Number(match[1]);
-  const isGrouped = GROUPED_COUNT.test(text) && !AMBIGUOUS_COUNT.test(text);
-  return isGrouped ? Number(text.replace(/\D/g, '')) : null;
+export function parseCount(text: string, decimalSeparator: DecimalSeparator | null): number | null {
+  const count = parseNumber(text, decimalSeparator);
+  return count !== null && Number.isInteger(count) && count <= MAX_COUNT ? count : null;
 }
 
 /** Returns null unless `text` is one unambiguous distance. The default unit is the metre. */
-export function parseDistanceM(text: string): number | null {
-  const match = DISTANCE.exec(text.replace(/['’\s]/g, ''));
-  if (!match?.[1] || AMBIGUOUS_DISTANCE.test(match[1])) return null;
-  return Number(match[1].replace(',', '.')) * (match[2]?.toLowerCase() === 'km' ? 1000 : 1);
+export function parseDistanceM(
+  text: string,
+  decimalSeparator: DecimalSeparator | null,
+): number | null {
+  const match = DISTANCE.exec(text);
+  const distance = parseNumber(match?.[1] ?? '', decimalSeparator);
+  return distance && distance * (match?.[2]?.toLowerCase() === 'km' ? 1000 : 1);
+}
+
+/** `2.6E+06` becomes `2600000`. Other text is returned unchanged. */
+export function expandExponent(text: string): string {
+  return EXPONENTIAL.test(text) ? String(Number(text.replace(',', '.'))) : text;
+}
+
+function parseNumber(rawText: string, decimalSeparator: DecimalSeparator | null): number | null {
+  const text = rawText.trim().replace(/['’\s](?=\d{3}(?!\d))/g, '');
+  if (!DECIMAL.test(text)) return null;
+
+  const separator = THREE_DIGIT_FRACTION.exec(text)?.[1];
+  if (separator === undefined || separator === decimalSeparator)
+    return Number(text.replace(',', '.'));
+  return decimalSeparator === null ? null : Number(text.replace(separator, ''));
 }

@@ -2,6 +2,8 @@ const WORD = /^[a-zë]{2,}$/i;
 /** A stray digit or punctuation mark after the epithet is a typing error. */
 const EPITHET = /^([a-zë][a-zë-]*[a-zë])[\d.,;]*$/i;
 const LATIN_ENDING = /(?:a|ae|i|o|um|us|is|es|as|ns|os|ps|x|or|er|on|ale|are|ense|tre)$/i;
+/** As in `PARUS MAJOR` and `Erica Carnea`. */
+const CAPITALIZED_EPITHET = /^[A-Z-]{3,}$|(?:a|ae|ii|[^a]u[ms]|is|pes|ens)$/;
 const HYBRID_SIGN = /^[x×]$/i;
 /** These words replace the epithet, or cast doubt on it. */
 const UNDETERMINED = /^(?:spp?|spec|species|indet|cf|aff|nr|sect|subg|subgen|gen|hybride?)\.?\d*$/i;
@@ -43,6 +45,6 @@ function readEpithet(word: string, nextWord: string): string | null {
   const [, epithet] = EPITHET.exec(word) ?? [];
   if (!epithet || AUTHOR_PARTICLE.test(epithet)) return null;
   if (epithet === epithet.toLowerCase()) return epithet;
-  // A capitalized word is an author (`Bombus Latreille`) unless it is Latin (`Erica Carnea`).
-  return nextWord === '' && LATIN_ENDING.test(word) ? epithet.toLowerCase() : null;
+  // A capitalized word is usually an author (`Bombus Latreille`) or a German noun.
+  return nextWord === '' && CAPITALIZED_EPITHET.test(word) ? epithet.toLowerCase() : null;
 }

@@ -15,6 +15,10 @@ it('reads a cell that is longer than a chunk', () => {
   ]);
 });
 
+it('counts the lines of a long run of empty rows', () => {
+  expect([...readRows(`${',,\n'.repeat(20_000)}a,b`, ',')]).toMatchObject([{ line: 20_001 }]);
+});
+
 it('confines a stray quote to its own line', () => {
   expect([...readRows('a,"b\nc,d\ne,"f"', ',')]).toMatchObject([
     { line: 1, hasStrayQuote: true },
