@@ -18,6 +18,8 @@ export function TabLayout(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="index" />
+      <Tabs.Screen name="album" />
+      <Tabs.Screen name="search" />
       <Tabs.Screen name="settings" />
     </Tabs>
   );

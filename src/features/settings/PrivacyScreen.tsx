@@ -6,7 +6,7 @@ import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Screen } from '@/components/layout/Screen';
@@ -16,6 +16,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { spacing } from '@/core/theme/tokens';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +25,7 @@ export function PrivacyScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('privacy.title')} onBack={router.back} />
-      <ScrollBody>
+      <ScrollBody contentContainerStyle={styles.content}>
         <AppText variant="headline" accessibilityRole="header">
           {t('privacy.headline')}
         </AppText>
@@ -75,3 +76,7 @@ export function PrivacyScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg },
+});

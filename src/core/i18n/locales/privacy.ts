@@ -26,7 +26,7 @@ export const privacy = defineMessages({
       text: 'Copies saved to your library can contain their position. Other apps and your cloud photo service may read them.',
     },
     files: {
-      title: 'Backups, exports and shared photos',
+      title: 'Backups and exports',
       text: 'These files are not encrypted and can contain exact positions. Take care with the sites of rare species.',
     },
     deviceBackup: {
@@ -61,7 +61,7 @@ export const privacy = defineMessages({
       text: 'Kopien in deiner Mediathek können ihre Position enthalten. Andere Apps und dein Cloud-Fotodienst können sie unter Umständen lesen.',
     },
     files: {
-      title: 'Sicherungen, Exporte und geteilte Fotos',
+      title: 'Sicherungen und Exporte',
       text: 'Diese Dateien sind unverschlüsselt und können genaue Positionen enthalten. Sei vorsichtig mit den Fundorten seltener Arten.',
     },
     deviceBackup: {
@@ -96,7 +96,7 @@ export const privacy = defineMessages({
       text: 'Les copies enregistrées dans votre photothèque peuvent contenir leur position. D’autres apps et votre service photo en ligne peuvent y avoir accès.',
     },
     files: {
-      title: 'Sauvegardes, exports et photos partagées',
+      title: 'Sauvegardes et exports',
       text: 'Ces fichiers ne sont pas chiffrés et peuvent contenir des positions exactes. Prudence avec les stations d’espèces rares.',
     },
     deviceBackup: {
@@ -131,7 +131,7 @@ export const privacy = defineMessages({
       text: 'Le copie salvate nella libreria possono contenere la loro posizione. Altre app e il tuo servizio di foto nel cloud potrebbero leggerle.',
     },
     files: {
-      title: 'Backup, esportazioni e foto condivise',
+      title: 'Backup ed esportazioni',
       text: 'Questi file non sono cifrati e possono contenere posizioni esatte. Fai attenzione con le località delle specie rare.',
     },
     deviceBackup: {

@@ -1,0 +1,50 @@
+import { and, count, eq, sql } from 'drizzle-orm';
+
+import type { ObservationFilter } from '@/types/observation';
+import type { TaxonSummary } from '@/types/taxon';
+
+import type { Database } from '../database';
+import { buildDateCondition, buildIdentityCondition } from '../observations/filterConditions';
+import { observations, sightings } from '../schema';
+import { loadPathLookup } from './pathLookup';
+
+export interface TaxonTotals {
+  /** From the root to the taxon, inclusive. Empty for the observations without a taxon. */
+  path: TaxonSummary[];
+  sightingCount: number;
+  firstObservedAt: string;
+  lastObservedAt: string;
+  /** Null when the sightings belong to several observations. */
+  soleObservationId: string | null;
+  coverThumbUri: string | null;
+}
+
+const totalColumns = {
+  taxonId: observations.taxonId,
+  sightingCount: count(),
+  firstObservedAt: sql<string>`min(sightings.observed_at)`,
+  lastObservedAt: sql<string>`max(sightings.observed_at)`,
+  soleObservationId: sql<string | null>`
+    CASE WHEN min(observations.rowid) = max(observations.rowid) THEN observations.id END
+  `,
+  coverThumbUri: sql<string | null>`(
+    SELECT thumb_uri FROM observations AS owner JOIN media ON media.observation_id = owner.id
+    WHERE owner.taxon_id = observations.taxon_id AND media.sort_index = 0
+    ORDER BY owner.last_observed_at DESC LIMIT 1
+  )`,
+};
+
+/** Sums the sightings that match `filter` for each taxon, without those of its descendants. */
+export async function listTaxonTotals(
+  database: Database,
+  filter: ObservationFilter,
+): Promise<TaxonTotals[]> {
+  const rows = await database
+    .select(totalColumns)
+    .from(observations)
+    .innerJoin(sightings, eq(sightings.observationId, observations.id))
+    .where(and(buildIdentityCondition(filter), buildDateCondition(filter)))
+    .groupBy(observations.taxonId);
+  const getPath = await loadPathLookup(database);
+  return rows.map(({ taxonId, ...totals }) => ({ ...totals, path: getPath(taxonId) }));
+}

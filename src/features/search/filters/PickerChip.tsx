@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+
+interface PickerChipProps {
+  label: string;
+  isSet: boolean;
+  scientific?: boolean;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+/** A filter chip that opens a picker, and can be removed while it is set. */
+export function PickerChip({
+  label,
+  isSet,
+  scientific,
+  onOpen,
+  onRemove,
+}: PickerChipProps): ReactNode {
+  function openPicker(): void {
+    Keyboard.dismiss();
+    onOpen();
+  }
+
+  return (
+    <Chip
+      variant="dropdown"
+      label={label}
+      scientific={scientific}
+      selected={isSet}
+      onPress={openPicker}
+      onRemove={isSet ? onRemove : undefined}
+    />
+  );
+}

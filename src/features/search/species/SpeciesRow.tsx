@@ -1,0 +1,70 @@
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { HighlightedText } from '@/components/HighlightedText';
+import { ListRow } from '@/components/ListRow';
+import { Thumbnail } from '@/components/Thumbnail';
+import { useDateFormatter } from '@/core/datetime/useDateFormatter';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { useObservationName } from '@/core/observation/useObservationName';
+import { findMatchRanges } from '@/core/text/findMatchRanges';
+import type { TaxonTotals } from '@/db/search/taxonTotals';
+import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { TaxonCaption } from '@/features/taxonomy/TaxonCaption';
+import { useMediaUri } from '@/services/useMediaUri';
+
+import { formatDateSpan } from './speciesListText';
+
+interface SpeciesRowProps {
+  entry: TaxonTotals;
+  /** Highlighted in the names. */
+  searchText?: string;
+  onPress: () => void;
+}
+
+export function SpeciesRow({ entry, searchText = '', onPress }: SpeciesRowProps): ReactNode {
+  const { t, formatNumber } = useTranslation();
+  const { formatDate } = useDateFormatter();
+  const getObservationName = useObservationName();
+  const coverUri = useMediaUri(entry.coverThumbUri);
+  const taxon = entry.path.at(-1) ?? null;
+  const { text, isItalic } = getObservationName({ taxon, commonNames: [] });
+  const countText = t('common.sightingCount', { count: entry.sightingCount });
+  // No-break spaces let the line wrap only between the two dates.
+  const dateText = formatDateSpan(entry.firstObservedAt, entry.lastObservedAt, (observedAt) =>
+    formatDate(observedAt).replace(/ /g, '\u00a0'),
+  );
+
+  return (
+    <ListRow
+      leading={
+        <Thumbnail
+          uri={coverUri}
+          size={56}
+          fallbackIcon={getGroupIcon(entry.path.map(({ name }) => name))}
+        />
+      }
+      title={
+        <HighlightedText
+          text={text}
+          ranges={findMatchRanges(text, searchText)}
+          scientific={isItalic}
+        />
+      }
+      subtitle={
+        taxon && (
+          <TaxonCaption taxon={taxon} query={searchText} showRank={taxon.rank !== 'species'} />
+        )
+      }
+      accessory={<Badge icon={Eye} label={formatNumber(entry.sightingCount)} />}
+      accessibilityLabel={`${text}, ${countText}, ${dateText}`}
+      onPress={onPress}
+    >
+      <AppText variant="caption" color="onSurfaceVariant">
+        {dateText}
+      </AppText>
+    </ListRow>
+  );
+}
