@@ -137,6 +137,8 @@ export const cachedTiles = sqliteTable('cached_tiles', {
 });
 
 export const metadata = sqliteTable('metadata', {
-  key: text('key', { enum: ['starterTreeSeededAt', 'lastBackupAt'] }).primaryKey(),
+  key: text('key', {
+    enum: ['starterTreeSeededAt', 'lastBackupAt', 'lastFullBackupAt'],
+  }).primaryKey(),
   value: text('value').notNull(),
 });
