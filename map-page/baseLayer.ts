@@ -4,16 +4,8 @@ import { TILE_PROVIDERS } from '@/features/map/tiles/tileProviders';
 import type { BaseMap } from '@/types/settings';
 
 import { postEvent } from './bridge';
+import { isInSwissCoverage, SWISS_TILE_GRID } from './swissCoverage';
 import type { TileRequests } from './tileRequests';
-
-/** The bounding box of Switzerland. */
-export const SWISS_COVERAGE = L.latLngBounds([45.8, 5.93], [47.83, 10.52]);
-
-/** swisstopo answers 400 for a tile outside this grid. */
-const SWISS_TILE_GRID = L.latLngBounds([44.312, 3.894], [48.704, 13.651]);
-
-/** Below this zoom, the Swiss tile grid fills only part of a phone's screen. */
-const SWISS_MIN_ZOOM = 6.5;
 
 /** A tile layer whose images come from the app. */
 class MessageTileLayer extends L.GridLayer {
@@ -28,16 +20,16 @@ class MessageTileLayer extends L.GridLayer {
       updateWhenZooming: false,
       ...(baseMap === 'swiss' && { bounds: SWISS_TILE_GRID }),
     });
+    this.on('tileloadstart', ({ tile }) => {
+      // An overlap of one pixel hides the seams that appear at fractional zooms.
+      tile.style.width = tile.style.height = `${this.getTileSize().x + 1}px`;
+    });
     this.on('tileunload', ({ tile }) => tileRequests.cancelTile(tile));
   }
 
   protected override createTile({ z, x, y }: L.Coords, onSettled: L.DoneCallback): HTMLElement {
     return this.tileRequests.requestTile({ baseMap: this.baseMap, z, x, y }, onSettled);
   }
-}
-
-function isInSwissCoverage(map: L.Map): boolean {
-  return map.getZoom() >= SWISS_MIN_ZOOM && SWISS_COVERAGE.contains(map.getCenter());
 }
 
 interface BaseLayer {

@@ -32,6 +32,33 @@ export function getEnclosingBounds(positions: readonly Position[]): Bounds | nul
   return { south, west, north, east };
 }
 
+/** Extends each side by `ratio` times the width or height. */
+export function padBounds({ south, west, north, east }: Bounds, ratio: number): Bounds {
+  const latMargin = (north - south) * ratio;
+  const lonMargin = (east - west) * ratio;
+  return {
+    south: south - latMargin,
+    west: west - lonMargin,
+    north: north + latMargin,
+    east: east + lonMargin,
+  };
+}
+
+export function containsPosition(
+  { south, west, north, east }: Bounds,
+  position: Position,
+): boolean {
+  const lon = unwrapLongitude(position.lon, (west + east) / 2);
+  return position.lat >= south && position.lat <= north && lon >= west && lon <= east;
+}
+
+export function containsBounds(bounds: Bounds, { south, west, north, east }: Bounds): boolean {
+  return (
+    containsPosition(bounds, { lat: south, lon: west }) &&
+    containsPosition(bounds, { lat: north, lon: east })
+  );
+}
+
 /** The map repeats every 360°. Returns the copy of `lon` that is nearest to `centerLon`. */
 export function unwrapLongitude(lon: number, centerLon: number): number {
   return lon + 360 * Math.round((centerLon - lon) / 360);

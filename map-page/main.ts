@@ -9,13 +9,13 @@ import {
   parsePins,
 } from '@/features/map/page/protocol';
 
-import { createBaseLayer, SWISS_COVERAGE } from './baseLayer';
+import { createBaseLayer } from './baseLayer';
 import { postEvent, subscribeToCommands } from './bridge';
 import { createCamera } from './camera';
 import { convertToPosition, getEnclosingBounds } from './geometry';
-import { MAX_ZOOM } from './pinIndex';
 import { createPinLayer } from './pinLayer';
 import { addPointMarker } from './pointMarker';
+import { SWITZERLAND_BOUNDS } from './swissCoverage';
 import { createTileRequests } from './tileRequests';
 
 /** The app may round a picked position, for example to whole LV95 metres, before it returns it. */
@@ -28,10 +28,10 @@ const markerRemovers = new Map<MarkerKind, () => void>();
 
 const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
 const map = L.map('map', {
-  center: SWISS_COVERAGE.getCenter(),
+  center: SWITZERLAND_BOUNDS.getCenter(),
   zoom: 7,
   minZoom: 0,
-  maxZoom: MAX_ZOOM,
+  maxZoom: 19,
   zoomSnap: 0.5,
   // The app draws both, so the page has no link that could replace it.
   attributionControl: false,
@@ -43,7 +43,7 @@ const map = L.map('map', {
 const camera = createCamera(map, () => config.mode === 'static');
 const tileRequests = createTileRequests();
 const baseLayer = createBaseLayer(map, tileRequests);
-const pinLayer = createPinLayer(map, () => config);
+const pinLayer = createPinLayer(map, camera, () => config);
 
 function applyConfig(nextConfig: MapConfig): void {
   config = nextConfig;
@@ -111,7 +111,7 @@ function handleCommand(command: MapCommand): void {
   }
 }
 
-L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+L.control.scale({ imperial: false }).addTo(map);
 map.on('click', ({ latlng }) => pickPosition(latlng));
 map.on('moveend', () => {
   const viewport = { center: convertToPosition(map.getCenter()), zoom: map.getZoom() };

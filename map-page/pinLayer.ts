@@ -4,7 +4,8 @@ import { formatCompactCount } from '@/features/map/formatCompactCount';
 import type { MapConfig, Pin } from '@/features/map/page/protocol';
 
 import { postEvent } from './bridge';
-import { type Bounds, unwrapLongitude } from './geometry';
+import type { Camera } from './camera';
+import { type Bounds, getEnclosingBounds, unwrapLongitude } from './geometry';
 import { createMarkerIcon, getMarkerDiameter } from './markerIcon';
 import { type Cluster, createPinIndex, type PinIndex } from './pinIndex';
 
@@ -26,22 +27,27 @@ function getRenderBounds(map: L.Map): Bounds {
 }
 
 /** Only clusters near the view have a DOM element, so their number is bounded by the screen. */
-export function createPinLayer(map: L.Map, getConfig: () => MapConfig): PinLayer {
+export function createPinLayer(map: L.Map, camera: Camera, getConfig: () => MapConfig): PinLayer {
   let index: PinIndex | null = null;
+  let clusterRadius = 0;
   let markers = new Map<string, L.Marker>();
 
+  function canSplitByZooming({ south, west, north, east }: Bounds): boolean {
+    const maxZoom = map.getMaxZoom();
+    const diagonal = map
+      .project([south, west], maxZoom)
+      .distanceTo(map.project([north, east], maxZoom));
+    return map.getZoom() < maxZoom && diagonal > clusterRadius;
+  }
+
   function activateCluster(cluster: Cluster, latLng: L.LatLng): void {
-    const expansionZoom = cluster.getExpansionZoom();
-    if (expansionZoom === null) {
-      // The app's card covers the lower part of the map.
-      map.panInside(latLng, {
-        paddingTopLeft: [32, 84],
-        paddingBottomRight: [32, map.getSize().y * 0.6],
-      });
-      postEvent({ type: 'pinsSelected', pinIds: cluster.getPinIds() });
+    const pins = cluster.getPins();
+    const bounds = getEnclosingBounds(pins);
+    if (bounds && canSplitByZooming(bounds)) {
+      camera.zoomIntoBounds(bounds);
     } else {
-      // At the expansion zoom itself, the parts still touch.
-      map.setView(latLng, expansionZoom + 1);
+      camera.panAboveCard(latLng);
+      postEvent({ type: 'pinsSelected', pinIds: pins.map(({ id }) => id) });
     }
   }
 
@@ -70,9 +76,10 @@ export function createPinLayer(map: L.Map, getConfig: () => MapConfig): PinLayer
     const centerLon = map.getCenter().lng;
     const staleMarkers = markers;
     markers = new Map();
-    for (const cluster of index?.getClusters(getRenderBounds(map), map.getZoom()) ?? []) {
+    for (const cluster of index?.getClusters(getRenderBounds(map), Math.floor(map.getZoom())) ??
+      []) {
       const latLng = L.latLng(cluster.lat, unwrapLongitude(cluster.lon, centerLon));
-      const key = `${cluster.key}@${latLng.lng}`;
+      const key = `${latLng.lat},${latLng.lng},${cluster.pinCount}`;
       markers.set(key, staleMarkers.get(key) ?? addMarker(cluster, latLng, numberFormat));
       staleMarkers.delete(key);
     }
@@ -84,8 +91,9 @@ export function createPinLayer(map: L.Map, getConfig: () => MapConfig): PinLayer
   return {
     setPins: (pins) => {
       // The largest possible marker decides at which distance two markers can overlap.
-      index = createPinIndex(pins, getMarkerDiameter(pins.length));
-      // Cluster keys are valid only within one index.
+      clusterRadius = getMarkerDiameter(pins.length);
+      index = createPinIndex(pins, clusterRadius);
+      // A retained marker would report the ids of the previous pins.
       markers.forEach((marker) => marker.remove());
       markers.clear();
       renderMarkers();

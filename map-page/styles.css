@@ -34,6 +34,11 @@ body,
   -webkit-touch-callout: none;
 }
 
+/* Leaflet's additive blending would turn the overlap between tiles white. */
+#map .leaflet-tile {
+  mix-blend-mode: normal;
+}
+
 .marker,
 .accuracy-circle {
   --color: var(--mapMarker);

@@ -4,9 +4,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SelectField } from '@/components/form/SelectField';
-import { SectionHeader } from '@/components/SectionHeader';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { MonthCount } from '@/db/distribution/monthCounts';
 import type { Period } from '@/db/distribution/pinQueries';
 import { MonthChart } from '@/features/map/chart/MonthChart';
@@ -17,7 +17,7 @@ import { useChartSummary } from './useChartSummary';
 
 const ALL_YEARS = 'all';
 
-/** In a lower portrait window, the large chart would leave too little room for the map. */
+/** In a lower window, the large chart would not fit or would crowd out the map. */
 const MIN_HEIGHT_FOR_LARGE_CHART = 700;
 
 interface ChartPanelProps {
@@ -34,32 +34,38 @@ export function ChartPanel({
   onChangePeriod,
 }: ChartPanelProps): ReactNode {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const largeChartSize = useBreakpoint().isWide ? 'extraLarge' : 'large';
   const counts = sumByMonth(monthCounts, period.year);
   const summary = useChartSummary(filter, period, counts);
   const years = [...new Set(monthCounts.map(({ year }) => year))].reverse();
 
   return (
     <View style={styles.panel}>
-      <SectionHeader
-        title={t('distribution.chartTitle')}
-        trailing={
-          <SelectField
-            variant="chip"
-            label={t('distribution.year')}
-            options={[
-              { value: ALL_YEARS, label: t('distribution.allYears') },
-              ...years.map((year) => ({ value: year, label: year })),
-            ]}
-            value={period.year ?? ALL_YEARS}
-            onChange={(value) =>
-              onChangePeriod({ ...period, year: value === ALL_YEARS ? null : value })
-            }
-          />
-        }
-      />
+      <View style={styles.header}>
+        <AppText
+          variant="section"
+          accessibilityRole="header"
+          maxFontSizeMultiplier={1.5}
+          style={styles.flexible}
+        >
+          {t('distribution.chartTitle')}
+        </AppText>
+        <SelectField
+          variant="chip"
+          label={t('distribution.year')}
+          options={[
+            { value: ALL_YEARS, label: t('distribution.allYears') },
+            ...years.map((year) => ({ value: year, label: year })),
+          ]}
+          value={period.year ?? ALL_YEARS}
+          onChange={(value) =>
+            onChangePeriod({ ...period, year: value === ALL_YEARS ? null : value })
+          }
+        />
+      </View>
       <View style={styles.summaryRow}>
-        <AppText variant="secondary" color="onSurfaceVariant" style={styles.summary}>
+        <AppText variant="secondary" color="onSurfaceVariant" style={styles.flexible}>
           {summary}
         </AppText>
         {period.month !== null && (
@@ -73,7 +79,7 @@ export function ChartPanel({
       </View>
       <MonthChart
         counts={counts}
-        size={width > height || height >= MIN_HEIGHT_FOR_LARGE_CHART ? 'large' : 'small'}
+        size={height >= MIN_HEIGHT_FOR_LARGE_CHART ? largeChartSize : 'small'}
         selectedMonth={period.month}
         onSelectMonth={(month) => onChangePeriod({ ...period, month })}
       />
@@ -82,7 +88,8 @@ export function ChartPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  panel: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // As tall as its button, so that selecting a month does not resize the map.
   summaryRow: {
     flexDirection: 'row',
@@ -90,5 +97,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.chip,
   },
-  summary: { flex: 1 },
+  flexible: { flex: 1 },
 });

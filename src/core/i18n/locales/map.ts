@@ -16,7 +16,7 @@ export const map = defineMessages({
       locating: 'Finding your position…',
       offline: 'Offline. Your pins are still in place.',
       unavailable: 'The map is not loading. Try the other base map.',
-      fallback: 'Beyond the Swiss map. Showing OpenStreetMap.',
+      fallback: 'No Swiss map for this view. Showing OpenStreetMap.',
     },
     openIn: {
       title: 'Open in…',
@@ -47,7 +47,7 @@ export const map = defineMessages({
       locating: 'Deine Position wird gesucht…',
       offline: 'Offline. Deine Punkte bleiben sichtbar.',
       unavailable: 'Die Karte lädt nicht. Versuche die andere Grundkarte.',
-      fallback: 'Ausserhalb der Landeskarte. Du siehst OpenStreetMap.',
+      fallback: 'Keine Landeskarte für diesen Ausschnitt. Du siehst OpenStreetMap.',
     },
     openIn: {
       title: 'Öffnen in…',
@@ -77,7 +77,7 @@ export const map = defineMessages({
       locating: 'Recherche de votre position…',
       offline: 'Hors ligne. Vos points restent en place.',
       unavailable: 'La carte ne se charge pas. Essayez l’autre fond de carte.',
-      fallback: 'Hors de la carte nationale. OpenStreetMap est affiché.',
+      fallback: 'Pas de carte nationale pour cette vue. OpenStreetMap est affiché.',
     },
     openIn: {
       title: 'Ouvrir dans…',
@@ -107,7 +107,7 @@ export const map = defineMessages({
       locating: 'Ricerca della tua posizione…',
       offline: 'Offline. I tuoi punti restano al loro posto.',
       unavailable: 'La mappa non si carica. Prova l’altra mappa di base.',
-      fallback: 'Fuori dalla carta nazionale. Vedi OpenStreetMap.',
+      fallback: 'Nessuna carta nazionale per questa vista. Stai vedendo OpenStreetMap.',
     },
     openIn: {
       title: 'Apri in…',

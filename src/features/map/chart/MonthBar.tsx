@@ -42,7 +42,7 @@ export function MonthBar({
   return (
     <>
       {!isEmpty && (
-        <AppText {...textProps} numberOfLines={1} style={styles.count}>
+        <AppText {...textProps} style={styles.count}>
           {formatCompactCount(count, formatNumber)}
         </AppText>
       )}
@@ -65,6 +65,7 @@ export function MonthBar({
 }
 
 const styles = StyleSheet.create({
-  count: { fontSize: 12, marginHorizontal: -spacing.xs },
+  // Four characters are wider than a column on a small phone.
+  count: { fontSize: 11, marginHorizontal: -spacing.sm },
   initial: { marginTop: spacing.xs },
 });

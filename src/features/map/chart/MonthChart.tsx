@@ -7,7 +7,7 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 
 import { MonthBar } from './MonthBar';
 
-const MAX_BAR_HEIGHTS = { small: 32, large: 96 };
+const MAX_BAR_HEIGHTS = { small: 32, large: 96, extraLarge: 280 };
 
 interface MonthChartProps {
   /** Twelve counts, January first. */

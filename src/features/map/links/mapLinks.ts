@@ -23,11 +23,9 @@ function encodeLabel(label: string): string {
 /** Returns null outside the area that map.geo.admin.ch displays. */
 function createGeoportalUrl(position: Position, language: Language): string | null {
   const { easting, northing } = convertToLv95(position);
-  // Far from Switzerland, the approximate projection can yield values inside the range again.
-  const isNearSwitzerland = Math.abs(position.lat - 47) < 5 && Math.abs(position.lon - 8) < 5;
   const isInRange =
     easting >= 2_450_000 && easting <= 2_900_000 && northing >= 1_050_000 && northing <= 1_350_000;
-  if (!isNearSwitzerland || !isInRange) return null;
+  if (!isInRange) return null;
   const center = `${Math.round(easting)},${Math.round(northing)}`;
   // `z` is the geoportal's own scale, on which 10 is one metre per pixel.
   return `https://map.geo.admin.ch/#/map?lang=${language}&center=${center}&z=10&crosshair=marker,${center}&bgLayer=ch.swisstopo.pixelkarte-farbe`;

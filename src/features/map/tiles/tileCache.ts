@@ -3,10 +3,10 @@ import { strFromU8 } from 'fflate';
 import type { TileSource } from '@/services/tileSource';
 import type { BaseMap } from '@/types/settings';
 
-import type { TileResult } from '../page/protocol';
 import { createTileDownloader, type DownloadResult, type DownloadTile } from './tileDownloader';
 import { getTileKey, getTileUrl, type TileAddress } from './tileProviders';
 import type { Tile, TileStore } from './tileStore';
+import type { TileResult } from '../page/protocol';
 
 export interface TileCache extends Pick<TileStore, 'getSizeBytes' | 'deleteAllTiles'> {
   /** Never rejects. A queued download is dropped when `isCancelled` returns true. */

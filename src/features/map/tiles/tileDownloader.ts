@@ -2,7 +2,6 @@ import { Semaphore } from 'async-mutex';
 
 import type { TileResponse, TileSource } from '@/services/tileSource';
 
-import type { TileFailure } from '../page/protocol';
 import { createBackoff } from './backoff';
 import {
   createConditionalHeaders,
@@ -12,6 +11,7 @@ import {
   isCacheable,
 } from './tileHeaders';
 import type { Tile } from './tileStore';
+import type { TileFailure } from '../page/protocol';
 
 const MAX_CONCURRENT_REQUESTS = 6;
 const TIMEOUT_MS = 15_000;
@@ -28,6 +28,10 @@ export type DownloadTile = (
 ) => Promise<DownloadResult>;
 
 const UNAVAILABLE: DownloadResult = { ok: false, failure: 'unavailable' };
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
+}
 
 /** Create one for each provider, because the queue and the back-off are per provider. */
 export function createTileDownloader(tileSource: TileSource): DownloadTile {
@@ -66,7 +70,12 @@ export function createTileDownloader(tileSource: TileSource): DownloadTile {
     const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
     try {
       const headers = createConditionalHeaders(cachedTile);
-      return handleResponse(await tileSource.fetchTile({ url, headers, signal }), cachedTile);
+      // On Android, Expo's fetch never settles a body that fails or is aborted midway.
+      const response = await Promise.race([
+        tileSource.fetchTile({ url, headers, signal }),
+        rejectOnAbort(signal),
+      ]);
+      return handleResponse(response, cachedTile);
     } catch {
       return signal.aborted ? UNAVAILABLE : { ok: false, failure: 'offline' };
     } finally {
