@@ -11,8 +11,8 @@ import { getTaxonDisplayName, isItalicRank } from '@/core/observation/displayNam
 import type { Taxon } from '@/types/taxon';
 
 import { getGroupIcon } from '../getGroupIcon';
-import { ParentPicker } from '../picker/ParentPicker';
 import type { ParentSelection } from './useParentSelection';
+import { ParentPicker } from '../picker/ParentPicker';
 
 interface ParentFieldProps {
   selection: ParentSelection;

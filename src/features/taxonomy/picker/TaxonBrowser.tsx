@@ -6,9 +6,9 @@ import { FormColumn } from '@/components/layout/FormColumn';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
-import { MAX_NAME_LENGTH } from '../form/useTaxonForm';
 import { TaxonChildList, type TaxonSelectionProps } from './TaxonChildList';
 import { TaxonSearchResults } from './TaxonSearchResults';
+import { MAX_NAME_LENGTH } from '../form/useTaxonForm';
 
 interface TaxonBrowserProps extends TaxonSelectionProps {
   /** The open group, which covers the search results. Undefined until the user opens one. */

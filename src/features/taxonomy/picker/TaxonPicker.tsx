@@ -9,9 +9,9 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { suggestRank } from '@/core/taxonomy/lineage';
 import type { TaxonSummary } from '@/types/taxon';
 
+import { ExistingTaxonPicker, type TaxonPickerProps } from './ExistingTaxonPicker';
 import { AddTaxonSheet } from '../form/AddTaxonSheet';
 import { LookupSheet } from '../lookup/LookupSheet';
-import { ExistingTaxonPicker, type TaxonPickerProps } from './ExistingTaxonPicker';
 
 interface OpenSheet {
   kind: 'add' | 'lookup';

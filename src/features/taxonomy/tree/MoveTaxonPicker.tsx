@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { moveTaxon } from '@/db/taxa/treeEdits';
 
-import { ParentPicker } from '../picker/ParentPicker';
 import type { NodeEditProps } from './useTreeEdit';
+import { ParentPicker } from '../picker/ParentPicker';
 
 export function MoveTaxonPicker({ node, treeEdit, onClose }: NodeEditProps): ReactNode {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { updateTaxon } from '@/db/taxa/treeEdits';
 
+import type { NodeEditProps } from './useTreeEdit';
 import { TaxonFormSheet } from '../form/TaxonFormSheet';
 import { useTaxonForm } from '../form/useTaxonForm';
-import type { NodeEditProps } from './useTreeEdit';
 
 export function RenameTaxonSheet({ node, treeEdit, onClose }: NodeEditProps): ReactNode {
   const { t } = useTranslation();

@@ -5,14 +5,14 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { suggestChildRank } from '@/core/taxonomy/treeRules';
 import type { TreeNode } from '@/db/taxa/treeNodes';
 
-import { AddTaxonSheet } from '../form/AddTaxonSheet';
-import { ExistingTaxonPicker } from '../picker/ExistingTaxonPicker';
 import { DeleteTaxonDialog } from './DeleteTaxonDialog';
 import { MoveTaxonPicker } from './MoveTaxonPicker';
 import { RenameTaxonSheet } from './RenameTaxonSheet';
 import { type NodeAction, TreeNodeMenu } from './TreeNodeMenu';
 import { useTreeEdit } from './useTreeEdit';
 import { ViolationDialog } from './ViolationDialog';
+import { AddTaxonSheet } from '../form/AddTaxonSheet';
+import { ExistingTaxonPicker } from '../picker/ExistingTaxonPicker';
 
 export type TreeOverlay =
   { kind: 'find' | 'addRoot'; node?: undefined } | { kind: 'menu' | NodeAction; node: TreeNode };
