@@ -57,6 +57,7 @@ export function ContentSummary({
 const useStyles = createThemedStyles((colors) => ({
   list: {
     gap: spacing.sm,
+    marginTop: spacing.xs,
     padding: spacing.md,
     backgroundColor: colors.surfaceVariant,
     borderRadius: radius.control,

@@ -5,5 +5,7 @@ export function openEditor(observationId: string): void {
 }
 
 export function openAlbumNode(taxonId: string): void {
-  router.navigate({ pathname: '/album/[taxonId]', params: { taxonId } });
+  // From a screen above the tabs, `navigate` alone would push a second tab navigator.
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate({ pathname: '/album/[taxonId]', params: { taxonId } }, { withAnchor: true });
 }

@@ -17,7 +17,7 @@ export const repair = defineMessages({
       pickerTitle: 'Merge into…',
       title: 'Merge “%{source}” into “%{target}”?',
       message: 'The two become one observation. This cannot be undone, but everything is kept:',
-      taxonChange: 'It will be identified as %{target}, no longer as %{source}.',
+      taxonChange: 'It will be identified as “%{target}”, no longer as “%{source}”.',
       confirm: 'Merge',
       done: 'Observations merged',
       mediaLimitTitle: 'Too many photos and videos',
@@ -57,7 +57,7 @@ export const repair = defineMessages({
       title: '«%{source}» mit «%{target}» zusammenführen?',
       message:
         'Aus beiden wird eine Beobachtung. Das lässt sich nicht rückgängig machen, aber alles bleibt erhalten:',
-      taxonChange: 'Sie ist danach als %{target} bestimmt, nicht mehr als %{source}.',
+      taxonChange: 'Sie ist danach als «%{target}» bestimmt, nicht mehr als «%{source}».',
       confirm: 'Zusammenführen',
       done: 'Beobachtungen zusammengeführt',
       mediaLimitTitle: 'Zu viele Fotos und Videos',
@@ -98,7 +98,7 @@ export const repair = defineMessages({
       title: 'Fusionner « %{source} » avec « %{target} » ?',
       message:
         'Les deux ne formeront qu’une observation. Cette action est irréversible, mais tout est conservé :',
-      taxonChange: 'Elle sera identifiée comme %{target}, et non plus comme %{source}.',
+      taxonChange: 'Elle sera identifiée comme « %{target} », et non plus comme « %{source} ».',
       confirm: 'Fusionner',
       done: 'Observations fusionnées',
       mediaLimitTitle: 'Trop de photos et de vidéos',
@@ -139,7 +139,7 @@ export const repair = defineMessages({
       title: 'Unire «%{source}» a «%{target}»?',
       message:
         'Le due diventano una sola osservazione. L’operazione è irreversibile, ma si conserva tutto:',
-      taxonChange: 'Sarà identificata come %{target}, non più come %{source}.',
+      taxonChange: 'Sarà identificata come «%{target}», non più come «%{source}».',
       confirm: 'Unisci',
       done: 'Osservazioni unite',
       mediaLimitTitle: 'Troppi video e foto',

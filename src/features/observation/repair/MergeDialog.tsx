@@ -4,6 +4,7 @@ import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { useObservationName } from '@/core/observation/useObservationName';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
 import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
@@ -19,7 +20,7 @@ interface MergeDialogProps {
 }
 
 export function MergeDialog({ pair, onMerged, onClose }: MergeDialogProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const { showSaved, showSaveError } = useSaveFeedback();
   const getObservationName = useObservationName();
   const plan = useDatabaseQuery(['mergePlan', pair], (database) => planMerge(database, pair));
@@ -71,8 +72,8 @@ export function MergeDialog({ pair, onMerged, onClose }: MergeDialogProps): Reac
       {source.taxon && target.taxon && source.taxon.id !== target.taxon.id && (
         <Banner
           message={t('repair.merge.taxonChange', {
-            source: source.taxon.name,
-            target: target.taxon.name,
+            source: getTaxonDisplayName(source.taxon, language).text,
+            target: getTaxonDisplayName(target.taxon, language).text,
           })}
         />
       )}

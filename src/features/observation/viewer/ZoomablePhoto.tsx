@@ -32,7 +32,7 @@ export function ZoomablePhoto({
   return (
     <GestureDetector gesture={gesture}>
       <View accessible role="img" accessibilityLabel={accessibilityLabel} style={styles.viewport}>
-        <Animated.View testID="zoom-layer" style={[StyleSheet.absoluteFill, animatedStyle]}>
+        <Animated.View testID="zoom-layer" style={[styles.layer, animatedStyle]}>
           <Image
             source={{ uri }}
             contentFit="contain"
@@ -51,4 +51,5 @@ export function ZoomablePhoto({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
+  layer: { flex: 1, pointerEvents: 'none' },
 });

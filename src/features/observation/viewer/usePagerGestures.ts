@@ -50,11 +50,13 @@ export function usePagerGestures({
     .hitSlop({ bottom: -excludedHeight })
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onChange(({ changeX }) => {
+      'worklet';
       const isOverscrolled = position.get() < 0 || position.get() > pageCount - 1;
       const distance = isOverscrolled ? changeX * OVERSCROLL_FACTOR : changeX;
       position.set(position.get() - distance / pageWidth);
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
+      'worklet';
       const swipeFraction = projectTranslation(translationX, velocityX) / pageWidth;
       const nextIndex = isCompleted ? getPageAfterSwipe(index, pageCount, swipeFraction) : index;
       position.set(withTiming(nextIndex, TRANSITION));
@@ -67,9 +69,11 @@ export function usePagerGestures({
     .hitSlop({ bottom: -excludedHeight })
     .activeOffsetY(ACTIVATION_DISTANCE)
     .onChange(({ translationY }) => {
+      'worklet';
       dismissOffset.set(Math.max(translationY, 0));
     })
     .onEnd(({ translationY, velocityY }, isCompleted) => {
+      'worklet';
       if (isCompleted && projectTranslation(translationY, velocityY) > DISMISS_DISTANCE) {
         scheduleOnRN(onDismiss);
       } else {

@@ -48,6 +48,7 @@ export function useZoomGesture({ layout, isActive, pagerGestures }: ZoomOptions)
   const pinch = Gesture.Pinch()
     .withTestId('photo-pinch')
     .onChange(({ scaleChange, focalX, focalY }) => {
+      'worklet';
       transform.set(scaleTransform(transform.get(), scaleChange, { x: focalX, y: focalY }, layout));
     });
 
@@ -55,11 +56,13 @@ export function useZoomGesture({ layout, isActive, pagerGestures }: ZoomOptions)
     .withTestId('photo-pan')
     .enabled(isZoomed)
     .averageTouches(true)
-    .blocksExternalGesture(...pagerGestures)
+    .blocksExternalGesture(...(isZoomed ? pagerGestures : []))
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       transform.set(panTransform(transform.get(), { x: changeX, y: changeY }, layout));
     })
     .onEnd(({ velocityX, velocityY }) => {
+      'worklet';
       const delta = { x: velocityX * MOMENTUM_SECONDS, y: velocityY * MOMENTUM_SECONDS };
       transform.set(withTiming(panTransform(transform.get(), delta, layout), TRANSITION));
     });
@@ -69,6 +72,7 @@ export function useZoomGesture({ layout, isActive, pagerGestures }: ZoomOptions)
     .numberOfTaps(2)
     .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .onEnd(({ x, y }, isSuccessful) => {
+      'worklet';
       if (!isSuccessful) return;
       const current = transform.get();
       const target =

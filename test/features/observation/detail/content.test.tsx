@@ -83,6 +83,16 @@ describe('overview', () => {
     expect(view.getPathname()).toBe(`/album/${await findTaxonId(database, 'Mammalia')}`);
   });
 
+  test('opening an Album node reuses the tab navigator', async () => {
+    const { user } = await renderFox();
+
+    await user.press(screen.getByRole('link', { name: 'Mammals' }));
+
+    expect(screen.getAllByRole('tab', { name: 'Album', includeHiddenElements: true })).toHaveLength(
+      1,
+    );
+  });
+
   test("Show in album opens the node of the observation's taxon", async () => {
     const { user, view } = await renderFox();
 

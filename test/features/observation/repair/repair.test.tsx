@@ -113,7 +113,7 @@ describe('merging', () => {
     await user.press(await findButton(/^Robin/));
 
     expect(
-      await screen.findByText(/identified as Aves, no longer as Vulpes vulpes/),
+      await screen.findByText(/identified as “Birds”, no longer as “Red fox”/),
     ).toBeOnTheScreen();
   });
 

@@ -23,7 +23,10 @@ async function renderViewer(kinds: MediaKind[], { initialIndex = 0, hasFiles = t
 }
 
 async function performGesture(testId: string, event: Record<string, number>) {
-  const events = [{ state: State.ACTIVE }, { ...event, state: State.ACTIVE }];
+  const events = [
+    { state: State.ACTIVE, scale: 1 },
+    { ...event, state: State.ACTIVE },
+  ];
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
   await advanceTime(500);
 }
@@ -105,12 +108,13 @@ describe('zoom', () => {
     expect(getTransform('zoom-layer')).toContainEqual({ scale: 1 });
   });
 
-  test('a pinch zooms by its scale', async () => {
+  test('a pinch multiplies the scale', async () => {
     await renderViewer(['photo']);
+    await doubleTapPhoto();
 
     await performGesture('photo-pinch', { scale: 2, focalX: 200, focalY: 400 });
 
-    expect(getTransform('zoom-layer')).toContainEqual({ scale: 2 });
+    expect(getTransform('zoom-layer')).toContainEqual({ scale: 6 });
   });
 
   test('a drag pans a zoomed photo as far as its edge', async () => {
@@ -122,13 +126,14 @@ describe('zoom', () => {
     expect(getTransform('zoom-layer')).toContainEqual({ translateX: 393 });
   });
 
-  test('rotation resets the zoom', async () => {
+  test('rotation resets the zoom, so the next double tap zooms in', async () => {
     await renderViewer(['photo']);
     await doubleTapPhoto();
 
     await rotateToLandscape();
+    await doubleTapPhoto();
 
-    expect(getTransform('zoom-layer')).toContainEqual({ scale: 1 });
+    expect(getTransform('zoom-layer')).toContainEqual({ scale: 3 });
   });
 });
 

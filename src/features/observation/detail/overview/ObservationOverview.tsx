@@ -42,7 +42,8 @@ export function ObservationOverview({
       </View>
       {!taxon && <IdentifyButton observation={observation} />}
       <SightingStats observation={observation} />
-      {commonNames.length > 0 && (
+      {/* A single common name is already the title. */}
+      {commonNames.length > 1 && (
         <ChipGroup>
           {commonNames.map((commonName) => (
             <Chip key={commonName} label={commonName} />

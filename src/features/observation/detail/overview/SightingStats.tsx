@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
-import { sizes } from '@/core/theme/tokens';
+import { spacing } from '@/core/theme/tokens';
 import type { ObservationDetail } from '@/types/observation';
+
+/** With larger text, the three cells are stacked. */
+const MAX_ROW_FONT_SCALE = 1.3;
 
 export function SightingStats({ observation }: { observation: ObservationDetail }): ReactNode {
   const { t, formatNumber } = useTranslation();
   const { formatDay } = useDateFormatter();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const cells = [
     { label: t('detail.stats.sightings'), value: formatNumber(observation.sightingCount) },
     { label: t('detail.stats.first'), value: formatDay(observation.firstObservedAt) },
@@ -20,9 +24,14 @@ export function SightingStats({ observation }: { observation: ObservationDetail 
   ];
 
   return (
-    <Card style={styles.card}>
-      {cells.map(({ label, value }) => (
-        <View key={label} accessible accessibilityLabel={`${label}: ${value}`} style={styles.cell}>
+    <Card style={[styles.card, fontScale <= MAX_ROW_FONT_SCALE && styles.row]}>
+      {cells.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          accessibilityLabel={`${label}: ${value}`}
+          style={[styles.cell, index > 0 && styles.dateCell]}
+        >
           <AppText variant="caption" color="onSurfaceVariant">
             {label}
           </AppText>
@@ -34,11 +43,13 @@ export function SightingStats({ observation }: { observation: ObservationDetail 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The gaps show the card's background, so the dividers follow the cells when they wrap.
-  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, backgroundColor: colors.outlineVariant },
+  // The gaps show the card's background, which divides the cells in either direction.
+  card: { gap: 1, backgroundColor: colors.outlineVariant },
+  row: { flexDirection: 'row' },
+  dateCell: { flexShrink: 1 },
   cell: {
     flexGrow: 1,
-    paddingHorizontal: sizes.listRowInset,
+    paddingHorizontal: spacing.md,
     paddingVertical: 10,
     backgroundColor: colors.surface,
   },
