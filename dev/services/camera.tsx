@@ -6,8 +6,8 @@ import type { Camera, CameraViewProps } from '@/services/camera';
 import type { MediaKind } from '@/types/media';
 
 import type { PreviewOptions } from '../previewOptions';
-import { SAMPLE_IMAGES } from '../sample/sampleImages';
 import { createPreviewPermission } from './permission';
+import { SAMPLE_IMAGES } from '../sample/sampleImages';
 
 const FRAME_INTERVAL_MS = 100;
 const MAX_ZOOM_FACTOR = 5;

@@ -38,6 +38,8 @@ async function readFile(file: File): Promise<PickedMedia> {
 
 /** Returns the tags in Android's shape, with signed decimal coordinates. */
 async function readExif(file: File): Promise<PickerExif> {
-  const tags: PickerExif | undefined = await exifr.parse(file, { reviveValues: false });
+  const tags: PickerExif | undefined = await exifr.parse(await file.arrayBuffer(), {
+    reviveValues: false,
+  });
   return { ...tags, GPSLatitude: tags?.latitude, GPSLongitude: tags?.longitude };
 }

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Permission } from '@/services/permission';
 import { usePermissionStatus } from '@/services/usePermissionStatus';
 
-export type Access = 'pending' | 'granted' | 'denied';
+type Access = 'pending' | 'granted' | 'denied';
 
 /** Prompts once, as soon as `isEnabled` is true. */
 export function useRequestedAccess(permission: Permission, isEnabled: boolean): Access {

@@ -5,8 +5,8 @@ import { useRequiredContext } from '@/core/useRequiredContext';
 import { useDatabase } from '@/db/hooks/useDatabase';
 import { useServices } from '@/services/useServices';
 
-import { useMediaCleanUp } from '../media/useMediaCleanUp';
 import { createDraftRegistry, type DraftRegistry } from './draftRegistry';
+import { useMediaCleanUp } from '../media/useMediaCleanUp';
 
 /** An autosave refreshes only the queries whose key starts with this. */
 export const DRAFTS_QUERY_KEY = 'drafts';

@@ -4,14 +4,14 @@ import { createStore, type StoreApi } from 'zustand';
 import type { SightingFormValue } from '@/features/sighting/sightingForm';
 import type { MediaInput } from '@/types/media';
 
-import { assertMediaLimit } from '../media/mediaLimit';
 import type { Draft } from './draft';
 import { discardDraft, type DraftStorage, writeDraft } from './draftStorage';
 import { addDraftToObservation, saveDraft } from './saveDraft';
+import { assertMediaLimit } from '../media/mediaLimit';
 
 export const AUTOSAVE_DELAY_MS = 500;
 
-export interface DraftSessionState {
+interface DraftSessionState {
   draft: Draft;
   /** The number of photos and videos that are still being stored. */
   pendingCount: number;

@@ -13,10 +13,10 @@ import { convertToSightingInput } from '@/features/sighting/sightingForm';
 import type { ObservationDetail } from '@/types/observation';
 import type { SightingInput } from '@/types/sighting';
 
-import { assertMediaLimit } from '../media/mediaLimit';
 import type { Draft, DraftContent } from './draft';
 import { deleteDraftAfter, type DraftStorage, writeDraft } from './draftStorage';
 import { rebaseDraft } from './editDraft';
+import { assertMediaLimit } from '../media/mediaLimit';
 
 /** Creates the draft's observation, or updates it when the draft is an edit. Returns its id. */
 export function saveDraft(storage: DraftStorage, draft: Draft): Promise<string> {

@@ -12,10 +12,10 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { TaxonField } from '@/features/taxonomy/picker/TaxonField';
 
-import type { DraftSession } from '../draft/draftSession';
 import { AutosaveBanner } from './AutosaveBanner';
 import { ExistingObservationOffer } from './ExistingObservationOffer';
 import { ExitGuard } from './ExitGuard';
+import type { DraftSession } from '../draft/draftSession';
 import { CommonNamesField } from './fields/CommonNamesField';
 import { NotesField } from './fields/NotesField';
 import { SightingSection, type SightingSectionHandle } from './fields/SightingSection';

@@ -9,9 +9,9 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { LoadingState } from '@/components/LoadingState';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 
-import { UnreadableDraftError } from '../draft/draftStorage';
 import { EditorForm } from './EditorForm';
 import { useEditorSession } from './useEditorSession';
+import { UnreadableDraftError } from '../draft/draftStorage';
 
 export function EditorScreen(): ReactNode {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 
-import type { DraftSession } from '../draft/draftSession';
 import type { EditorActions } from './useEditorActions';
+import type { DraftSession } from '../draft/draftSession';
 
 interface ExitGuardProps {
   session: DraftSession;

@@ -1,13 +1,13 @@
 import { isStorageFullError } from '@/core/isStorageFullError';
 import { createPhotoSightingForm } from '@/features/sighting/sightingForm';
 
-import { type DraftSession, isBlankDraft } from '../draft/draftSession';
 import { type MediaServices, storePickedMedia } from './storeMedia';
 import {
   getSelectionMetadata,
   type ImportProblems,
   type ValidatedSelection,
 } from './validateSelection';
+import { type DraftSession, isBlankDraft } from '../draft/draftSession';
 
 /**
  * Adds every item that can be stored to the draft; one failure does not stop the others. A draft

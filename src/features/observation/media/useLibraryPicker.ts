@@ -1,10 +1,10 @@
 import type { MediaSelection } from '@/services/mediaPicker';
 import { useServices } from '@/services/useServices';
 
-import type { DraftSession } from '../draft/draftSession';
 import { importSelection } from './importSelection';
 import { useImportFeedback } from './useImportFeedback';
 import { type ValidatedSelection, validateSelection } from './validateSelection';
+import type { DraftSession } from '../draft/draftSession';
 
 /** Holds the id of the draft for which the picker was last opened, or '' for a new observation. */
 export const PICKER_DRAFT_ID_KEY = 'pickerDraftId';

@@ -36,13 +36,14 @@ export function validateSelection(selection: MediaSelection, maxCount: number): 
   };
 }
 
-/** The position and the time of the first items that have one. */
+/** The metadata of the first item with a position, else of the first with a time. */
 export function getSelectionMetadata(items: readonly PickedMedia[]): PhotoMetadata {
   const candidates = items.map((item) => parseExif(item.exif));
-  const { position = null, accuracyM = null } = candidates.find((item) => item.position) ?? {};
-  const { capturedAt = null, utcOffsetMinutes = null } =
-    candidates.find((item) => item.capturedAt) ?? {};
-  return { position, accuracyM, capturedAt, utcOffsetMinutes };
+  return (
+    candidates.find((item) => item.position) ??
+    candidates.find((item) => item.capturedAt) ??
+    parseExif(null)
+  );
 }
 
 /** Compares whole seconds, because a recording that was capped at 60 s runs a few frames longer. */

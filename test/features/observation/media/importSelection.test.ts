@@ -34,8 +34,8 @@ function readOriginals() {
   return getDraft(session).media.map(({ fileUri }) => fixture.readMediaFile(fileUri));
 }
 
-test('a blank draft takes the first time and position in the selection', async () => {
-  await importFiles([{ kind: 'video' }, { exif: EXIF }]);
+test('a blank draft takes its time and position from the first photo with a position', async () => {
+  await importFiles([{ exif: { DateTimeOriginal: '2020:01:01 10:00:00' } }, { exif: EXIF }]);
 
   expect(getDraft(session).sighting).toMatchObject({
     observedAt: '2025-08-02T14:05:00',

@@ -19,10 +19,10 @@ import { radius, spacing } from '@/core/theme/tokens';
 import { useToast } from '@/stores/toastStore';
 import type { MediaKind } from '@/types/media';
 
+import { TILE_SIZE } from './MediaTile';
 import type { DraftSession } from '../../draft/draftSession';
 import { MediaAccessBanner, useMediaAccess } from '../../media/MediaAccessBanner';
 import { useLibraryPicker } from '../../media/useLibraryPicker';
-import { TILE_SIZE } from './MediaTile';
 
 interface AddMediaButtonProps {
   session: DraftSession;

@@ -11,11 +11,11 @@ import { useServices } from '@/services/useServices';
 import { useToast } from '@/stores/toastStore';
 import type { MediaInput } from '@/types/media';
 
-import type { DraftSession } from '../../draft/draftSession';
-import { moveMedia, removeMedia, restoreMedia } from '../../draft/mediaEdits';
 import { AddMediaButton } from './AddMediaButton';
 import { MediaItemSheet } from './MediaItemSheet';
 import { MediaTile, PendingMediaTile, TILE_SIZE } from './MediaTile';
+import type { DraftSession } from '../../draft/draftSession';
+import { moveMedia, removeMedia, restoreMedia } from '../../draft/mediaEdits';
 
 export function MediaStrip({ session }: { session: DraftSession }): ReactNode {
   const { t } = useTranslation();

@@ -39,7 +39,7 @@ export function MediaTile({ item, index, onPress, onRemove }: MediaTileProps): R
         onPress={onPress}
         style={styles.tile}
       >
-        <Thumbnail uri={thumbUri} size="fill" />
+        <Thumbnail uri={thumbUri} size="fill" style={styles.thumbnail} />
         {item.kind === 'video' && (
           <View style={[styles.overlay, styles.videoMark]}>
             <Icon icon={Play} size={16} color="onPhotoOverlay" />
@@ -90,6 +90,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
     borderRadius: radius.control,
   },
+  // The tile, not its image, is the target of a drag.
+  thumbnail: { pointerEvents: 'none' },
   overlay: {
     position: 'absolute',
     left: spacing.xs,
