@@ -10,6 +10,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OverlayProvider } from '@/components/overlay/OverlayProvider';
 import { useTheme } from '@/core/theme/ThemeProvider';
 import { motion } from '@/core/theme/tokens';
+import { BatchSelectionProvider } from '@/features/capture/batchImport/BatchSelectionProvider';
 import { TileCacheProvider } from '@/features/map/tiles/TileCacheProvider';
 import { DraftProvider } from '@/features/observation/draft/DraftProvider';
 import { PositionTrackerProvider } from '@/features/position/tracker/PositionTrackerProvider';
@@ -38,14 +39,16 @@ export function RootLayout(): ReactNode {
         <TileCacheProvider>
           <DraftProvider>
             <PositionTrackerProvider>
-              <OverlayProvider>
-                <Stack
-                  screenOptions={({ route }) => ({
-                    headerShown: false,
-                    ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
-                  })}
-                />
-              </OverlayProvider>
+              <BatchSelectionProvider>
+                <OverlayProvider>
+                  <Stack
+                    screenOptions={({ route }) => ({
+                      headerShown: false,
+                      ...(route.name.startsWith('(modals)') && MODAL_OPTIONS),
+                    })}
+                  />
+                </OverlayProvider>
+              </BatchSelectionProvider>
             </PositionTrackerProvider>
           </DraftProvider>
         </TileCacheProvider>

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
@@ -11,7 +11,12 @@ import { IconButton } from '../IconButton';
 import { AppTextInput } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
 
+export interface SearchFieldHandle {
+  clearAndFocus: () => void;
+}
+
 interface SearchFieldProps {
+  ref?: Ref<SearchFieldHandle>;
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
@@ -21,15 +26,21 @@ interface SearchFieldProps {
   onSubmitEditing?: () => void;
 }
 
-export function SearchField({ accessibilityLabel, ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({
+  ref,
+  accessibilityLabel,
+  ...inputProps
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
-  function clearText(): void {
+  function clearAndFocus(): void {
     inputProps.onChangeText('');
     inputRef.current?.focus();
   }
+
+  useImperativeHandle(ref, () => ({ clearAndFocus }));
 
   return (
     <FieldFrame isFocused={isFocused} style={styles.frame}>
@@ -47,7 +58,7 @@ export function SearchField({ accessibilityLabel, ...inputProps }: SearchFieldPr
         style={styles.input}
       />
       {inputProps.value !== '' && (
-        <IconButton icon={X} accessibilityLabel={t('components.clear')} onPress={clearText} />
+        <IconButton icon={X} accessibilityLabel={t('components.clear')} onPress={clearAndFocus} />
       )}
     </FieldFrame>
   );

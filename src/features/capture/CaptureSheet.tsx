@@ -1,19 +1,38 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import type { OverlayProps } from '@/components/overlay/Portal';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { SightingSheet } from '@/features/sighting/SightingSheet';
+import type { ObservationSummary } from '@/types/observation';
 
 import { CaptureChoices } from './CaptureChoices';
+import { SeenAgainSection } from './seenAgain/SeenAgainSection';
 import { usePendingSelection } from './usePendingSelection';
 
 export function CaptureSheet({ visible, onClose }: OverlayProps): ReactNode {
   const { t } = useTranslation();
+  const [sightedObservation, setSightedObservation] = useState<ObservationSummary | null>(null);
   usePendingSelection();
 
+  function openSightingSheet(observation: ObservationSummary): void {
+    onClose();
+    setSightedObservation(observation);
+  }
+
   return (
-    <BottomSheet visible={visible} title={t('capture.title')} onClose={onClose}>
-      <CaptureChoices onClose={onClose} />
-    </BottomSheet>
+    <>
+      <BottomSheet visible={visible} title={t('capture.title')} onClose={onClose}>
+        <CaptureChoices onClose={onClose} />
+        <SeenAgainSection onClose={onClose} onPositionRequired={openSightingSheet} />
+      </BottomSheet>
+      {sightedObservation && (
+        <SightingSheet
+          visible
+          observation={sightedObservation}
+          onClose={() => setSightedObservation(null)}
+        />
+      )}
+    </>
   );
 }

@@ -1,23 +1,31 @@
 import { router } from 'expo-router';
 
-import { MAX_MEDIA_COUNT } from '@/core/media/limits';
 import { createDraft } from '@/features/observation/draft/draft';
 import { useDraftRegistry } from '@/features/observation/draft/DraftProvider';
 import type { DraftSession } from '@/features/observation/draft/draftSession';
 import { useLibraryPicker } from '@/features/observation/media/useLibraryPicker';
 import type { ValidatedSelection } from '@/features/observation/media/validateSelection';
 
-export const MAX_SELECTION_COUNT = MAX_MEDIA_COUNT;
+import { useBatchSelection } from './batchImport/BatchSelectionProvider';
+import { groupPhotos } from './batchImport/groupPhotos';
 
-/** Without `existingSession`, the selection starts a new draft. */
+export const MAX_SELECTION_COUNT = 200;
+
+/** Without `existingSession`, the selection starts one draft per group. */
 type StartImport = (selection: ValidatedSelection, existingSession?: DraftSession | null) => void;
 
-/** The editor opens at once, and shows each item as soon as it is stored. */
+/** Several groups open the batch import. One opens the editor, which shows each item once stored. */
 export function useLibraryImport(): StartImport {
   const registry = useDraftRegistry();
   const { addToDraft } = useLibraryPicker();
+  const { setSelection } = useBatchSelection();
 
   return (selection, existingSession) => {
+    if (!existingSession && groupPhotos(selection.items).length > 1) {
+      setSelection(selection);
+      router.push('/batch-import');
+      return;
+    }
     const session = existingSession ?? registry.startSession(createDraft());
     void addToDraft(session, selection);
     router.push({ pathname: '/editor', params: { draftId: session.id } });

@@ -37,7 +37,7 @@ export function createGpsPosition({ lat, lon, accuracyM }: LocationFix): Sightin
   return { lat, lon, accuracyM, source: 'gps' };
 }
 
-function createManualPosition({ lat, lon }: Position): SightingPosition {
+export function createManualPosition({ lat, lon }: Position): SightingPosition {
   return { lat, lon, accuracyM: null, source: 'manual' };
 }
 

@@ -10,6 +10,7 @@ import { suggestRank } from '@/core/taxonomy/lineage';
 import type { TaxonSummary } from '@/types/taxon';
 
 import { ExistingTaxonPicker, type TaxonPickerProps } from './ExistingTaxonPicker';
+import { formatTypedName } from './formatTypedName';
 import { AddTaxonSheet } from '../form/AddTaxonSheet';
 import { LookupSheet } from '../lookup/LookupSheet';
 
@@ -30,8 +31,7 @@ export function TaxonPicker(props: TaxonPickerProps): ReactNode {
   }
 
   function renderSearchFooter(query: string): ReactNode {
-    // The search field does not capitalize, but a scientific name starts with a capital.
-    const name = query.charAt(0).toUpperCase() + query.slice(1).replace(/\s+/g, ' ');
+    const name = formatTypedName(query);
     return (
       <>
         <SectionLabel title={t('taxonomy.picker.notInTree')} />

@@ -17,9 +17,11 @@ import type { TaxonSelectionProps } from './TaxonChildList';
 import { TaxonRow } from './TaxonRow';
 import { useTaxonSearch } from './useTaxonSearch';
 
-interface TaxonSearchResultsProps extends TaxonSelectionProps {
+interface TaxonSearchResultsProps extends Omit<TaxonSelectionProps, 'onOpenGroup'> {
   query: string;
   footer: ReactNode;
+  /** Without it, a group has no button that opens it. */
+  onOpenGroup?: (groupId: string) => void;
 }
 
 export function TaxonSearchResults({
@@ -46,7 +48,8 @@ export function TaxonSearchResults({
         selected={taxon.id === selectedId}
         onPress={() => onSelect(taxon)}
         trailing={
-          taxon.hasChildren && (
+          taxon.hasChildren &&
+          onOpenGroup && (
             <IconButton
               icon={ChevronRight}
               variant="tonal"
@@ -73,7 +76,7 @@ export function TaxonSearchResults({
                   {t('taxonomy.picker.noResults', { query })}
                 </AppText>
               )}
-              {taxa.length === MAX_RESULT_COUNT && (
+              {taxa.length >= MAX_RESULT_COUNT && (
                 <AppText color="onSurfaceVariant">{t('taxonomy.picker.moreResults')}</AppText>
               )}
               {footer}

@@ -1,0 +1,1 @@
+export { BatchImportScreen as default } from '@/features/capture/batchImport/BatchImportScreen';

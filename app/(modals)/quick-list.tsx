@@ -1,0 +1,1 @@
+export { QuickListScreen as default } from '@/features/capture/quickList/QuickListScreen';

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+
+import { TaxonPicker } from '@/features/taxonomy/picker/TaxonPicker';
+
+import type { GroupEdit } from '../batch';
+import type { BatchGroup } from '../batchGroup';
+import { assignPosition, assignTaxon, joinWithPrevious, splitGroup } from '../groupEdits';
+import { GroupMenu } from './GroupMenu';
+import { GroupPositionSheet } from './GroupPositionSheet';
+import { SplitSheet } from './SplitSheet';
+
+export type GroupOverlayKind = 'menu' | 'taxon' | 'position' | 'split';
+
+interface GroupOverlayProps {
+  kind: GroupOverlayKind;
+  group: BatchGroup;
+  groups: BatchGroup[];
+  onEdit: (edit: GroupEdit) => void;
+  onOpenOverlay: (kind: GroupOverlayKind) => void;
+  onClose: () => void;
+}
+
+export function GroupOverlay({
+  kind,
+  group,
+  groups,
+  onEdit,
+  onOpenOverlay,
+  onClose,
+}: GroupOverlayProps): ReactNode {
+  switch (kind) {
+    case 'menu':
+      return (
+        <GroupMenu
+          group={group}
+          groups={groups}
+          onJoin={() => onEdit((current) => joinWithPrevious(current, group.id))}
+          onChooseTaxon={() => onOpenOverlay('taxon')}
+          onSetPosition={() => onOpenOverlay('position')}
+          onRemove={() => onEdit((current) => current.filter(({ id }) => id !== group.id))}
+          onClose={onClose}
+        />
+      );
+    case 'taxon':
+      return (
+        <TaxonPicker
+          visible
+          value={group.taxon?.id ?? null}
+          onChange={(taxon) => onEdit((current) => assignTaxon(current, group.id, taxon))}
+          onClose={onClose}
+        />
+      );
+    case 'position':
+      return (
+        <GroupPositionSheet
+          group={group}
+          groups={groups}
+          onAssign={(ids, choice) => onEdit((current) => assignPosition(current, ids, choice))}
+          onClose={onClose}
+        />
+      );
+    case 'split':
+      return (
+        <SplitSheet
+          group={group}
+          onSplit={(indexes) => onEdit((current) => splitGroup(current, group.id, indexes))}
+          onClose={onClose}
+        />
+      );
+  }
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Touchable } from '@/components/Touchable';
+import { isFutureTime } from '@/core/datetime/sightingTime';
+import { useDateFormatter } from '@/core/datetime/useDateFormatter';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { getTaxonDisplayName } from '@/core/observation/displayName';
+import { sizes } from '@/core/theme/tokens';
+
+import { type BatchGroup, getGroupSighting } from '../batchGroup';
+
+interface GroupSummaryProps {
+  group: BatchGroup;
+  onPress: () => void;
+}
+
+/** The species, time and position source of a group. */
+export function GroupSummary({ group, onPress }: GroupSummaryProps): ReactNode {
+  const { t, language } = useTranslation();
+  const { formatShortDateTime } = useDateFormatter();
+  const sighting = getGroupSighting(group);
+  const name = group.taxon && getTaxonDisplayName(group.taxon, language);
+  const sourceText = t(`batchImport.source.${sighting.position?.source ?? 'missing'}`);
+
+  return (
+    <Touchable onPress={() => onPress()} style={styles.summary}>
+      {name ? (
+        <AppText scientific={name.isItalic}>{name.text}</AppText>
+      ) : (
+        <AppText variant="bodyStrong" color="primary">
+          {t('batchImport.group.chooseTaxon')}
+        </AppText>
+      )}
+      <AppText variant="secondary" color={sighting.position ? 'onSurfaceVariant' : 'warning'}>
+        {`${formatShortDateTime(sighting.observedAt)} · ${sourceText}`}
+      </AppText>
+      {sighting.isPhotoDateMissing && (
+        <AppText variant="secondary" color="warning">
+          {t('sighting.noPhotoDate')}
+        </AppText>
+      )}
+      {isFutureTime(sighting) && (
+        <AppText variant="secondary" color="warning">
+          {t('batchImport.group.futureTime')}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,117 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { Thumbnail } from '@/components/Thumbnail';
+import { getDistanceM } from '@/core/coordinates/distance';
+import { usePositionFormatter } from '@/core/coordinates/usePositionFormatter';
+import { useDateFormatter } from '@/core/datetime/useDateFormatter';
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { useObservationName } from '@/core/observation/useObservationName';
+import { createThemedStyles } from '@/core/theme/createThemedStyles';
+import { radius, sizes, spacing } from '@/core/theme/tokens';
+import type { SeenAgainItem } from '@/db/observations/listSeenAgain';
+import { useCurrentPosition } from '@/features/position/useCurrentPosition';
+import { useSaveSighting } from '@/features/sighting/useSaveSighting';
+import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { useTaxonPath } from '@/features/taxonomy/useTaxonPath';
+import { useMediaUri } from '@/services/useMediaUri';
+
+import { createInstantSighting, getAccuratePosition } from '../instantSighting';
+
+const THUMBNAIL_SIZE = 48;
+
+interface SeenAgainRowProps {
+  item: SeenAgainItem;
+  onSaved: () => void;
+  onPositionRequired: () => void;
+}
+
+/** Its text never wraps, because a change of height would move the buttons of the other rows. */
+export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatDay, formatDayInline } = useDateFormatter();
+  const { formatDistance } = usePositionFormatter();
+  const getObservationName = useObservationName();
+  const { fix, getFreshFix } = useCurrentPosition();
+  const thumbnailUri = useMediaUri(item.coverThumbUri);
+  const taxonPath = useTaxonPath(item.taxon?.id ?? null).data ?? [];
+  const { saveSighting } = useSaveSighting({
+    observationId: item.id,
+    sightingId: undefined,
+    onSaved,
+  });
+
+  const name = getObservationName(item);
+  const userPosition = getAccuratePosition(fix);
+  const subtitle = userPosition
+    ? t('quickRecord.seenAgain.distanceAndDate', {
+        distance: formatDistance(getDistanceM(userPosition, item.position)),
+        date: formatDayInline(item.lastObservedAt),
+      })
+    : formatDay(item.lastObservedAt);
+
+  function recordSighting(): void {
+    const position = getAccuratePosition(getFreshFix());
+    if (position) saveSighting(createInstantSighting(position));
+    else onPositionRequired();
+  }
+
+  return (
+    <View style={styles.row}>
+      <Thumbnail
+        uri={thumbnailUri}
+        size={THUMBNAIL_SIZE}
+        fallbackIcon={getGroupIcon(taxonPath.map((taxon) => taxon.name))}
+      />
+      <View accessible style={styles.textColumn}>
+        <AppText scientific={name.isItalic} numberOfLines={1}>
+          {name.text}
+        </AppText>
+        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+      </View>
+      <IconButton
+        icon={Plus}
+        variant="tonal"
+        size="large"
+        accessibilityLabel={t('quickRecord.seenAgain.record', { name: name.text })}
+        onPress={recordSighting}
+      />
+    </View>
+  );
+}
+
+export function SeenAgainPlaceholder(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.row}>
+      <View style={[styles.placeholder, styles.thumbnailPlaceholder]} />
+      <View style={styles.textColumn}>
+        {/* Blank text gives the row its final height at any font scale. */}
+        <AppText style={[styles.placeholder, styles.titlePlaceholder]}>{'\u00a0'}</AppText>
+        <AppText variant="secondary">{'\u00a0'}</AppText>
+      </View>
+      <View style={[styles.placeholder, styles.buttonPlaceholder]} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: sizes.listRowInset,
+    paddingVertical: 6,
+  },
+  textColumn: { flex: 1 },
+  placeholder: { backgroundColor: colors.surfaceVariant, borderRadius: radius.chip },
+  thumbnailPlaceholder: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
+  titlePlaceholder: { width: '60%' },
+  buttonPlaceholder: { width: sizes.primaryAction, height: sizes.primaryAction },
+}));

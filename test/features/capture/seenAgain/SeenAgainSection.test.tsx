@@ -1,0 +1,129 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { FIRST_FIX_TIMEOUT_MS } from '@/features/capture/seenAgain/useSortOrigin';
+import { openCaptureSheet, pressButton } from '@test/support/captureSteps';
+import { countTaps } from '@test/support/countTaps';
+import { createTestDatabase } from '@test/support/createTestDatabase';
+import { readObservations } from '@test/support/draftFixture';
+import { insertObservation } from '@test/support/factories';
+import { getPositionNorth } from '@test/support/getPositionNorth';
+import { advanceTime, renderApp } from '@test/support/renderApp';
+
+const NEARBY_FOX = 'Seen again: Red fox';
+const RECENT_OWL = 'Seen again: Tawny owl';
+
+let app: Awaited<ReturnType<typeof renderApp>>;
+
+beforeEach(async () => {
+  const database = await createTestDatabase();
+  await insertObservation(database, {
+    taxonName: 'Vulpes vulpes',
+    sightings: [{ ...getPositionNorth(40), observedAt: '2026-06-13T08:00:00' }],
+  });
+  await insertObservation(database, {
+    taxonName: 'Strix aluco',
+    sightings: [{ ...getPositionNorth(5000), observedAt: '2026-06-13T22:00:00' }],
+  });
+  app = await renderApp({ database });
+});
+
+async function recordFox() {
+  await openCaptureSheet(app.user);
+  await advanceTime(FIRST_FIX_TIMEOUT_MS);
+  await pressButton(app.user, NEARBY_FOX);
+}
+
+async function openWithLateFix() {
+  app.services.location.fix = null;
+  await openCaptureSheet(app.user);
+  await advanceTime(FIRST_FIX_TIMEOUT_MS);
+  await emitFix(0);
+}
+
+async function emitFix(distanceM: number) {
+  act(() => app.services.location.emitFix(getPositionNorth(distanceM)));
+  await advanceTime(100);
+}
+
+async function listRowLabels() {
+  const buttons = await screen.findAllByRole('button', { name: /^Seen again: / });
+  return buttons.map((button) => button.props.accessibilityLabel);
+}
+
+async function readFoxSightings() {
+  const observations = await readObservations(app.database);
+  return observations.find(({ taxon }) => taxon?.name === 'Vulpes vulpes')!.sightings;
+}
+
+test('a repeat sighting, now and here, takes 2 taps from the gallery', async () => {
+  expect(await countTaps(app.user, recordFox)).toBe(2);
+  expect(await readFoxSightings()).toMatchObject([
+    {
+      ...getPositionNorth(0),
+      source: 'gps',
+      observedAt: expect.stringMatching(/^2026-06-14T07:12/),
+    },
+    { observedAt: '2026-06-13T08:00:00' },
+  ]);
+});
+
+test('Undo removes the sighting', async () => {
+  await recordFox();
+  await advanceTime(2000);
+
+  await pressButton(app.user, 'Undo');
+
+  expect(await readFoxSightings()).toHaveLength(1);
+});
+
+test('a double tap saves once', async () => {
+  await openCaptureSheet(app.user);
+  const button = await screen.findByRole('button', { name: NEARBY_FOX });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await screen.findByText('Sighting saved');
+
+  expect(await readFoxSightings()).toHaveLength(2);
+});
+
+test('a row shows the distance and the last date', async () => {
+  await openCaptureSheet(app.user);
+
+  expect(await screen.findByText('40 m away · yesterday')).toBeOnTheScreen();
+});
+
+test('a later fix does not reorder the rows', async () => {
+  await openCaptureSheet(app.user);
+  await screen.findByRole('button', { name: NEARBY_FOX });
+
+  await emitFix(5000);
+
+  expect(await listRowLabels()).toEqual([NEARBY_FOX, RECENT_OWL]);
+});
+
+test('a late first fix does not reorder the rows', async () => {
+  await openWithLateFix();
+
+  expect(await listRowLabels()).toEqual([RECENT_OWL, NEARBY_FOX]);
+});
+
+test('"Show nearest" sorts by a late first fix', async () => {
+  await openWithLateFix();
+
+  await pressButton(app.user, 'Show nearest');
+
+  expect(await listRowLabels()).toEqual([NEARBY_FOX, RECENT_OWL]);
+});
+
+test.each([
+  ['no fix', null],
+  ['a very poor fix', { ...getPositionNorth(0), accuracyM: 800 }],
+])('with %s, the button opens Add sighting instead of saving', async (_description, fix) => {
+  app.services.location.fix = fix;
+
+  await recordFox();
+
+  expect(await screen.findByRole('header', { name: 'Add sighting' })).toBeOnTheScreen();
+  expect(await readFoxSightings()).toHaveLength(1);
+});
