@@ -36,6 +36,8 @@ export const taxa = sqliteTable(
       .on(table.nameKey)
       .where(sql`parent_id IS NULL`),
     index('taxa_name').on(table.nameKey),
+    // Covers the name search, which scans every taxon.
+    index('taxa_search').on(table.searchKey, table.rank, table.id),
     check('taxa_name_not_empty', sql`name_key <> ''`),
     check('taxa_not_own_parent', sql`parent_id <> id`),
   ],

@@ -97,4 +97,5 @@ CREATE TABLE `taxa` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `taxa_sibling_name` ON `taxa` (`parent_id`,`name_key`);--> statement-breakpoint
 CREATE UNIQUE INDEX `taxa_root_name` ON `taxa` (`name_key`) WHERE parent_id IS NULL;--> statement-breakpoint
-CREATE INDEX `taxa_name` ON `taxa` (`name_key`);
+CREATE INDEX `taxa_name` ON `taxa` (`name_key`);--> statement-breakpoint
+CREATE INDEX `taxa_search` ON `taxa` (`search_key`,`rank`,`id`);

@@ -6,7 +6,8 @@ import type { Rank, TaxonSummary } from '@/types/taxon';
 
 import type { Database } from '../database';
 import { observations, taxa } from '../schema';
-import { hasChildrenColumn, isChildOf, taxonSummaryColumns } from './taxonQueries';
+import { coverThumbUriColumn, hasChildrenColumn, pathNamesColumn } from './derivedColumns';
+import { isChildOf, taxonSummaryColumns } from './taxonQueries';
 
 /** Bounds the cost of `listRecentTaxa` in a large notebook. */
 const RECENT_OBSERVATION_COUNT = 200;
@@ -23,35 +24,19 @@ export interface TaxonListItem extends TaxonSummary {
 const listItemColumns = {
   ...taxonSummaryColumns,
   hasChildren: hasChildrenColumn,
-  pathNames: sql`(
-    WITH RECURSIVE path(name, parent_id) AS (
-      SELECT taxa.name, taxa.parent_id
-      UNION ALL
-      SELECT parent.name, parent.parent_id FROM path JOIN taxa AS parent ON parent.id = path.parent_id
-    )
-    SELECT json_group_array(name) FROM path
-  )`.mapWith((json: string) => (JSON.parse(json) as string[]).reverse()),
+  pathNames: pathNamesColumn,
   sightingCount: sql<number>`(
     SELECT count(*) FROM observations JOIN sightings ON sightings.observation_id = observations.id
     WHERE observations.taxon_id = taxa.id
   )`,
-  coverThumbUri: sql<string | null>`(
-    SELECT thumb_uri FROM observations JOIN media ON media.observation_id = observations.id
-    WHERE observations.taxon_id = taxa.id
-    ORDER BY observations.last_observed_at DESC, media.sort_index LIMIT 1
-  )`,
+  coverThumbUri: coverThumbUriColumn,
 };
 
 export async function selectTaxonListItems(
   database: Database,
   condition: SQL,
-  order: SQL[] = [],
 ): Promise<TaxonListItem[]> {
-  return database
-    .select(listItemColumns)
-    .from(taxa)
-    .where(condition)
-    .orderBy(...order);
+  return database.select(listItemColumns).from(taxa).where(condition);
 }
 
 /** Recorded taxa first, then by display name. */

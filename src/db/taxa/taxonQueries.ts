@@ -25,9 +25,6 @@ const taxonColumns = {
   updatedAt: taxa.updatedAt,
 };
 
-export const hasChildrenColumn =
-  sql`EXISTS (SELECT 1 FROM taxa AS child WHERE child.parent_id = taxa.id)`.mapWith(Boolean);
-
 /** Condition on `taxa`. A null `parentId` selects the roots. */
 export function isChildOf(parentId: string | null): SQL {
   return parentId === null ? isNull(taxa.parentId) : eq(taxa.parentId, parentId);

@@ -6,7 +6,8 @@ import type { TaxonSummary } from '@/types/taxon';
 import type { Database } from '../database';
 import { isInList } from '../isInList';
 import { taxa } from '../schema';
-import { hasChildrenColumn, isChildOf, taxonSummaryColumns } from './taxonQueries';
+import { hasChildrenColumn } from './derivedColumns';
+import { isChildOf, taxonSummaryColumns } from './taxonQueries';
 
 export interface TreeNode extends TaxonSummary {
   parent: TaxonSummary | null;

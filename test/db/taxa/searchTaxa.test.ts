@@ -1,5 +1,5 @@
 import type { Database } from '@/db/database';
-import { searchTaxa } from '@/db/taxa/searchTaxa';
+import { MAX_RESULT_COUNT, searchTaxa } from '@/db/taxa/searchTaxa';
 import { updateTaxon } from '@/db/taxa/treeEdits';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { buildMedia, findTaxonId, insertObservation } from '@test/support/factories';
@@ -20,13 +20,27 @@ describe('searchTaxa', () => {
     ['mausebussard', 'Buteo buteo'],
     ['maeusebussard', 'Buteo buteo'],
     ['gen ver', 'Gentiana verna'],
+    ['Vulpes vulpes (Linnaeus, 1758)', 'Vulpes vulpes'],
+    ['Carex sp.', 'Carex'],
   ])('lists for "%s" first %s', async (query, expected) => {
     const [firstName] = await searchNames(await createTestDatabase(), query);
 
     expect(firstName).toBe(expected);
   });
 
-  it.each(['', '  ', '%', '_'])('finds nothing for "%s"', async (query) => {
+  it.each([
+    ['tanne', 'de', 'Abies alba'],
+    ['buche', 'de', 'Fagus sylvatica'],
+    ['vogel', 'de', 'Aves'],
+    ['am', 'de', 'Turdus merula'],
+    ['pie', 'fr', 'Pica pica'],
+  ] as const)('ranks "%s" by the names in %s', async (query, language, expected) => {
+    const [firstResult] = await searchTaxa(await createTestDatabase(), query, language);
+
+    expect(firstResult?.name).toBe(expected);
+  });
+
+  it.each(['', '  ', '%', '_', '*', '?', '[ab]'])('finds nothing for "%s"', async (query) => {
     expect(await searchNames(await createTestDatabase(), query)).toEqual([]);
   });
 
@@ -41,6 +55,26 @@ describe('searchTaxa', () => {
     await insertObservation(database, { taxonName: 'Vulpes vulpes' });
 
     expect((await searchNames(database, 'r'))[0]).toBe('Vulpes vulpes');
+  });
+
+  it('matches two letters only at the start of a word', async () => {
+    const { database } = await createTreeDatabase(['Fox', 'Musk ox']);
+
+    expect(await searchNames(database, 'ox')).toEqual(['Musk ox']);
+  });
+
+  it('includes the exact name when recorded taxa fill the result limit', async () => {
+    const names = Array.from({ length: MAX_RESULT_COUNT }, (_, index) => `Carex ${index}`);
+    const { database } = await createTreeDatabase([...names, 'Carex']);
+    for (const taxonName of names) await insertObservation(database, { taxonName });
+
+    expect(await searchNames(database, 'carex')).toContain('Carex');
+  });
+
+  it('finds a name that contains GLOB metacharacters', async () => {
+    const { database } = await createTreeDatabase(['Rubus [agg.]?']);
+
+    expect(await searchNames(database, '[agg.]?')).toEqual(['Rubus [agg.]?']);
   });
 
   it('counts the sightings of all observations of a taxon', async () => {
