@@ -7,6 +7,7 @@ import type { Database } from '../database';
 import { buildDateCondition, buildIdentityCondition } from '../observations/filterConditions';
 import { observations, sightings } from '../schema';
 import { loadPathLookup } from './pathLookup';
+import { coverThumbUriColumn, speciesIdColumn } from '../taxa/derivedColumns';
 
 export interface TaxonTotals {
   /** From the root to the taxon, inclusive. Empty for the observations without a taxon. */
@@ -20,7 +21,9 @@ export interface TaxonTotals {
 }
 
 const totalColumns = {
-  taxonId: observations.taxonId,
+  taxonId: sql<string | null>`(
+    SELECT coalesce(${speciesIdColumn}, taxa.id) FROM taxa WHERE taxa.id = observations.taxon_id
+  )`,
   sightingCount: count(),
   firstObservedAt: sql<string>`min(sightings.observed_at)`,
   lastObservedAt: sql<string>`max(sightings.observed_at)`,
@@ -28,13 +31,14 @@ const totalColumns = {
     CASE WHEN min(observations.rowid) = max(observations.rowid) THEN observations.id END
   `,
   coverThumbUri: sql<string | null>`(
-    SELECT thumb_uri FROM observations AS owner JOIN media ON media.observation_id = owner.id
-    WHERE owner.taxon_id = observations.taxon_id AND media.sort_index = 0
-    ORDER BY owner.last_observed_at DESC LIMIT 1
+    SELECT ${coverThumbUriColumn} FROM taxa WHERE taxa.id = observations.taxon_id
   )`,
 };
 
-/** Sums the sightings that match `filter` for each taxon, without those of its descendants. */
+/**
+ * Sums the sightings that match `filter` for each recorded taxon. The totals of a subspecies have
+ * the path of its species, so several items can share a path.
+ */
 export async function listTaxonTotals(
   database: Database,
   filter: ObservationFilter,

@@ -35,7 +35,7 @@ export const search = defineMessages({
       reset: 'Clear search',
     },
     reversed: {
-      title: 'The dates are reversed',
+      title: 'The dates are reversed.',
       message: 'The first day comes after the last day.',
       swap: 'Swap dates',
     },
@@ -80,7 +80,7 @@ export const search = defineMessages({
       reset: 'Suche zurücksetzen',
     },
     reversed: {
-      title: 'Die Daten sind vertauscht',
+      title: 'Die Daten sind vertauscht.',
       message: 'Der erste Tag liegt nach dem letzten.',
       swap: 'Daten tauschen',
     },
@@ -129,7 +129,7 @@ export const search = defineMessages({
       reset: 'Effacer la recherche',
     },
     reversed: {
-      title: 'Les dates sont inversées',
+      title: 'Les dates sont inversées.',
       message: 'Le premier jour vient après le dernier.',
       swap: 'Permuter les dates',
     },
@@ -174,7 +174,7 @@ export const search = defineMessages({
       reset: 'Azzera la ricerca',
     },
     reversed: {
-      title: 'Le date sono invertite',
+      title: 'Le date sono invertite.',
       message: 'Il primo giorno viene dopo l’ultimo.',
       swap: 'Scambia le date',
     },

@@ -6,10 +6,12 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 import type { ObservationFilter } from '@/types/observation';
 
+import { isRangeReversed } from '../filters/dateRange';
 import { RESULT_VIEWS, type ResultView, type SearchAction } from '../searchState';
-import { SpeciesResults } from '../species/SpeciesResults';
 import { NoResults } from './NoResults';
 import { ObservationResults } from './ObservationResults';
+import { ReversedRangeBanner } from './ReversedRangeBanner';
+import { SpeciesResults } from '../species/SpeciesResults';
 
 interface SearchResultsProps {
   filter: ObservationFilter;
@@ -29,6 +31,11 @@ export function SearchResults({ filter, view, dispatch }: SearchResultsProps): R
   function showUnidentified(): void {
     dispatch({ type: 'changeFilter', changes: { isUnidentified: true } });
     selectView('gallery');
+  }
+
+  if (isRangeReversed(filter)) {
+    const changes = { fromDate: filter.toDate, toDate: filter.fromDate };
+    return <ReversedRangeBanner onSwap={() => dispatch({ type: 'changeFilter', changes })} />;
   }
 
   return (

@@ -8,11 +8,11 @@ import { useObservationSelection } from '@/features/observation/list/observation
 import { openAlbumNode } from '@/features/observation/navigation';
 import type { ObservationFilter } from '@/types/observation';
 
-import { ResultSummary } from '../results/ResultSummary';
 import { ShareListButton } from './ShareListButton';
 import { createSpeciesSections, type SpeciesSection } from './speciesList';
 import { formatListCounts } from './speciesListText';
 import { SpeciesSectionList } from './SpeciesSectionList';
+import { ResultSummary } from '../results/ResultSummary';
 
 interface SpeciesResultsProps {
   filter: ObservationFilter;

@@ -8,9 +8,9 @@ export interface SpeciesSection {
   entries: TaxonTotals[];
 }
 
-/** Arranges `totals` in tree order. A taxon below a species is counted with that species. */
+/** Merges the `totals` that share a path, and arranges them in tree order. */
 export function createSpeciesSections(totals: readonly TaxonTotals[]): SpeciesSection[] {
-  const totalsByTaxon = groupByKey(totals.map(truncateAtSpecies), ({ path }) => path.at(-1)?.id);
+  const totalsByTaxon = groupByKey(totals, ({ path }) => path.at(-1)?.id);
   const entries = sortInTreeOrder(
     [...totalsByTaxon.values()].map((taxonTotals) => taxonTotals.reduce(mergeTotals)),
   );
@@ -23,11 +23,6 @@ export function createSpeciesSections(totals: readonly TaxonTotals[]): SpeciesSe
 
 export function sumSightings(entries: readonly TaxonTotals[]): number {
   return entries.reduce((sum, { sightingCount }) => sum + sightingCount, 0);
-}
-
-function truncateAtSpecies(totals: TaxonTotals): TaxonTotals {
-  const speciesIndex = totals.path.findLastIndex(({ rank }) => rank === 'species');
-  return speciesIndex === -1 ? totals : { ...totals, path: totals.path.slice(0, speciesIndex + 1) };
 }
 
 function mergeTotals(left: TaxonTotals, right: TaxonTotals): TaxonTotals {

@@ -6,8 +6,8 @@ import type { TaxonTotals } from '@/db/search/taxonTotals';
 import type { ObservationFilter } from '@/types/observation';
 import type { TaxonSummary } from '@/types/taxon';
 
-import type { DateRange } from '../filters/dateRange';
 import { type SpeciesSection, sumSightings } from './speciesList';
+import type { DateRange } from '../filters/dateRange';
 
 type FormatDate = DateFormatter['formatDate'];
 

@@ -6,6 +6,7 @@ import {
   getResultNames,
   pressSearchButton,
   renderSearch,
+  searchText,
 } from '@test/support/searchSteps';
 
 import { CATERPILLAR, FOX, NOTEBOOK } from '../notebook';
@@ -40,6 +41,14 @@ test('the list of today covers only the sightings of today', async () => {
   await pressSearchButton(user, /^Today/);
 
   expect(getResultLabels()).toEqual(['Red fox, 1 sighting, 14 Jun 2026']);
+});
+
+test('a list without matches shows the no-result message', async () => {
+  const { user } = await openLifeList([FOX]);
+
+  await searchText(user, 'wolf');
+
+  expect(screen.getByRole('header', { name: 'No observations found' })).toBeVisible();
 });
 
 test('a long list mounts only a part of its rows', async () => {
