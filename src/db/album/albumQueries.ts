@@ -8,9 +8,11 @@ import type { Taxon, TaxonSummary } from '@/types/taxon';
 import type { Database } from '../database';
 import { countObservations, type ObservationCounts } from '../observations/observationQueries';
 import { taxa } from '../schema';
+import { coverThumbUriColumn } from '../taxa/derivedColumns';
 import { getTaxonPath, isChildOf, taxonSummaryColumns } from '../taxa/taxonQueries';
 
-interface SubtreeSummary extends ObservationCounts {
+interface SubtreeSummary {
+  observationCount: number;
   /** From the most recently sighted observation that has media. */
   coverThumbUri: string | null;
 }
@@ -27,7 +29,7 @@ export interface AlbumNode extends ObservationCounts {
   children: AlbumChild[];
 }
 
-const EMPTY_SUMMARY: SubtreeSummary = { observationCount: 0, speciesCount: 0, coverThumbUri: null };
+const EMPTY_SUMMARY: SubtreeSummary = { observationCount: 0, coverThumbUri: null };
 
 /** A null `taxonId` selects the top level. Returns null when the taxon does not exist. */
 export async function getAlbumNode(
@@ -47,14 +49,13 @@ export async function getAlbumNode(
 
   const ownFilter = taxonId === null ? { isUnidentified: true } : { exactTaxonId: taxonId };
   const ownCounts = await countObservations(database, ownFilter);
-  const counts = [ownCounts, ...summaries.values()];
+  const subtreeCounts = await countObservations(database, taxonId === null ? {} : { taxonId });
   return {
+    ...subtreeCounts,
     path,
     children,
     ownFilter,
     ownObservationCount: ownCounts.observationCount,
-    observationCount: counts.reduce((sum, { observationCount }) => sum + observationCount, 0),
-    speciesCount: counts.reduce((sum, { speciesCount }) => sum + speciesCount, 0),
   };
 }
 
@@ -62,36 +63,32 @@ async function summarizeChildSubtrees(
   database: Database,
   parentId: string | null,
 ): Promise<Map<string, SubtreeSummary>> {
-  // SQLite takes the bare column `thumb_uri` from the row that has the maximum.
-  const rows = await database.values<[string, number, number, string | null]>(sql`
-    WITH RECURSIVE subtree(child_id, id, rank) AS (
-      SELECT id, id, rank FROM taxa WHERE ${isChildOf(parentId)}
+  // SQLite takes the bare column `cover_taxon_id` from the row that has the maximum.
+  const rows = await database.values<[string, number, string | null]>(sql`
+    WITH RECURSIVE subtree(child_id, id) AS (
+      SELECT id, id FROM taxa WHERE ${isChildOf(parentId)}
       UNION ALL
-      SELECT subtree.child_id, taxa.id, taxa.rank FROM subtree JOIN taxa ON taxa.parent_id = subtree.id
+      SELECT subtree.child_id, taxa.id FROM subtree JOIN taxa ON taxa.parent_id = subtree.id
     ),
-    recorded AS (
+    summaries AS (
       SELECT
         child_id,
-        rank,
-        (SELECT count(*) FROM observations WHERE taxon_id = subtree.id) AS observation_count,
-        (
-          SELECT id FROM observations
-          WHERE taxon_id = subtree.id AND EXISTS (SELECT 1 FROM media WHERE observation_id = observations.id)
-          ORDER BY last_observed_at DESC LIMIT 1
-        ) AS cover_observation_id
+        sum((SELECT count(*) FROM observations WHERE taxon_id = subtree.id)) AS observation_count,
+        subtree.id AS cover_taxon_id,
+        max((
+          SELECT last_observed_at FROM observations JOIN media ON observation_id = observations.id
+          WHERE taxon_id = subtree.id ORDER BY last_observed_at DESC LIMIT 1
+        ))
       FROM subtree
-      WHERE EXISTS (SELECT 1 FROM observations WHERE taxon_id = subtree.id)
+      GROUP BY child_id
     )
-    SELECT child_id, sum(observation_count), sum(rank = 'species'), thumb_uri, max(last_observed_at)
-    FROM recorded
-    LEFT JOIN observations ON observations.id = cover_observation_id
-    LEFT JOIN media ON media.observation_id = observations.id AND media.sort_index = 0
-    GROUP BY child_id
+    SELECT child_id, observation_count, ${coverThumbUriColumn}
+    FROM summaries JOIN taxa ON taxa.id = cover_taxon_id
   `);
   return new Map(
-    rows.map(([childId, observationCount, speciesCount, coverThumbUri]) => [
+    rows.map(([childId, observationCount, coverThumbUri]) => [
       childId,
-      { observationCount, speciesCount, coverThumbUri },
+      { observationCount, coverThumbUri },
     ]),
   );
 }

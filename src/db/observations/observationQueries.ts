@@ -1,4 +1,4 @@
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, countDistinct, desc, eq, sql } from 'drizzle-orm';
 
 import type { ObservationDetail, ObservationFilter, ObservationSummary } from '@/types/observation';
 import type { Page, PageCursor } from '@/types/page';
@@ -8,6 +8,7 @@ import { createPage, isAfterCursor, PAGE_SIZE } from '../pagination';
 import { observations, taxa } from '../schema';
 import { buildObservationCondition } from './filterConditions';
 import { listMedia } from './observationMedia';
+import { speciesIdColumn } from '../taxa/derivedColumns';
 
 /** Select these from `observations` left-joined with `taxa`. */
 export const summaryColumns = {
@@ -80,7 +81,7 @@ export async function countObservations(
   const [counts] = await database
     .select({
       observationCount: sql<number>`coalesce(sum(${countsByTaxon.observationCount}), 0)`,
-      speciesCount: sql<number>`count(*) FILTER (WHERE ${taxa.rank} = 'species')`,
+      speciesCount: countDistinct(speciesIdColumn),
     })
     .from(countsByTaxon)
     .leftJoin(taxa, eq(taxa.id, countsByTaxon.taxonId));
