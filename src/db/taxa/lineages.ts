@@ -8,6 +8,7 @@ import { findChildByName, loadIndexForNames } from './taxonQueries';
 import { addTaxon, type TaxonFields, updateTaxon } from './treeEdits';
 
 export interface LineagePlan extends ResolvedLineage {
+  lineage: readonly LineageEntry[];
   /** From the root to `taxon`, through the user's own groups. */
   path: Taxon[];
 }
@@ -20,7 +21,7 @@ export async function planLineage(
   const names = lineage.map((entry) => entry.name);
   const index = await loadIndexForNames(database, names);
   const { taxon, createdTaxa } = resolveLineage(index, lineage);
-  return { taxon, createdTaxa, path: index.getPath(taxon.id) };
+  return { lineage, taxon, createdTaxa, path: index.getPath(taxon.id) };
 }
 
 /** Creates the missing taxa of `lineage`. Returns its last taxon, with that entry's `externalKey`. */

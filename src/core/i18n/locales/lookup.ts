@@ -18,8 +18,7 @@ export const lookup = defineMessages({
       one: '%{count} entry will be added to your tree.',
       other: '%{count} entries will be added to your tree.',
     },
-    alreadyInTree: 'This name is already in your tree.',
-    use: 'Use this name',
+    alreadyInTree: 'Already in your tree as %{name}.',
     addManually: 'Add manually',
     noMatch: {
       title: 'No confident match',
@@ -64,8 +63,7 @@ export const lookup = defineMessages({
       one: '%{count} Eintrag wird deinem Baum hinzugefügt.',
       other: '%{count} Einträge werden deinem Baum hinzugefügt.',
     },
-    alreadyInTree: 'Dieser Name ist schon in deinem Baum.',
-    use: 'Diesen Namen verwenden',
+    alreadyInTree: 'Schon als %{name} in deinem Baum.',
     addManually: 'Von Hand hinzufügen',
     noMatch: {
       title: 'Kein sicherer Treffer',
@@ -110,8 +108,7 @@ export const lookup = defineMessages({
       one: '%{count} entrée sera ajoutée à votre arbre.',
       other: '%{count} entrées seront ajoutées à votre arbre.',
     },
-    alreadyInTree: 'Ce nom est déjà dans votre arbre.',
-    use: 'Utiliser ce nom',
+    alreadyInTree: 'Déjà dans votre arbre sous le nom %{name}.',
     addManually: 'Ajouter manuellement',
     noMatch: {
       title: 'Aucune correspondance fiable',
@@ -156,8 +153,7 @@ export const lookup = defineMessages({
       one: '%{count} voce sarà aggiunta al tuo albero.',
       other: '%{count} voci saranno aggiunte al tuo albero.',
     },
-    alreadyInTree: 'Questo nome è già nel tuo albero.',
-    use: 'Usa questo nome',
+    alreadyInTree: 'Già nel tuo albero come %{name}.',
     addManually: 'Aggiungi a mano',
     noMatch: {
       title: 'Nessuna corrispondenza sicura',

@@ -47,9 +47,13 @@ export function LookupSheet({
     <>
       {result?.kind === 'match' && (
         <Button
-          label={t(result.plan.createdTaxa.length > 0 ? 'taxonomy.form.addAndUse' : 'lookup.use')}
+          label={
+            result.plan.createdTaxa.length > 0
+              ? t('taxonomy.form.addAndUse')
+              : t('taxonomy.picker.choose', { name: result.plan.taxon.name })
+          }
           loading={mutation.isPending}
-          onPress={() => mutation.mutate(result.lineage)}
+          onPress={() => mutation.mutate(result.plan.lineage)}
         />
       )}
       {canRetry && (

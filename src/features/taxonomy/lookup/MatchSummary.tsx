@@ -17,7 +17,7 @@ interface MatchSummaryProps {
 
 export function MatchSummary({ match, plan }: MatchSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { name, rank } = plan.taxon;
+  const { name, rank } = match.lineage.at(-1) ?? plan.taxon;
   const count = plan.createdTaxa.length;
   const relationLabel = t(`lookup.relation.${match.relation}`, { name: match.matchedName });
   useAnnouncement(`${relationLabel}: ${name}`);
@@ -39,7 +39,9 @@ export function MatchSummary({ match, plan }: MatchSummaryProps): ReactNode {
       </View>
       <LineageTable plan={plan} />
       <AppText variant="secondary" color="onSurfaceVariant">
-        {count > 0 ? t('lookup.newEntryCount', { count }) : t('lookup.alreadyInTree')}
+        {count > 0
+          ? t('lookup.newEntryCount', { count })
+          : t('lookup.alreadyInTree', { name: plan.taxon.name })}
       </AppText>
     </>
   );

@@ -85,7 +85,7 @@ export function TaxonChildList({
       {group && groupName && (
         <BottomBar>
           <Button
-            label={t('taxonomy.picker.chooseGroup', { name: groupName.text })}
+            label={t('taxonomy.picker.choose', { name: groupName.text })}
             onPress={() => onSelect(group)}
           />
         </BottomBar>

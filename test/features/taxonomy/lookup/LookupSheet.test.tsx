@@ -4,6 +4,7 @@ import { listTaxa } from '@/db/taxa/taxonQueries';
 import { pressButton } from '@test/support/captureSteps';
 import { advanceTime } from '@test/support/renderApp';
 import { lookUpOnline } from '@test/support/taxonSteps';
+import { createTreeDatabase } from '@test/support/taxonTree';
 
 import { expectFieldText, renderOpenPicker } from '../renderTaxonField';
 
@@ -35,13 +36,26 @@ describe('LookupSheet', () => {
     const { user, database } = await renderOpenPicker();
 
     await lookUpOnline(user, 'Vulpes vulpes');
-    await pressButton(user, 'Use this name');
+    await pressButton(user, 'Choose “Vulpes vulpes”');
 
     const changedTaxa = (await listTaxa(database)).filter(
       ({ updatedAt }) => Date.parse(updatedAt) > 0,
     );
     expect(changedTaxa).toMatchObject([
       { name: 'Vulpes vulpes', isStarter: true, externalKey: '2001' },
+    ]);
+  });
+
+  it('gives the accepted key to a species that the tree has under a synonym', async () => {
+    const { database } = await createTreeDatabase(['Animalia:kingdom/Alopex lagopus:species']);
+    const { user } = await renderOpenPicker({ database });
+
+    await lookUpOnline(user, 'Alopex lagopus');
+    await pressButton(user, 'Choose “Alopex lagopus”');
+
+    expect(await listTaxa(database)).toMatchObject([
+      { name: 'Animalia' },
+      { name: 'Alopex lagopus', externalKey: '2002' },
     ]);
   });
 

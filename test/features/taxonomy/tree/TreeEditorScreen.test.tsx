@@ -114,7 +114,9 @@ describe('the tree editor', () => {
     await startEdit('Canidae', /^Delete/);
 
     expect(
-      await screen.findByText('Its contents move to Carnivora: 2 genera, 1 observation.'),
+      await screen.findByText(
+        'Its contents move to Carnivora: 2 genera, 1 observation. No observation is deleted.',
+      ),
     ).toBeOnTheScreen();
   });
 
