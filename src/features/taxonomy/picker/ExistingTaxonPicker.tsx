@@ -19,12 +19,14 @@ export interface TaxonPickerProps extends OverlayProps {
   /** Called before `onClose`. */
   onChange: (taxon: TaxonSummary | null) => void;
   title?: string;
-  /** The row that selects null, shown while `value` is set. */
+  /** Labels the row that selects null. */
   clearLabel?: string;
-  clearIcon?: IconComponent;
 }
 
 interface ExistingTaxonPickerProps extends TaxonPickerProps {
+  clearIcon?: IconComponent;
+  /** By default, the row is shown while `value` is set. */
+  showsClearRow?: boolean;
   renderSearchFooter?: (query: string) => ReactNode;
 }
 
@@ -40,6 +42,7 @@ function OpenPicker({
   title,
   clearLabel,
   clearIcon = CircleSlash,
+  showsClearRow,
   renderSearchFooter,
 }: ExistingTaxonPickerProps): ReactNode {
   const { t } = useTranslation();
@@ -63,7 +66,7 @@ function OpenPicker({
     else setGroupHistory(groupHistory.slice(0, -1));
   }
 
-  const clearRow = value !== null && (
+  const clearRow = (showsClearRow ?? value !== null) && (
     <ListGroup>
       <ListRow
         icon={clearIcon}

@@ -9,6 +9,11 @@ import { ExistingTaxonPicker, type TaxonPickerProps } from './ExistingTaxonPicke
 export function ParentPicker(props: TaxonPickerProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <ExistingTaxonPicker {...props} clearLabel={t('taxonomy.topLevel')} clearIcon={ArrowUpToLine} />
+    <ExistingTaxonPicker
+      {...props}
+      clearLabel={t('taxonomy.topLevel')}
+      clearIcon={ArrowUpToLine}
+      showsClearRow
+    />
   );
 }

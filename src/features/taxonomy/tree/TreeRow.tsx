@@ -12,6 +12,7 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { isItalicRank } from '@/core/observation/displayName';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { TreeNode } from '@/db/taxa/treeNodes';
 
 const CHEVRON_SIZE = 18;
@@ -30,7 +31,8 @@ export function TreeRow({ node, isHighlighted, onToggle, onOpenMenu }: TreeRowPr
   const styles = useStyles();
   const { name, rank, depth, hasChildren, isExpanded } = node;
   const commonName = node.commonNames[language];
-  const paddingLeft = spacing.md * (1 + Math.min(depth, MAX_INDENT_DEPTH));
+  const indentWidth = useBreakpoint().isNarrow ? spacing.sm : spacing.md;
+  const paddingLeft = indentWidth * (1 + Math.min(depth, MAX_INDENT_DEPTH));
 
   return (
     <View style={[styles.row, isHighlighted && styles.highlighted]}>
@@ -51,12 +53,12 @@ export function TreeRow({ node, isHighlighted, onToggle, onOpenMenu }: TreeRowPr
           )}
         </View>
         <View style={styles.textColumn}>
-          <View style={styles.nameLine}>
-            <AppText scientific={isItalicRank(rank)}>{name}</AppText>
+          <AppText>
+            <AppText scientific={isItalicRank(rank)}>{name}</AppText>{' '}
             <AppText variant="caption" color="onSurfaceVariant">
               {t(`taxonomy.inlineRank.${rank}`)}
             </AppText>
-          </View>
+          </AppText>
           {commonName !== undefined && commonName !== name && (
             <AppText variant="caption" color="onSurfaceVariant">
               {commonName}
@@ -87,5 +89,4 @@ const useStyles = createThemedStyles((colors) => ({
   pressed: { backgroundColor: colors.pressed },
   chevron: { width: CHEVRON_SIZE },
   textColumn: { flex: 1 },
-  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
 }));

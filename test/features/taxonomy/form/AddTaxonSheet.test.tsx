@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { selectOption } from '@test/components/form/selectOption';
 import { pressButton } from '@test/support/captureSteps';
 import { pickTaxon, startManualAdd } from '@test/support/taxonSteps';
-import { formatPath, getParentName, getPathByName } from '@test/support/taxonTree';
+import {
+  createTreeDatabase,
+  formatPath,
+  getParentName,
+  getPathByName,
+  listPaths,
+} from '@test/support/taxonTree';
 
 import { expectFieldText, renderOpenPicker } from '../renderTaxonField';
 
@@ -60,6 +66,18 @@ describe('adding a name in the picker', () => {
     await pressButton(user, 'Add and use');
 
     expect(await screen.findByText('Choose the group that it belongs to.')).toBeOnTheScreen();
+  });
+
+  it('adds a species to an empty tree', async () => {
+    const { database } = await createTreeDatabase([]);
+    const { user } = await renderOpenPicker({ database });
+    await startManualAdd(user, 'Puma concolor');
+
+    await pressButton(user, 'Parent group');
+    await pressButton(user, 'Top level');
+    await pressButton(user, 'Add and use');
+
+    expect(await listPaths(database)).toEqual(['Puma', 'Puma/Puma concolor']);
   });
 
   it('explains a duplicate name', async () => {
