@@ -5,10 +5,9 @@ import { useSaveFeedback } from '@/components/useSaveFeedback';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
-import { deleteObservation } from '@/db/observations/observationWrites';
-import { deleteMediaFiles } from '@/services/mediaFiles';
 import { useServices } from '@/services/useServices';
 
+import { deleteObservationData } from './deleteObservationData';
 import { ContentSummary } from '../../ContentSummary';
 import { useDraftRegistry } from '../../draft/DraftProvider';
 import type { DisplayedObservation } from '../useDisplayedObservation';
@@ -26,14 +25,11 @@ export function DeleteObservationDialog({
 }: DeleteObservationDialogProps): ReactNode {
   const { t } = useTranslation();
   const { fileSystem } = useServices();
-  const { discardDraft } = useDraftRegistry();
+  const draftRegistry = useDraftRegistry();
   const { showSaved, showSaveError } = useSaveFeedback();
   const getObservationName = useObservationName();
   const deletion = useDatabaseMutation(
-    async (database) => {
-      await deleteMediaFiles(fileSystem, await deleteObservation(database, observation.id));
-      await discardDraft(observation.id);
-    },
+    (database) => deleteObservationData({ database, fileSystem }, draftRegistry, observation.id),
     {
       onSuccess: () => {
         onDeleted();
