@@ -26,7 +26,7 @@ import { useQuickList } from './useQuickList';
 export function QuickListScreen(): ReactNode {
   const { t } = useTranslation();
   const list = useQuickList();
-  const { getFreshFix } = useCurrentPosition();
+  const { fix, getFreshFix } = useCurrentPosition();
   const searchFieldRef = useRef<SearchFieldHandle>(null);
   const [searchText, setSearchText] = useState('');
   // Null while the list follows the GPS.
@@ -59,6 +59,7 @@ export function QuickListScreen(): ReactNode {
         title={t('quickRecord.list.title')}
         onClose={() => router.back()}
         actions={
+          fix &&
           !listPosition && (
             <View style={styles.badge}>
               <AccuracyBadge />

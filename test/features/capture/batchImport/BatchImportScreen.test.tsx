@@ -76,6 +76,26 @@ test('an unreadable file is named, and the rest are kept', async () => {
   expect(await saveGroups('Save 2 observations')).toHaveLength(2);
 });
 
+test('a selection without a readable file leads back to the gallery', async () => {
+  await selectFiles([0, 10].map((minutes) => ({ ...buildPhoto(minutes), content: 'corrupt' })));
+  await screen.findByText('Nothing to import');
+
+  await pressButton(app.user, 'Back');
+
+  expect(await screen.findByText('No observations yet')).toBeOnTheScreen();
+});
+
+test('a group can be left out', async () => {
+  await openReview([buildPhoto(0), buildPhoto(10)]);
+
+  await pressButton(app.user, 'More for group 1');
+  await pressButton(app.user, 'Leave out of the import');
+
+  expect(await saveGroups('Save 1 observation')).toMatchObject([
+    { lastObservedAt: '2026-06-13T09:10:00' },
+  ]);
+});
+
 test('Split divides a group where the user cuts it', async () => {
   await openReview([buildPhoto(0), buildPhoto(1), buildPhoto(2), buildPhoto(10)]);
 

@@ -11,6 +11,7 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { AccuracyBadge } from '@/features/position/AccuracyBadge';
 import { ManualPositionOverlay } from '@/features/position/manual/ManualPositionOverlay';
 import { createGpsPosition, createManualPosition } from '@/features/position/positionValue';
+import { isLocationBlocked } from '@/features/position/tracker/watchLocation';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 
 import { type BatchGroup, getGroupSighting } from '../batchGroup';
@@ -30,7 +31,7 @@ export function GroupPositionSheet({
   onClose,
 }: GroupPositionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { fix } = useCurrentPosition();
+  const { access, fix } = useCurrentPosition();
   const [appliesToAll, setAppliesToAll] = useState(false);
   const [isMapVisible, setIsMapVisible] = useState(false);
   const previousPosition = findPreviousPosition(groups, group.id);
@@ -74,7 +75,12 @@ export function GroupPositionSheet({
           <ListRow
             icon={LocateFixed}
             title={t('position.useCurrent')}
-            accessory={<AccuracyBadge />}
+            subtitle={
+              fix
+                ? undefined
+                : t(`position.badge.${isLocationBlocked(access) ? 'unavailable' : 'searching'}`)
+            }
+            accessory={fix && <AccuracyBadge />}
             disabled={fix === null}
             onPress={() => fix && submitChoice(createGpsPosition(fix))}
           />
