@@ -21,11 +21,11 @@ export const backup = defineMessages({
     scopes: {
       everything: {
         title: 'Everything',
-        description: 'Records, tree, photos and videos. About %{size}.',
+        description: 'Records, tree, photos and videos\nAbout %{size}',
       },
       recordsOnly: {
         title: 'Records only',
-        description: 'Without photos and videos. About %{size}.',
+        description: 'Without photos and videos\nAbout %{size}',
       },
     },
     form: {
@@ -105,7 +105,7 @@ export const backup = defineMessages({
       taxa: 'Tree entries',
     },
     skipReasons: {
-      duplicateName: 'Not renamed or moved: your tree already has this name there.',
+      duplicateName: 'Not renamed or moved: two entries in one group would share a name.',
       invalidParent:
         'Its place in the backup does not fit your tree: it would be under itself or a lower rank.',
       lastSighting: 'A sighting stays here, because this observation has no other.',
@@ -149,7 +149,7 @@ export const backup = defineMessages({
     },
   },
   de: {
-    title: 'Sichern und wiederherstellen',
+    title: 'Datensicherung',
     withMedia: 'Mit Fotos und Videos',
     status: {
       never: 'Noch keine Sicherung',
@@ -168,9 +168,9 @@ export const backup = defineMessages({
     scopes: {
       everything: {
         title: 'Alles',
-        description: 'Einträge, Baum, Fotos und Videos. Etwa %{size}.',
+        description: 'Einträge, Baum, Fotos und Videos\nEtwa %{size}',
       },
-      recordsOnly: { title: 'Nur Einträge', description: 'Ohne Fotos und Videos. Etwa %{size}.' },
+      recordsOnly: { title: 'Nur Einträge', description: 'Ohne Fotos und Videos\nEtwa %{size}' },
     },
     form: {
       scopeLabel: 'Was gesichert wird',
@@ -256,7 +256,8 @@ export const backup = defineMessages({
       taxa: 'Einträge im Baum',
     },
     skipReasons: {
-      duplicateName: 'Nicht umbenannt oder verschoben: Dein Baum hat dort schon diesen Namen.',
+      duplicateName:
+        'Nicht umbenannt oder verschoben: Zwei Einträge einer Gruppe hiessen sonst gleich.',
       invalidParent:
         'Der Platz aus der Sicherung passt nicht in deinen Baum: Der Eintrag stünde unter sich selbst oder einem tieferen Rang.',
       lastSighting: 'Eine Sichtung bleibt hier, weil diese Beobachtung keine andere hat.',
@@ -304,7 +305,7 @@ export const backup = defineMessages({
     },
   },
   fr: {
-    title: 'Sauvegarder et restaurer',
+    title: 'Sauvegardes',
     withMedia: 'Avec photos et vidéos',
     status: {
       never: 'Aucune sauvegarde',
@@ -323,11 +324,11 @@ export const backup = defineMessages({
     scopes: {
       everything: {
         title: 'Tout',
-        description: 'Données, arbre, photos et vidéos. Environ %{size}.',
+        description: 'Données, arbre, photos et vidéos\nEnviron %{size}',
       },
       recordsOnly: {
         title: 'Données seules',
-        description: 'Sans photos ni vidéos. Environ %{size}.',
+        description: 'Sans photos ni vidéos\nEnviron %{size}',
       },
     },
     form: {
@@ -416,7 +417,8 @@ export const backup = defineMessages({
       taxa: 'Entrées de l’arbre',
     },
     skipReasons: {
-      duplicateName: 'Entrée ni renommée ni déplacée : votre arbre a déjà ce nom à cet endroit.',
+      duplicateName:
+        'Entrée ni renommée ni déplacée : deux entrées d’un groupe auraient le même nom.',
       invalidParent:
         'Sa place dans la sauvegarde ne convient pas à votre arbre : l’entrée serait sous elle-même ou sous un rang inférieur.',
       lastSighting: 'Un relevé reste ici, car cette observation n’en a pas d’autre.',
@@ -480,8 +482,8 @@ export const backup = defineMessages({
       },
     },
     scopes: {
-      everything: { title: 'Tutto', description: 'Dati, albero, foto e video. Circa %{size}.' },
-      recordsOnly: { title: 'Solo dati', description: 'Senza foto e video. Circa %{size}.' },
+      everything: { title: 'Tutto', description: 'Dati, albero, foto e video\nCirca %{size}' },
+      recordsOnly: { title: 'Solo dati', description: 'Senza foto e video\nCirca %{size}' },
     },
     form: {
       scopeLabel: 'Contenuto del backup',
@@ -565,7 +567,7 @@ export const backup = defineMessages({
     },
     skipReasons: {
       duplicateName:
-        'Voce non rinominata né spostata: il tuo albero ha già questo nome in quel punto.',
+        'Voce non rinominata né spostata: due voci di un gruppo avrebbero lo stesso nome.',
       invalidParent:
         'Il suo posto nel backup non si adatta al tuo albero: la voce finirebbe sotto sé stessa o sotto un rango inferiore.',
       lastSighting: 'Un avvistamento resta qui, perché questa osservazione non ne ha altri.',

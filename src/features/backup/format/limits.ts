@@ -1,6 +1,6 @@
 import { ArchiveError } from '../errors';
-import { type EntrySize, sumByteCounts } from '../zip/zipEntry';
 import { getRecordType } from './entryNames';
+import { type EntrySize, sumByteCounts } from '../zip/zipEntry';
 
 /** These bound what a restore holds in memory. Media is streamed, so only free space limits it. */
 export const LIMITS = {

@@ -25,13 +25,13 @@ export function RestoreResultStep({ result }: { result: RestoreResult }): ReactN
           title={t('backup.restored.title')}
           message={t('backup.restored.message')}
         />
-        <ChangeTable summary={result} />
         {missingMediaCount > 0 && (
           <Banner message={t('backup.preview.missingMedia', { count: missingMediaCount })} />
         )}
         {corruptFileCount > 0 && (
           <Banner message={t('backup.restored.corruptFiles', { count: corruptFileCount })} />
         )}
+        <ChangeTable summary={result} />
       </ScrollBody>
       <BottomBar>
         <Button label={t('backup.restored.openGallery')} onPress={() => router.dismissTo('/')} />

@@ -71,7 +71,7 @@ function runPass(
     } else {
       if (!localTaxon && parentId !== null) substituteIds.set(taxon.id, parentId);
       const reason = violation.kind === 'duplicateName' ? 'duplicateName' : 'invalidParent';
-      skippedChanges.push({ reason, subject: { commonNames: [], taxon } });
+      skippedChanges.push({ reason, subject: { commonNames: [], taxon: localTaxon ?? taxon } });
     }
   }
   return { substituteIds, skippedChanges, hasChanges };
