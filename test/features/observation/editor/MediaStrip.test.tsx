@@ -1,10 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { pressButton, saveObservation, takePhoto } from '@test/support/captureSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { readObservations } from '@test/support/draftFixture';
 import { buildMedia, insertObservation } from '@test/support/factories';
-import { renderApp } from '@test/support/renderApp';
+import { advanceTime, renderApp } from '@test/support/renderApp';
 
 /** Edits an observation whose photos have the ids "1", "2" and so on. */
 async function renderEditor(photoCount = 3) {
@@ -22,7 +24,19 @@ async function renderEditor(photoCount = 3) {
     await saveObservation(app.user);
     return (await readObservations(database))[0]!.media.map(({ id }) => id);
   }
-  return { ...app, media, saveAndReadMediaIds };
+  return { ...app, saveAndReadMediaIds };
+}
+
+async function dragFirstPhotoByTwoCells(finalState: State) {
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('media-drag-0'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.ACTIVE, translationX: 180, translationY: 0 },
+      { state: finalState },
+    ]),
+  );
+  await advanceTime(0);
 }
 
 test.each([
@@ -41,14 +55,19 @@ test.each([
 });
 
 test('a dragged photo is saved where it was dropped', async () => {
-  const { media, saveAndReadMediaIds } = await renderEditor();
+  const { saveAndReadMediaIds } = await renderEditor();
 
-  fireEvent(screen.UNSAFE_getByProps({ rows: 1, autoScrollDirection: 'horizontal' }), 'dragEnd', {
-    data: [media[1], media[2], media[0]],
-    toIndex: 2,
-  });
+  await dragFirstPhotoByTwoCells(State.END);
 
   expect(await saveAndReadMediaIds()).toEqual(['2', '3', '1']);
+});
+
+test('a cancelled drag keeps the order', async () => {
+  const { saveAndReadMediaIds } = await renderEditor();
+
+  await dragFirstPhotoByTwoCells(State.CANCELLED);
+
+  expect(await saveAndReadMediaIds()).toEqual(['1', '2', '3']);
 });
 
 test('a camera shot is appended', async () => {

@@ -19,7 +19,7 @@ import { radius, spacing } from '@/core/theme/tokens';
 import { useToast } from '@/stores/toastStore';
 import type { MediaKind } from '@/types/media';
 
-import { TILE_SIZE } from './MediaTile';
+import { TILE_SIZE } from './tileLayout';
 import type { DraftSession } from '../../draft/draftSession';
 import { MediaAccessBanner, useMediaAccess } from '../../media/MediaAccessBanner';
 import { useLibraryPicker } from '../../media/useLibraryPicker';

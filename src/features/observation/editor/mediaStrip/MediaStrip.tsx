@@ -1,19 +1,19 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
 import { useStore } from 'zustand';
 
+import { useMeasuredSize } from '@/components/layout/useMeasuredSize';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { MAX_MEDIA_COUNT } from '@/core/media/limits';
-import { spacing } from '@/core/theme/tokens';
 import { useServices } from '@/services/useServices';
 import { useToast } from '@/stores/toastStore';
 import type { MediaInput } from '@/types/media';
 
 import { AddMediaButton } from './AddMediaButton';
+import { DraggableCell } from './DraggableCell';
 import { MediaItemSheet } from './MediaItemSheet';
-import { MediaTile, PendingMediaTile, TILE_SIZE } from './MediaTile';
+import { MediaTile, PendingMediaTile } from './MediaTile';
+import { getCellIndex, getColumnCount, TILE_GAP, type TileMove } from './tileLayout';
 import type { DraftSession } from '../../draft/draftSession';
 import { moveMedia, removeMedia, restoreMedia } from '../../draft/mediaEdits';
 
@@ -23,15 +23,19 @@ export function MediaStrip({ session }: { session: DraftSession }): ReactNode {
   const { showToast } = useToast();
   const media = useStore(session.store, ({ draft }) => draft.media);
   const pendingCount = useStore(session.store, (state) => state.pendingCount);
-  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const { size, onLayout } = useMeasuredSize();
   const [selectedItem, setSelectedItem] = useState<MediaInput | null>(null);
-  const mediaCount = media.length + pendingCount;
-  const previousCountRef = useRef(mediaCount);
+  const [activeMove, setActiveMove] = useState<TileMove | null>(null);
 
-  useEffect(() => {
-    if (mediaCount > previousCountRef.current) scrollRef.current?.scrollToEnd();
-    previousCountRef.current = mediaCount;
-  }, [mediaCount, scrollRef]);
+  function previewMove(move: TileMove): void {
+    haptics.playImpact();
+    setActiveMove(move);
+  }
+
+  function dropItem(item: MediaInput, toIndex: number): void {
+    setActiveMove(null);
+    if (media[toIndex] !== item) moveMedia(session, item, toIndex);
+  }
 
   function removeItem(item: MediaInput): void {
     const index = media.indexOf(item);
@@ -49,46 +53,29 @@ export function MediaStrip({ session }: { session: DraftSession }): ReactNode {
   }
 
   return (
-    <View style={styles.row}>
-      {mediaCount > 0 && (
-        <Animated.ScrollView
-          ref={scrollRef}
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.scrollView}
-          contentContainerStyle={styles.row}
+    <View style={styles.strip} onLayout={onLayout}>
+      {media.map((item, index) => (
+        <DraggableCell
+          key={item.id}
+          index={index}
+          cellIndex={getCellIndex(index, activeMove)}
+          columnCount={getColumnCount(size.width)}
+          tileCount={media.length}
+          onDrag={(toIndex) => previewMove({ fromIndex: index, toIndex })}
+          onDrop={(toIndex) => dropItem(item, toIndex)}
         >
-          {media.length > 0 && (
-            <Sortable.Grid
-              data={media}
-              rows={1}
-              rowHeight={TILE_SIZE}
-              columnGap={spacing.sm}
-              scrollableRef={scrollRef}
-              autoScrollDirection="horizontal"
-              overDrag="horizontal"
-              activeItemScale={0.92}
-              onDragStart={haptics.playImpact}
-              onDragEnd={({ data, toIndex }) =>
-                data[toIndex] && moveMedia(session, data[toIndex], toIndex)
-              }
-              renderItem={({ item, index }) => (
-                <MediaTile
-                  item={item}
-                  index={index}
-                  onPress={() => setSelectedItem(item)}
-                  onRemove={() => removeItem(item)}
-                />
-              )}
-            />
-          )}
-          {Array.from({ length: pendingCount }, (_, index) => (
-            <PendingMediaTile key={index} />
-          ))}
-        </Animated.ScrollView>
-      )}
-      <AddMediaButton session={session} mediaCount={mediaCount} />
+          <MediaTile
+            item={item}
+            index={index}
+            onPress={() => setSelectedItem(item)}
+            onRemove={() => removeItem(item)}
+          />
+        </DraggableCell>
+      ))}
+      {Array.from({ length: pendingCount }, (_, index) => (
+        <PendingMediaTile key={index} />
+      ))}
+      <AddMediaButton session={session} mediaCount={media.length + pendingCount} />
       {selectedItem && (
         <MediaItemSheet
           item={selectedItem}
@@ -104,6 +91,5 @@ export function MediaStrip({ session }: { session: DraftSession }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  scrollView: { flexGrow: 0 },
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP, zIndex: 1 },
 });

@@ -15,7 +15,7 @@ import { radius, spacing } from '@/core/theme/tokens';
 import { useMediaUri } from '@/services/useMediaUri';
 import type { MediaInput } from '@/types/media';
 
-export const TILE_SIZE = 84;
+import { TILE_SIZE } from './tileLayout';
 
 interface MediaTileProps {
   item: MediaInput;
