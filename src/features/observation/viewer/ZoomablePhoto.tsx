@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useZoomGesture } from './useZoomGesture';
-import { getFittedSize, type Size } from './zoomTransform';
+import { getFittedSize, getOversamplingFactor, type Size } from './zoomTransform';
 
 interface ZoomablePhotoProps {
   uri: string;
@@ -27,6 +27,8 @@ export function ZoomablePhoto({
   const [imageSize, setImageSize] = useState<Size | null>(null);
   const layout = { viewport, content: getFittedSize(imageSize ?? viewport, viewport) };
   const { gesture, animatedStyle, isZoomed } = useZoomGesture({ layout, isActive, pagerGestures });
+  // Image decodes to the size of its view, so a zoomed photo gets a larger view that is scaled back.
+  const oversamplingFactor = isZoomed ? getOversamplingFactor(layout.content, PixelRatio.get()) : 1;
 
   // The detector's view is not transformed, so its events are in viewport coordinates.
   return (
@@ -37,11 +39,14 @@ export function ZoomablePhoto({
             source={{ uri }}
             contentFit="contain"
             cachePolicy="none"
-            // Only a zoomed photo is held in memory at its full resolution.
-            allowDownscaling={!isZoomed}
-            onLoad={({ source }) => setImageSize(source)}
+            // A later load reports a differently rounded size, which would resize and reload again.
+            onLoad={({ source }) => setImageSize((size) => size ?? source)}
             onError={onError}
-            style={StyleSheet.absoluteFill}
+            style={{
+              width: viewport.width * oversamplingFactor,
+              height: viewport.height * oversamplingFactor,
+              transform: [{ scale: 1 / oversamplingFactor }],
+            }}
           />
         </Animated.View>
       </View>
@@ -51,5 +56,5 @@ export function ZoomablePhoto({
 
 const styles = StyleSheet.create({
   viewport: { flex: 1, overflow: 'hidden' },
-  layer: { flex: 1, pointerEvents: 'none' },
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

@@ -19,11 +19,18 @@ export interface ZoomLayout {
 
 export const IDENTITY_TRANSFORM: ZoomTransform = { scale: 1, x: 0, y: 0 };
 export const MAX_SCALE = 8;
+/** At most 64 MB. Android crashes when it draws a bitmap of more than 100 MB (26 megapixels). */
+const MAX_BITMAP_EDGE_PX = 4096;
 
 /** The largest size with the aspect ratio of `image` that fits into `viewport`. */
 export function getFittedSize(image: Size, viewport: Size): Size {
   const ratio = Math.min(viewport.width / image.width, viewport.height / image.height);
   return { width: image.width * ratio, height: image.height * ratio };
+}
+
+/** The factor by which a view of `content` must grow to reach `MAX_BITMAP_EDGE_PX`; at least 1. */
+export function getOversamplingFactor(content: Size, pixelRatio: number): number {
+  return Math.max(1, MAX_BITMAP_EDGE_PX / (Math.max(content.width, content.height) * pixelRatio));
 }
 
 // A worklet is not hoisted, so each one is declared before the worklets that call it.

@@ -1,5 +1,6 @@
 import {
   getFittedSize,
+  getOversamplingFactor,
   IDENTITY_TRANSFORM,
   MAX_SCALE,
   panTransform,
@@ -40,4 +41,12 @@ test("stops a pan at the image's edge", () => {
 
 test('does not pan along an axis on which the image fits the viewport', () => {
   expect(panTransform({ scale: 2, x: 0, y: 0 }, { x: 0, y: 50 }, layout).y).toBe(0);
+});
+
+test('a zoomed photo is decoded at 4096 px on its long edge', () => {
+  const pixelRatio = 3;
+
+  const factor = getOversamplingFactor(layout.content, pixelRatio);
+
+  expect(layout.content.width * factor * pixelRatio).toBeCloseTo(4096);
 });
