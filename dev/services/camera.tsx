@@ -23,7 +23,7 @@ export function createPreviewCamera(options: PreviewOptions): Camera {
 }
 
 /** Draws a sample image on a canvas and captures that canvas. Each photo advances to the next image. */
-function PreviewCameraView({ ref, zoom, onReady, onError }: CameraViewProps): ReactNode {
+function PreviewCameraView({ ref, mode, zoom, onReady, onError }: CameraViewProps): ReactNode {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const imageRef = useRef<HTMLImageElement>(null);
   const recorderRef = useRef<MediaRecorder>(null);
@@ -62,6 +62,7 @@ function PreviewCameraView({ ref, zoom, onReady, onError }: CameraViewProps): Re
   return (
     <>
       <img
+        key={mode}
         ref={imageRef}
         src={SCENE_URIS[sceneIndex]}
         alt=""

@@ -19,7 +19,7 @@ export interface CameraHandle {
 
 export interface CameraViewProps {
   ref: Ref<CameraHandle>;
-  /** Constant for a mount, because iOS calls `onReady` only once. */
+  /** A change restarts the camera, which then calls `onReady` again. */
   mode: MediaKind;
   flash: FlashMode;
   /** From 0 (no zoom) to 1 (the device's maximum). */

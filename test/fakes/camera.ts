@@ -28,13 +28,13 @@ export function createFakeCamera(fileSystem: FileSystem) {
   }
 
   function View({ ref, ...props }: CameraViewProps) {
-    const { onReady, onError } = props;
+    const { mode, onReady, onError } = props;
     useImperativeHandle(ref, () => ({
       takePhoto: camera.takePhoto,
       recordVideo,
       stopRecording: () => endRecording(),
     }));
-    useEffect(() => (camera.isAvailable ? onReady() : onError()), [onReady, onError]);
+    useEffect(() => (camera.isAvailable ? onReady() : onError()), [mode, onReady, onError]);
     useEffect(() => {
       setViewProps(props);
       return () => setViewProps(null);

@@ -1,6 +1,6 @@
 import { CameraView, Camera as ExpoCamera, type PermissionResponse } from 'expo-camera';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import type { Camera, CameraViewProps } from '../camera';
 import type { PermissionStatus } from '../permission';
@@ -42,6 +42,8 @@ function DeviceCameraView({
     takePhoto: async (position) => {
       const photo = await viewRef.current?.takePictureAsync({
         quality: JPEG_QUALITY,
+        // Android plays it even in silent mode, which startles animals.
+        shutterSound: false,
         // Without `exif`, both platforms write the file without any metadata.
         exif: true,
         ...(position && {
@@ -61,6 +63,9 @@ function DeviceCameraView({
 
   return (
     <CameraView
+      // iOS calls `onCameraReady` once per mount. Android must keep its view, because the removal
+      // of the old one can unbind the camera after the new one has bound it.
+      key={Platform.OS === 'ios' ? mode : undefined}
       ref={viewRef}
       mode={isVideo ? 'video' : 'picture'}
       flash={isVideo ? 'off' : flash}

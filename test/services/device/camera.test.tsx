@@ -1,6 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import type { CameraHandle, CameraViewProps } from '@/services/camera';
 import { createDeviceCamera } from '@/services/device/camera';
@@ -8,10 +9,11 @@ import { createDeviceCamera } from '@/services/device/camera';
 const takePicture = jest.spyOn(CameraView.prototype, 'takePictureAsync');
 const record = jest.spyOn(CameraView.prototype, 'recordAsync');
 
-function renderCamera(props: Partial<CameraViewProps> = {}) {
-  const { View } = createDeviceCamera();
-  const ref = createRef<CameraHandle>();
-  render(
+const { View } = createDeviceCamera();
+const ref = createRef<CameraHandle>();
+
+function createView(props: Partial<CameraViewProps>) {
+  return (
     <View
       ref={ref}
       mode="photo"
@@ -21,8 +23,12 @@ function renderCamera(props: Partial<CameraViewProps> = {}) {
       onReady={jest.fn()}
       onError={jest.fn()}
       {...props}
-    />,
+    />
   );
+}
+
+function renderCamera(props: Partial<CameraViewProps> = {}) {
+  render(createView(props));
   return ref.current!;
 }
 
@@ -68,4 +74,14 @@ test('uses the torch as the flash of a video', () => {
     flash: 'off',
     enableTorch: true,
   });
+});
+
+test('a change of mode replaces the native view only on iOS', () => {
+  renderCamera({ mode: 'photo' });
+  const photoView = screen.UNSAFE_getByType(CameraView).instance;
+
+  screen.rerender(createView({ mode: 'video' }));
+
+  const isReplaced = screen.UNSAFE_getByType(CameraView).instance !== photoView;
+  expect(isReplaced).toBe(Platform.OS === 'ios');
 });

@@ -52,7 +52,7 @@ export function CameraContent({ draftId, initialMode }: CameraContentProps): Rea
   useCameraExit({ session, isOpenedByEditor, finishCapture });
 
   function changeMode(nextMode: MediaKind): void {
-    if (isCapturing) return;
+    if (isCapturing || nextMode === mode) return;
     setMode(nextMode);
     setFlash('off');
     setStatus('starting');
@@ -68,7 +68,6 @@ export function CameraContent({ draftId, initialMode }: CameraContentProps): Rea
       <View style={styles.fill}>
         <CameraHeader mode={mode} flash={flash} onChangeFlash={setFlash} />
         <Viewfinder
-          key={mode}
           cameraProps={
             isPrompting
               ? null

@@ -121,14 +121,17 @@ describe('a recording', () => {
   });
 });
 
-test('a change of mode mounts a new camera view', async () => {
-  const { user, services } = await renderCamera();
-  const videoOption = await screen.findByRole('radio', { name: 'Video' });
-  const photoView = screen.UNSAFE_getByType(services.camera.View);
+test.each([
+  ['Video', 'Start recording'],
+  ['Photo', 'Take photo'],
+])('choosing the mode "%s" enables "%s"', async (mode, shutterName) => {
+  const { user } = await renderCamera();
 
-  await user.press(videoOption);
+  await user.press(await screen.findByRole('radio', { name: mode }));
 
-  expect(screen.UNSAFE_getByType(services.camera.View) === photoView).toBe(false);
+  expect(
+    await screen.findByRole('button', { name: shutterName, disabled: false }),
+  ).toBeOnTheScreen();
 });
 
 test('refusing the prompt leads to the system settings', async () => {
