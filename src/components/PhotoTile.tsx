@@ -1,19 +1,24 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, spacing } from '@/core/theme/tokens';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { getTileFontSize } from './getTileFontSize';
+import { HighlightedText } from './HighlightedText';
 import type { IconComponent } from './Icon';
+import type { TextRange } from './splitByRanges';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 
 const DEFAULT_ASPECT_RATIO = 7 / 6;
 
 interface PhotoTileProps {
-  title: ReactNode;
+  title: string;
+  /** The highlighted parts of `title`. */
+  titleRanges?: readonly TextRange[];
   subtitle?: ReactNode;
   uri: string | null;
   onPress: () => void;
@@ -31,6 +36,7 @@ interface PhotoTileProps {
 
 export function PhotoTile({
   title,
+  titleRanges = [],
   subtitle,
   uri,
   onPress,
@@ -44,6 +50,8 @@ export function PhotoTile({
   aspectRatio = DEFAULT_ASPECT_RATIO,
 }: PhotoTileProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const [textWidth, setTextWidth] = useState(Infinity);
 
   return (
     <Touchable
@@ -65,15 +73,19 @@ export function PhotoTile({
           <View style={styles.badges}>{badge}</View>
         </View>
         <View style={styles.caption}>
-          <View style={styles.textColumn}>
-            <AppText
+          <View
+            style={styles.textColumn}
+            onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width)}
+          >
+            <HighlightedText
+              text={title}
+              ranges={titleRanges}
               variant="tile"
               scientific={scientific}
               numberOfLines={2}
               android_hyphenationFrequency="normal"
-            >
-              {title}
-            </AppText>
+              style={{ fontSize: getTileFontSize(title, textWidth / fontScale) }}
+            />
             {Boolean(subtitle) && (
               <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
                 {subtitle}

@@ -53,6 +53,8 @@ export function AlbumChildItem({ child, parentPath }: AlbumChildItemProps): Reac
   return (
     <PhotoTile
       {...itemProps}
+      title={text}
+      scientific={isItalic}
       uri={coverUri}
       fallbackIcon={icon}
       aspectRatio={COVER_ASPECT_RATIO}

@@ -2,7 +2,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';
-import { HighlightedText } from '@/components/HighlightedText';
 import { PhotoTile } from '@/components/PhotoTile';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
@@ -32,7 +31,8 @@ export function ObservationTile({ observation, searchText = '' }: ObservationTil
   return (
     <PhotoTile
       uri={thumbnailUri}
-      title={<HighlightedText text={name.text} ranges={findMatchRanges(name.text, searchText)} />}
+      title={name.text}
+      titleRanges={findMatchRanges(name.text, searchText)}
       scientific={name.isItalic}
       subtitle={dateText}
       badge={
