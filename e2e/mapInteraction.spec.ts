@@ -137,6 +137,23 @@ test.describe('position picker', () => {
     await expect(page.locator('.marker.position')).toBeInViewport();
   });
 
+  test('a position that arrives before the first layout is shown at street level', async ({
+    page,
+    openMap,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 200 });
+    const map = await openMap({ config: PICK_CONFIG });
+    await page.evaluate(() => document.body.style.setProperty('height', '0'));
+    await expect.poll(() => map.getLastEvent('viewportChanged')).toBeDefined();
+    await map.updateState({ position: BERN_MARKER });
+
+    await page.evaluate(() => document.body.style.removeProperty('height'));
+
+    await expect
+      .poll(() => map.getLastEvent('viewportChanged')?.viewport)
+      .toEqual({ center: BERN, zoom: 16 });
+  });
+
   test('a large accuracy circle fits the view', async ({ page, openMap }) => {
     await openMap({ position: { ...BERN_MARKER, accuracyM: 2000 } });
 
