@@ -2,7 +2,6 @@ import { getTimestamp } from '@/core/datetime/timestamp';
 
 import type { Database } from '../database';
 import { getMetadata, setMetadata } from '../metadata';
-import { insertTaxa } from './insertTaxa';
 
 /** Seeds a notebook once, so that a deleted starter taxon never comes back. */
 export async function seedStarterTree(database: Database): Promise<void> {
@@ -12,9 +11,9 @@ export async function seedStarterTree(database: Database): Promise<void> {
 
 export async function insertStarterTree(database: Database): Promise<void> {
   // The dynamic import keeps the data unevaluated on every later start.
-  const { createStarterTaxa } = await import('../starter/createStarterTaxa');
+  const { insertStarterRows } = await import('../starter/insertStarterRows');
   await database.transaction(async (transaction) => {
-    await insertTaxa(transaction, createStarterTaxa());
+    await insertStarterRows(transaction);
     await setMetadata(transaction, 'starterTreeSeededAt', getTimestamp());
   });
 }

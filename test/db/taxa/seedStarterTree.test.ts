@@ -1,8 +1,21 @@
 import { eq } from 'drizzle-orm';
 
 import { taxa } from '@/db/schema';
+import { createStarterTaxa } from '@/db/starter/createStarterTaxa';
+import { insertTaxa } from '@/db/taxa/insertTaxa';
 import { seedStarterTree } from '@/db/taxa/seedStarterTree';
 import { createTestDatabase } from '@test/support/createTestDatabase';
+
+test('the precomputed rows equal those that insertTaxa writes', async () => {
+  const database = await createTestDatabase({ hasStarterTree: false });
+  const expectedDatabase = await createTestDatabase({ hasStarterTree: false });
+  await insertTaxa(expectedDatabase, createStarterTaxa());
+
+  await seedStarterTree(database);
+
+  const statement = 'SELECT * FROM taxa ORDER BY id';
+  expect(await database.execute(statement)).toEqual(await expectedDatabase.execute(statement));
+});
 
 test('a deleted starter taxon does not come back on the next start', async () => {
   const database = await createTestDatabase();
