@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useSaveFeedback } from '@/components/useSaveFeedback';
 import { TreeRuleError, type TreeViolation } from '@/core/taxonomy/treeRules';
 import type { Database } from '@/db/database';
@@ -29,26 +31,38 @@ export interface NodeEditProps {
 
 export function useTreeEdit(onEdited: (taxonId: string | null) => void): TreeEditState {
   const { showSaved, showSaveError } = useSaveFeedback();
+  // A mutation publishes its state in a later task, too late to block a double tap.
+  const [isPending, setIsPending] = useState(false);
+  const [violation, setViolation] = useState<TreeViolation | null>(null);
   const mutation = useDatabaseMutation(
     (database, { applyEdit, shouldMerge }: TreeEdit) => applyEdit(database, { shouldMerge }),
     {
       onSuccess: (taxon, { successMessage }) => {
+        setIsPending(false);
         showSaved(successMessage);
         onEdited(taxon ? taxon.id : null);
       },
       onError: (error) => {
-        if (!(error instanceof TreeRuleError)) showSaveError(error);
+        setIsPending(false);
+        if (error instanceof TreeRuleError) setViolation(error.violation);
+        else showSaveError(error);
       },
     },
   );
 
+  function runEdit(edit: TreeEdit): void {
+    setIsPending(true);
+    setViolation(null);
+    mutation.mutate(edit);
+  }
+
   return {
-    runEdit: (edit) => mutation.mutate(edit),
-    isPending: mutation.isPending,
-    violation: mutation.error instanceof TreeRuleError ? mutation.error.violation : null,
+    runEdit,
+    isPending,
+    violation,
     retryWithMerge: () => {
-      if (mutation.variables) mutation.mutate({ ...mutation.variables, shouldMerge: true });
+      if (mutation.variables) runEdit({ ...mutation.variables, shouldMerge: true });
     },
-    dismissViolation: mutation.reset,
+    dismissViolation: () => setViolation(null),
   };
 }

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { selectOption } from '@test/components/form/selectOption';
 import { pressButton } from '@test/support/captureSteps';
 import { insertObservation } from '@test/support/factories';
-import { renderApp } from '@test/support/renderApp';
+import { advanceTime, renderApp } from '@test/support/renderApp';
 import { pickTaxon, startTreeEdit } from '@test/support/taxonSteps';
 import { createTreeDatabase, getParentName, getPathByName } from '@test/support/taxonTree';
 
@@ -90,6 +90,19 @@ describe('the tree editor', () => {
     await pressButton(user, 'Merge');
 
     expect(await getParentName(database, 'Lynx')).toBe('Canidae');
+  });
+
+  it('reports success after a double tap on Merge', async () => {
+    const { user } = await startEdit('Felidae', 'Rename');
+    await user.paste(await screen.findByLabelText('Name'), 'Canidae');
+    await pressButton(user, 'Save');
+    const mergeButton = await screen.findByRole('button', { name: 'Merge' });
+
+    fireEvent.press(mergeButton);
+    fireEvent.press(mergeButton);
+    await advanceTime(500);
+
+    expect(screen.getByText('Canidae saved')).toBeOnTheScreen();
   });
 
   it('keeps the typed name when a merge is cancelled', async () => {
