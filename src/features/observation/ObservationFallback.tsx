@@ -10,16 +10,21 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 
 interface ObservationFallbackProps {
   query: UseQueryResult;
-  onBack: (() => void) | undefined;
+  onBack?: () => void;
+  onClose?: () => void;
 }
 
 /** The screen for an observation that is loading, failed to load or does not exist. */
-export function ObservationFallback({ query, onBack }: ObservationFallbackProps): ReactNode {
+export function ObservationFallback({
+  query,
+  onBack,
+  onClose,
+}: ObservationFallbackProps): ReactNode {
   const { t } = useTranslation();
 
   return (
     <Screen>
-      {onBack && <ScreenHeader onBack={onBack} />}
+      <ScreenHeader onBack={onBack} onClose={onClose} />
       <QueryContent query={query}>
         {() => (
           <EmptyState

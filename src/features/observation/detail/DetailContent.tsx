@@ -24,7 +24,8 @@ interface DetailContentProps {
   observation: DisplayedObservation;
   /** Height of the status bar that overlaps the hero. */
   topInset: number;
-  onBack: (() => void) | undefined;
+  onBack?: () => void;
+  onClose?: () => void;
   onRemoved: (successorId: string | null) => void;
 }
 
@@ -32,6 +33,7 @@ export function DetailContent({
   observation,
   topInset,
   onBack,
+  onClose,
   onRemoved,
 }: DetailContentProps): ReactNode {
   const { t } = useTranslation();
@@ -54,6 +56,7 @@ export function DetailContent({
         topInset={topInset}
         isSolid={isHeaderSolid}
         onBack={onBack}
+        onClose={onClose}
         onOpenMenu={() => setOverlay({ kind: 'observationMenu' })}
       />
       <SightingList

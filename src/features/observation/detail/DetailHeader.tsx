@@ -1,6 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -23,7 +24,8 @@ interface DetailHeaderProps {
   /** Height of the status bar that overlaps the header. */
   topInset: number;
   isSolid: boolean;
-  onBack: (() => void) | undefined;
+  onBack?: () => void;
+  onClose?: () => void;
   onOpenMenu: () => void;
 }
 
@@ -33,6 +35,7 @@ export function DetailHeader({
   topInset,
   isSolid,
   onBack,
+  onClose,
   onOpenMenu,
 }: DetailHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +64,7 @@ export function DetailHeader({
         style={[
           StyleSheet.absoluteFill,
           styles.background,
-          !isSolid && styles.untouchable,
+          !isSolid && styles.nonInteractive,
           backgroundStyle,
         ]}
       />
@@ -69,7 +72,8 @@ export function DetailHeader({
         <ScreenHeader
           title={name.text}
           scientific={name.isItalic}
-          {...(onBack && { onBack })}
+          onBack={onBack}
+          onClose={onClose}
           actions={menuButton}
         />
       ) : (
@@ -80,6 +84,14 @@ export function DetailHeader({
               icon={ChevronLeft}
               accessibilityLabel={t('common.back')}
               onPress={onBack}
+            />
+          )}
+          {onClose && (
+            <IconButton
+              variant={floatingVariant}
+              icon={X}
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
             />
           )}
           <IconButton
@@ -103,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.outlineVariant,
   },
-  untouchable: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   floatingButtons: {
     flexDirection: 'row',
     alignItems: 'flex-end',

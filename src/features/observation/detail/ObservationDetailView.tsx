@@ -11,6 +11,8 @@ interface ObservationDetailViewProps {
   observationId: string;
   /** Absent when the view is a pane beside a list. */
   onBack?: () => void;
+  /** Adds a close button to a pane. */
+  onClose?: () => void;
   /** `successorId` is the target of a merge, or null after a deletion. */
   onRemoved: (successorId: string | null) => void;
 }
@@ -18,6 +20,7 @@ interface ObservationDetailViewProps {
 export function ObservationDetailView({
   observationId,
   onBack,
+  onClose,
   onRemoved,
 }: ObservationDetailViewProps): ReactNode {
   const query = useDisplayedObservation(observationId);
@@ -26,7 +29,7 @@ export function ObservationDetailView({
   const isPane = onBack === undefined;
 
   if (!query.data) {
-    return <ObservationFallback query={query} onBack={onBack} />;
+    return <ObservationFallback query={query} onBack={onBack} onClose={onClose} />;
   }
 
   return (
@@ -36,6 +39,7 @@ export function ObservationDetailView({
         observation={query.data}
         topInset={isPane ? 0 : insets.top}
         onBack={onBack}
+        onClose={onClose}
         onRemoved={onRemoved}
       />
     </Screen>

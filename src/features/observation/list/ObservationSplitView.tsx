@@ -1,12 +1,7 @@
-import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/IconButton';
-import { useTranslation } from '@/core/i18n/I18nProvider';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
-import { spacing } from '@/core/theme/tokens';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
 import { ObservationSelectionContext, ROUTE_SELECTION } from './observationSelection';
@@ -22,12 +17,18 @@ export function ObservationSplitView({
   defaultObservationId,
   children,
 }: ObservationSplitViewProps): ReactNode {
-  const { t } = useTranslation();
   const { isWide } = useBreakpoint();
-  const insets = useSafeAreaInsets();
   const styles = useStyles();
   const [openedId, setOpenedId] = useState<string | null>(null);
   const selectedId = openedId ?? defaultObservationId ?? null;
+  // A narrow window only hides the pane, so that rotating the device keeps a form that it opened.
+  const [paneId, setPaneId] = useState<string | null>(null);
+  if (isWide && paneId !== selectedId) setPaneId(selectedId);
+
+  function showSuccessor(successorId: string | null): void {
+    setOpenedId(successorId);
+    setPaneId(successorId);
+  }
 
   return (
     <View style={styles.container}>
@@ -38,18 +39,13 @@ export function ObservationSplitView({
           {children}
         </ObservationSelectionContext>
       </View>
-      {isWide && selectedId !== null && (
-        <View style={styles.detailPane}>
-          <ObservationDetailView observationId={selectedId} onRemoved={setOpenedId} />
-          {defaultObservationId === undefined && (
-            <IconButton
-              icon={X}
-              variant="overPhoto"
-              accessibilityLabel={t('common.close')}
-              onPress={() => setOpenedId(null)}
-              style={[styles.closeButton, { top: insets.top + spacing.xs }]}
-            />
-          )}
+      {paneId !== null && (
+        <View style={isWide ? styles.detailPane : styles.hidden}>
+          <ObservationDetailView
+            observationId={paneId}
+            onClose={defaultObservationId === undefined ? () => setOpenedId(null) : undefined}
+            onRemoved={showSuccessor}
+          />
         </View>
       )}
     </View>
@@ -60,5 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, flexDirection: 'row' },
   listPane: { flex: 1 },
   detailPane: { width: '45%', borderLeftWidth: 1, borderLeftColor: colors.outlineVariant },
-  closeButton: { position: 'absolute', left: spacing.lg },
+  hidden: { display: 'none' },
 }));
