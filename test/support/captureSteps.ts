@@ -21,7 +21,10 @@ export async function startCapture(
 
 export async function openCaptureSheet(user: User) {
   await screen.findByText(/^(No observations yet|\d+ observations? · .*)$/);
-  await pressButton(user, /^(New observation|Capture)$/);
+  await pressButton(
+    user,
+    screen.queryByText('No observations yet') ? 'Capture' : 'New observation',
+  );
 }
 
 export function takePhoto(user: User) {

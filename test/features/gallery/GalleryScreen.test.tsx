@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { writeDraft } from '@/features/observation/draft/draftStorage';
 import { createTestDatabase } from '@test/support/createTestDatabase';
+import { buildDraft } from '@test/support/draftFixture';
 import { insertObservation } from '@test/support/factories';
 import { renderApp } from '@test/support/renderApp';
 
@@ -54,4 +56,14 @@ test('a long gallery mounts a bounded number of tiles', async () => {
   await renderGallery(Array(300).fill({}));
 
   expect((await findTileLabels()).length).toBeLessThan(100);
+});
+
+test('a gallery with only drafts has the + button', async () => {
+  const database = await createTestDatabase();
+  await writeDraft(database, buildDraft());
+
+  await renderApp({ database });
+  await screen.findByText('No observations yet');
+
+  expect(await screen.findByRole('button', { name: 'New observation' })).toBeOnTheScreen();
 });

@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
-import { countDraftRows } from '@/db/drafts/draftRows';
 import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
 import { DRAFTS_QUERY_KEY } from '@/features/observation/draft/DraftProvider';
 
@@ -15,6 +14,7 @@ import { AllDraftsOverlay } from './AllDraftsOverlay';
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { DraftListRow } from './DraftListRow';
 import { type DraftSummary, listDraftSummaries } from './listDraftSummaries';
+import { useDraftCount } from './useDraftCount';
 
 const MAX_INLINE_COUNT = 3;
 
@@ -23,15 +23,16 @@ export function DraftList(): ReactNode {
   const { t } = useTranslation();
   const [isOverlayVisible, setIsOverlayVisible] = useState(false);
   const [summaryToDiscard, setSummaryToDiscard] = useState<DraftSummary | null>(null);
-  const { data, isError, refetch } = useDatabaseQuery(
-    [DRAFTS_QUERY_KEY, 'recent'],
-    async (database) => ({
-      summaries: await listDraftSummaries(database, MAX_INLINE_COUNT),
-      count: await countDraftRows(database),
-    }),
+  const draftCount = useDraftCount();
+  const {
+    data: summaries,
+    isError,
+    refetch,
+  } = useDatabaseQuery([DRAFTS_QUERY_KEY, 'recent'], (database) =>
+    listDraftSummaries(database, MAX_INLINE_COUNT),
   );
 
-  if (isOverlayVisible && data?.count === 0) setIsOverlayVisible(false);
+  if (isOverlayVisible && summaries?.length === 0) setIsOverlayVisible(false);
   if (isError) {
     const retryAction = { label: t('common.retry'), onPress: () => void refetch() };
     return (
@@ -40,18 +41,18 @@ export function DraftList(): ReactNode {
       </View>
     );
   }
-  if (!data || data.count === 0) return null;
+  if (!summaries?.length) return null;
 
   return (
     <View style={styles.section}>
       <SectionLabel title={t('capture.drafts.title')} />
       <ListGroup>
-        {data.summaries.map((summary) => (
+        {summaries.map((summary) => (
           <DraftListRow key={summary.id} summary={summary} onDiscard={setSummaryToDiscard} />
         ))}
-        {data.count > MAX_INLINE_COUNT && (
+        {draftCount > MAX_INLINE_COUNT && (
           <ListRow
-            title={t('capture.drafts.showAll', { total: data.count })}
+            title={t('capture.drafts.showAll', { total: draftCount })}
             showChevron
             onPress={() => setIsOverlayVisible(true)}
           />

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '@/components/QueryContent';
 import { SectionLabel } from '@/components/SectionLabel';
@@ -79,10 +79,10 @@ export function ObservationGrid({
           contentContainerStyle={styles.content}
         />
       ) : (
-        <>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.emptyContent}>
           {header}
           <QueryContent query={query}>{() => emptyState}</QueryContent>
-        </>
+        </ScrollView>
       )}
     </View>
   );
@@ -90,6 +90,7 @@ export function ObservationGrid({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  emptyContent: { flexGrow: 1 },
   content: { paddingBottom: sizes.floatingButton + spacing.xxl },
   monthHeading: {
     paddingHorizontal: spacing.lg,
