@@ -39,6 +39,7 @@ export const capture = defineMessages({
       saveAs: 'Save as %{name}',
       saved: 'Saved: %{name}',
       savedUnidentified: 'Saved under “To identify”',
+      savedImprecise: '%{message}. The position may be off by more than 100 m.',
       keptWithoutPosition: 'No position for this shot, so it is kept as a draft in the gallery.',
       shotFailed: 'That shot did not work. Please try again.',
       libraryFailed:
@@ -100,6 +101,7 @@ export const capture = defineMessages({
       saveAs: 'Als %{name} speichern',
       saved: 'Gespeichert: %{name}',
       savedUnidentified: 'Unter «Zu bestimmen» gespeichert',
+      savedImprecise: '%{message}. Die Position kann mehr als 100 m abweichen.',
       keptWithoutPosition:
         'Keine Position für diese Aufnahme. Sie bleibt als Entwurf in der Galerie.',
       shotFailed: 'Die Aufnahme hat nicht geklappt. Bitte versuche es erneut.',
@@ -162,6 +164,7 @@ export const capture = defineMessages({
       saveAs: 'Enregistrer comme %{name}',
       saved: 'Enregistré : %{name}',
       savedUnidentified: 'Enregistré sous « À identifier »',
+      savedImprecise: '%{message}. L’écart de position peut dépasser 100 m.',
       keptWithoutPosition:
         'Pas de position pour cette prise de vue : elle reste en brouillon dans la galerie.',
       shotFailed: 'La prise de vue a échoué. Veuillez réessayer.',
@@ -224,6 +227,7 @@ export const capture = defineMessages({
       saveAs: 'Salva come %{name}',
       saved: 'Salvato: %{name}',
       savedUnidentified: 'Salvato in «Da identificare»',
+      savedImprecise: '%{message}. Lo scarto della posizione può superare i 100 m.',
       keptWithoutPosition: 'Nessuna posizione per questo scatto: resta come bozza nella galleria.',
       shotFailed: 'Lo scatto non è riuscito. Riprova.',
       libraryFailed:

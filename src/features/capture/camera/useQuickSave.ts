@@ -6,6 +6,7 @@ import type { Draft } from '@/features/observation/draft/draft';
 import { useDraftRegistry } from '@/features/observation/draft/DraftProvider';
 import type { DraftSession } from '@/features/observation/draft/draftSession';
 import { undoSaveDraft } from '@/features/observation/draft/saveDraft';
+import { isPoorAccuracy } from '@/features/position/positionNotice';
 import { useToast } from '@/stores/toastStore';
 import type { TaxonSummary } from '@/types/taxon';
 
@@ -43,7 +44,10 @@ export function useQuickSave(
     const message = taxon
       ? t('capture.camera.saved', { name: getTaxonDisplayName(taxon, language).text })
       : t('capture.camera.savedUnidentified');
-    showSaved(message, () => undoSave({ draft, observationId }));
+    const isImprecise = isPoorAccuracy(draft.sighting?.position?.accuracyM ?? null);
+    showSaved(isImprecise ? t('capture.camera.savedImprecise', { message }) : message, () =>
+      undoSave({ draft, observationId }),
+    );
   }
 
   function handleError(error: Error, { session }: QuickSaveRequest): void {

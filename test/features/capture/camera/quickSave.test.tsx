@@ -77,3 +77,13 @@ test('without a position, a chip keeps a named draft and says so', async () => {
     await screen.findByRole('button', { name: /^Continue draft: Red fox.*Needs a position/ }),
   ).toBeOnTheScreen();
 });
+
+test('with a fix worse than 100 m, a chip saves with a warning', async () => {
+  app.services.location.fix = { lat: 46.948, lon: 7.4474, accuracyM: 240 };
+
+  await photographFirstFox();
+
+  expect(
+    await screen.findByText('Saved: Red fox. The position may be off by more than 100 m.'),
+  ).toBeOnTheScreen();
+});
