@@ -1,5 +1,4 @@
-import { isExists } from 'date-fns/isExists';
-
+import { parseObservedAt } from '@/core/datetime/observedAt';
 import type { Position } from '@/types/position';
 
 /** The flat tag dictionary that expo-image-picker returns. */
@@ -13,7 +12,7 @@ export interface PhotoMetadata {
   utcOffsetMinutes: number | null;
 }
 
-const DATE_TIME_PATTERN = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T]((?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d)/;
+const DATE_TIME_PATTERN = /^(\d{4})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 const OFFSET_PATTERN = /^([+-])(0\d|1[0-4]):([0-5]\d)/;
 
 /** An absent or malformed tag gives null. */
@@ -56,8 +55,8 @@ function parseDateTime(value: unknown): string | null {
   const match = DATE_TIME_PATTERN.exec(readText(value));
   if (!match) return null;
   const [, year, month, day, time] = match;
-  const isCalendarDate = isExists(Number(year), Number(month) - 1, Number(day));
-  return isCalendarDate ? `${year}-${month}-${day}T${time}` : null;
+  const capturedAt = `${year}-${month}-${day}T${time}`;
+  return parseObservedAt(capturedAt) ? capturedAt : null;
 }
 
 function parseOffset(value: unknown): number | null {

@@ -26,6 +26,8 @@ interface SightingFieldsProps {
   /** Receives automatic fixes in place of `onChange`, so that they do not count as edits. */
   onRefine?: (value: SightingFormValue) => void;
   error?: SightingError | null;
+  /** Selects the labels for an import without a date or position. */
+  isVideo?: boolean;
   /** Where the map of manual entry starts while there is no position. */
   initialCenter?: Position | null;
   onKeepAsDraft?: () => void;
@@ -36,14 +38,20 @@ export function SightingFields({
   onChange,
   onRefine,
   error,
+  isVideo = false,
   initialCenter,
   onKeepAsDraft,
 }: SightingFieldsProps): ReactNode {
   const { t } = useTranslation();
   const dateTimeText = useDateFormatter().formatDateTime(value.observedAt);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const dateNote = value.isPhotoDateMissing ? t('sighting.noPhotoDate') : undefined;
-  const showsPhotoNote = value.isPhotoPositionMissing && value.position?.source !== 'manual';
+  const dateNote = value.isPhotoDateMissing
+    ? t(isVideo ? 'sighting.noVideoDate' : 'sighting.noPhotoDate')
+    : undefined;
+  const positionNote =
+    value.isPhotoPositionMissing && value.position?.source !== 'manual'
+      ? t(isVideo ? 'position.noVideoPosition' : 'position.noPhotoPosition')
+      : undefined;
 
   function handleSelectTime(observedAt: string): void {
     // The picker shows a date alone as midnight, and confirming that must not add a time.
@@ -61,7 +69,7 @@ export function SightingFields({
         value={value}
         onChange={onChange}
         onRefine={onRefine ?? onChange}
-        note={showsPhotoNote ? t('position.noPhotoPosition') : undefined}
+        note={positionNote}
         initialCenter={initialCenter}
         onKeepAsDraft={onKeepAsDraft}
       />

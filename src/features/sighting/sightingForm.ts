@@ -60,6 +60,11 @@ export function createPhotoSightingForm(
   };
 }
 
+/** True for a result of `createPhotoSightingForm` whose position the user has not replaced. */
+export function isPhotoSighting({ position, isPhotoPositionMissing }: SightingFormValue): boolean {
+  return isPhotoPositionMissing ? position?.source !== 'manual' : position?.source === 'exif';
+}
+
 /** The form of a saved sighting, which accepts no automatic fix. */
 export function convertToSightingForm(sighting: SightingInput): SightingFormValue {
   const { observedAt, utcOffsetMinutes, lat, lon, accuracyM, source, individualCount } = sighting;

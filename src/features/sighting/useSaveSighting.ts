@@ -10,6 +10,8 @@ interface SaveSightingOptions {
   observationId: string;
   /** The sighting to update; undefined adds one. */
   sightingId: string | undefined;
+  /** Replaces the default confirmation. */
+  successMessage?: string;
   onSaved: () => void;
 }
 
@@ -21,6 +23,7 @@ interface SaveSighting {
 export function useSaveSighting({
   observationId,
   sightingId,
+  successMessage,
   onSaved,
 }: SaveSightingOptions): SaveSighting {
   const { t } = useTranslation();
@@ -37,7 +40,10 @@ export function useSaveSighting({
     },
     {
       onSuccess: (addedId) => {
-        showSaved(t('sighting.saved'), addedId ? () => undoMutation.mutate(addedId) : undefined);
+        showSaved(
+          successMessage ?? t('sighting.saved'),
+          addedId ? () => undoMutation.mutate(addedId) : undefined,
+        );
         onSaved();
       },
       onError: (error) => {

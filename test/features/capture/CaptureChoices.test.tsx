@@ -83,6 +83,15 @@ describe('a library import', () => {
     expect(await screen.findByText(/^dawn\.mov is longer than 60 seconds/)).toBeOnTheScreen();
   });
 
+  test('says that a video brings no date', async () => {
+    const { user, services } = await renderApp();
+    services.mediaPicker.setNextSelection([{ kind: 'video', durationMs: 5000 }]);
+
+    await startCapture(user, 'Import from library');
+
+    expect(await screen.findByText(/^Videos are imported without their date/)).toBeOnTheScreen();
+  });
+
   test('asks before it gives an old photo the current position', async () => {
     const { user, services } = await renderApp();
     services.mediaPicker.setNextSelection([{ exif: { DateTimeOriginal: '2025:08:02 14:05:00' } }]);

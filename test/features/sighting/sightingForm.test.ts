@@ -76,3 +76,7 @@ describe('needsPositionConfirmation', () => {
     expect(needsPositionConfirmation({ ...value, observedAt: '2026-04-01T09:00:00' })).toBe(true);
   });
 });
+
+test('a new sighting has no count', () => {
+  expect(createSightingForm(FIX).individualCount).toBeNull();
+});

@@ -88,7 +88,7 @@ export const editor = defineMessages({
     saveChanges: 'Änderungen speichern',
     saved: 'Beobachtung gespeichert',
     keepAsDraft: 'Als Entwurf behalten',
-    keptAsDraft: 'Als Entwurf behalten',
+    keptAsDraft: 'Als Entwurf gespeichert',
     unreadableDraft:
       'Diese Version von Dryas kann den Entwurf nicht öffnen. Er bleibt erhalten; aktualisiere die App.',
     missing: {

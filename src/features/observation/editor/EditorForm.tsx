@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { Controller } from 'react-hook-form';
-import type { ScrollView, TextInput } from 'react-native';
+import { type ScrollView, type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/Button';
@@ -30,10 +30,13 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
   const isNew = useStore(session.store, ({ draft }) => draft.base === null);
   const scrollRef = useRef<ScrollView>(null);
   const sightingRef = useRef<SightingSectionHandle>(null);
+  const nameRef = useRef<TextInput>(null);
   const notesRef = useRef<TextInput>(null);
+  const namesOffsetRef = useRef(0);
 
-  /** iOS does not scroll a multiline field above the keyboard. The notes are the last field. */
-  function revealFocusedNotes(): void {
+  /** When the keyboard shrinks the form, iOS leaves the focused field outside the visible part. */
+  function revealFocusedField(): void {
+    if (nameRef.current?.isFocused()) scrollRef.current?.scrollTo({ y: namesOffsetRef.current });
     if (notesRef.current?.isFocused()) scrollRef.current?.scrollToEnd();
   }
 
@@ -48,11 +51,7 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
         title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
         onClose={router.back}
       />
-      <ScrollBody
-        ref={scrollRef}
-        onLayout={revealFocusedNotes}
-        onContentSizeChange={revealFocusedNotes}
-      >
+      <ScrollBody ref={scrollRef} onLayout={revealFocusedField}>
         <MediaStrip session={session} />
         <Controller
           control={control}
@@ -66,7 +65,9 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
           scrollRef={scrollRef}
           onKeepAsDraft={actions.keepDraft}
         />
-        <CommonNamesField control={control} />
+        <View onLayout={({ nativeEvent }) => (namesOffsetRef.current = nativeEvent.layout.y)}>
+          <CommonNamesField inputRef={nameRef} control={control} />
+        </View>
         <NotesField inputRef={notesRef} control={control} />
       </ScrollBody>
       <BottomBar>

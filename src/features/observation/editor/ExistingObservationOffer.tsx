@@ -4,17 +4,12 @@ import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
-import { Thumbnail } from '@/components/Thumbnail';
-import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { useObservationName } from '@/core/observation/useObservationName';
 import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
 import { listObservations } from '@/db/observations/observationQueries';
-import { useMediaUri } from '@/services/useMediaUri';
-import type { ObservationSummary } from '@/types/observation';
 
+import { ObservationRow } from '../list/ObservationRow';
 import type { EditorFieldProps } from './useEditorForm';
 
 const MAX_CANDIDATE_COUNT = 20;
@@ -60,7 +55,7 @@ export function ExistingObservationOffer({
       >
         <ListGroup>
           {candidates.map((observation) => (
-            <CandidateRow
+            <ObservationRow
               key={observation.id}
               observation={observation}
               onPress={() => selectObservation(observation.id)}
@@ -69,28 +64,5 @@ export function ExistingObservationOffer({
         </ListGroup>
       </BottomSheet>
     </>
-  );
-}
-
-interface CandidateRowProps {
-  observation: ObservationSummary;
-  onPress: () => void;
-}
-
-function CandidateRow({ observation, onPress }: CandidateRowProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatRecent } = useDateFormatter();
-  const getName = useObservationName();
-  const thumbUri = useMediaUri(observation.coverThumbUri);
-  const sightingCount = t('common.sightingCount', { count: observation.sightingCount });
-
-  return (
-    <ListRow
-      leading={<Thumbnail uri={thumbUri} />}
-      title={getName(observation).text}
-      subtitle={`${sightingCount} · ${formatRecent(observation.lastObservedAt)}`}
-      showChevron
-      onPress={onPress}
-    />
   );
 }

@@ -1,5 +1,5 @@
 import { isStorageFullError } from '@/core/isStorageFullError';
-import { createPhotoSightingForm } from '@/features/sighting/sightingForm';
+import { createPhotoSightingForm, isPhotoSighting } from '@/features/sighting/sightingForm';
 
 import { type MediaServices, storePickedMedia } from './storeMedia';
 import {
@@ -7,19 +7,25 @@ import {
   type ImportProblems,
   type ValidatedSelection,
 } from './validateSelection';
-import { type DraftSession, isBlankDraft } from '../draft/draftSession';
+import { type DraftSession, getMediaCount, isBlankDraft } from '../draft/draftSession';
 
 /**
  * Adds every item that can be stored to the draft; one failure does not stop the others. A draft
- * without any photo or edit also takes its time and position from the selection.
+ * without a time and position of its own takes them from the selection.
  */
 export async function importSelection(
   services: MediaServices,
   session: DraftSession,
   { items, problems }: ValidatedSelection,
 ): Promise<ImportProblems> {
-  if (isBlankDraft(session.store.getState())) {
-    session.refineSighting(createPhotoSightingForm(getSelectionMetadata(items), null));
+  const state = session.store.getState();
+  const { sighting } = state.draft;
+  const isFromRemovedPhoto = getMediaCount(state) === 0 && sighting && isPhotoSighting(sighting);
+  if (isBlankDraft(state) || isFromRemovedPhoto) {
+    session.refineSighting({
+      ...createPhotoSightingForm(getSelectionMetadata(items), null),
+      individualCount: sighting?.individualCount ?? null,
+    });
   }
 
   const unreadableFileNames = [...problems.unreadableFileNames];

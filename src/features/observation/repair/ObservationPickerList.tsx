@@ -15,7 +15,7 @@ import { useDatabasePages } from '@/db/hooks/useDatabasePages';
 import { listOtherObservations } from '@/db/observations/listOtherObservations';
 import type { Observation, ObservationSummary } from '@/types/observation';
 
-import { ObservationPickerRow } from './ObservationPickerRow';
+import { ObservationRow } from '../list/ObservationRow';
 
 interface PickerRow {
   observation: ObservationSummary;
@@ -76,7 +76,7 @@ export function ObservationPickerList({
             </View>
           )}
           <ListGroupItem index={indexInSection} count={sectionLength}>
-            <ObservationPickerRow
+            <ObservationRow
               observation={observation}
               searchText={searchText}
               onPress={() => onSelect(observation)}

@@ -1,5 +1,6 @@
 import { createDraft } from '@/features/observation/draft/draft';
 import type { DraftSession } from '@/features/observation/draft/draftSession';
+import { removeMedia } from '@/features/observation/draft/mediaEdits';
 import { importSelection } from '@/features/observation/media/importSelection';
 import { validateSelection } from '@/features/observation/media/validateSelection';
 import {
@@ -63,6 +64,29 @@ test('an edited draft keeps its sighting, and the photo its own position', async
   await importFiles([{ exif: EXIF }]);
 
   expect(getDraft(session)).toMatchObject({ sighting, media: [{ exifLat: 46.5, exifLon: 8.1 }] });
+});
+
+test('a photo that replaces the removed one brings its own time and position', async () => {
+  await importFiles([
+    { exif: { ...EXIF, GPSLatitude: 47, DateTimeOriginal: '2020:01:01 10:00:00' } },
+  ]);
+  removeMedia(session, getDraft(session).media[0]!);
+
+  await importFiles([{ exif: EXIF }]);
+
+  expect(getDraft(session).sighting).toMatchObject({
+    observedAt: '2025-08-02T14:05:00',
+    position: { lat: 46.5 },
+  });
+});
+
+test('a second photo leaves the time and position of the first', async () => {
+  await importFiles([{ exif: EXIF }]);
+  const { sighting } = getDraft(session);
+
+  await importFiles([{ exif: { ...EXIF, GPSLatitude: 47 } }]);
+
+  expect(getDraft(session).sighting).toEqual(sighting);
 });
 
 test('names an unreadable file and keeps the others in order', async () => {

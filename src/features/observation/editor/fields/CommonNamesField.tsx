@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
@@ -12,7 +12,11 @@ import { spacing } from '@/core/theme/tokens';
 
 import type { EditorFieldProps } from '../useEditorForm';
 
-export function CommonNamesField({ control }: EditorFieldProps): ReactNode {
+interface CommonNamesFieldProps extends EditorFieldProps {
+  inputRef: Ref<TextInput>;
+}
+
+export function CommonNamesField({ control, inputRef }: CommonNamesFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value: names, onChange: setNames } = useController({
     control,
@@ -53,6 +57,7 @@ export function CommonNamesField({ control }: EditorFieldProps): ReactNode {
       </ChipGroup>
       {(isAdding || pendingName !== '') && (
         <TextField
+          ref={inputRef}
           label={t('editor.names.label')}
           hideLabel
           placeholder={t('editor.names.placeholder')}
@@ -61,6 +66,7 @@ export function CommonNamesField({ control }: EditorFieldProps): ReactNode {
           returnKeyType="done"
           value={pendingName}
           onChangeText={setPendingName}
+          onFocus={() => setIsAdding(true)}
           onSubmitEditing={() => {
             confirmName();
             setIsAdding(false);

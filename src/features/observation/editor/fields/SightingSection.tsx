@@ -1,12 +1,4 @@
-import {
-  type ReactNode,
-  type Ref,
-  type RefObject,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { type ReactNode, type Ref, type RefObject, useImperativeHandle, useRef } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -21,7 +13,7 @@ import { WereYouHereDialog } from '@/features/sighting/WereYouHereDialog';
 import type { DraftSession } from '../../draft/draftSession';
 
 export interface SightingSectionHandle {
-  /** Calls `onPassed` once the sighting can be saved, which may first take a question. */
+  /** Calls `onPassed` once the sighting is valid and "Were you here?" is answered. */
   checkSighting: (onPassed: () => void) => void;
 }
 
@@ -49,7 +41,10 @@ function SightingControls({
   const { t } = useTranslation();
   const offsetRef = useRef(0);
   const onPassedRef = useRef<() => void>(null);
-  const [checkCount, setCheckCount] = useState(0);
+  const hasOnlyVideos = useStore(
+    session.store,
+    ({ draft: { media } }) => media.length > 0 && media.every(({ kind }) => kind === 'video'),
+  );
 
   function changeSighting(sighting: SightingFormValue): void {
     session.updateDraft({ sighting });
@@ -59,19 +54,15 @@ function SightingControls({
     value,
     onChange: changeSighting,
     onPassed: () => onPassedRef.current?.(),
+    onFailed: () => scrollRef.current?.scrollTo({ y: offsetRef.current }),
   });
 
   useImperativeHandle(ref, () => ({
     checkSighting: (onPassed) => {
       onPassedRef.current = onPassed;
-      setCheckCount(checkCount + 1);
       runChecks();
     },
   }));
-
-  useEffect(() => {
-    if (error && checkCount > 0) scrollRef.current?.scrollTo({ y: offsetRef.current });
-  }, [checkCount, error, scrollRef]);
 
   return (
     <View
@@ -82,6 +73,7 @@ function SightingControls({
       <SightingFields
         value={value}
         error={error}
+        isVideo={hasOnlyVideos}
         onChange={changeSighting}
         onRefine={session.refineSighting}
         onKeepAsDraft={onKeepAsDraft}

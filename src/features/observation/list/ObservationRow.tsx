@@ -10,17 +10,18 @@ import { findMatchRanges } from '@/core/text/findMatchRanges';
 import { useMediaUri } from '@/services/useMediaUri';
 import type { ObservationSummary } from '@/types/observation';
 
-interface ObservationPickerRowProps {
+interface ObservationRowProps {
   observation: ObservationSummary;
-  searchText: string;
+  /** Highlighted in the name. */
+  searchText?: string;
   onPress: () => void;
 }
 
-export function ObservationPickerRow({
+export function ObservationRow({
   observation,
-  searchText,
+  searchText = '',
   onPress,
-}: ObservationPickerRowProps): ReactNode {
+}: ObservationRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatRecent } = useDateFormatter();
   const getObservationName = useObservationName();
