@@ -1,5 +1,7 @@
 import type { SightingPosition } from './position';
 
+export const MAX_INDIVIDUAL_COUNT = 999_999;
+
 export interface SightingTime {
   /** Local wall-clock time (`2026-03-31T23:30:00`), or a date alone (`2026-03-31`). */
   observedAt: string;

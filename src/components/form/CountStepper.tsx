@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { MAX_INDIVIDUAL_COUNT } from '@/types/sighting';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { fontFamilies } from '@/core/theme/typography';
 
 import { IconButton } from '../IconButton';
 import { AppTextInput } from './AppTextInput';
 
-const DEFAULT_MAX = 999_999;
 const DIGIT_WIDTH = 11;
 /** A separator in front of a group of three digits, as in a pasted `1’200` or `1,200`. */
 const THOUSANDS_SEPARATOR = /['’,.\s](?=\d{3}(?!\d))/g;
@@ -28,7 +28,7 @@ export function CountStepper({
   label,
   value,
   onChange,
-  max = DEFAULT_MAX,
+  max = MAX_INDIVIDUAL_COUNT,
 }: CountStepperProps): ReactNode {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();

@@ -1,4 +1,5 @@
 import { type CoordinateFailure, createFailure } from './coordinateError';
+import { abbreviateHemispheres } from './hemispheres';
 import { isInLv95Range, type Lv95Position } from './lv95';
 import { normalizeCoordinateText } from './normalizeCoordinateText';
 
@@ -77,7 +78,7 @@ function parseFormattedAngle(rawText: string, axis: keyof typeof ANGLE_AXES): Co
 
   const { label, hemispheres } = ANGLE_AXES[axis];
   const [, prefix, sign, magnitudeText = '', suffix] =
-    SIGNED_ANGLE.exec(text.replace(label, '')) ?? [];
+    SIGNED_ANGLE.exec(abbreviateHemispheres(text.replace(label, ''))) ?? [];
   const match = ANGLE_PATTERNS.map((pattern) => pattern.exec(magnitudeText)).find(Boolean);
   if (!match || (prefix && suffix)) return createFailure('unreadable');
 

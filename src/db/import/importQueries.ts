@@ -1,12 +1,7 @@
-import { sql } from 'drizzle-orm';
-
-import { splitIntoChunks } from '@/core/collections/splitIntoChunks';
+import { isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../database';
-import { isInList } from '../isInList';
 import { observations, sightings } from '../schema';
-
-const LOOKUP_CHUNK_SIZE = 10_000;
 
 export interface ExistingObservation {
   id: string;
@@ -14,22 +9,17 @@ export interface ExistingObservation {
   hasImportedSightings: boolean;
 }
 
-/** Returns those of `values` that some sighting has in `columnName`. */
-export async function findExistingSightingValues(
+/** Every non-null value of a column. One JSON string crosses the native boundary faster than rows. */
+export async function listSightingValues(
   database: Database,
   columnName: 'id' | 'importKey',
-  values: readonly string[],
-): Promise<Set<string>> {
+): Promise<string[]> {
   const column = sightings[columnName];
-  const existingValues = new Set<string>();
-  for (const chunk of splitIntoChunks(values, LOOKUP_CHUNK_SIZE)) {
-    const rows = await database
-      .select({ value: sql<string>`${column}` })
-      .from(sightings)
-      .where(isInList(column, chunk));
-    for (const { value } of rows) existingValues.add(value);
-  }
-  return existingValues;
+  const [row] = await database
+    .select({ json: sql<string>`json_group_array(${column})` })
+    .from(sightings)
+    .where(isNotNull(column));
+  return JSON.parse(row?.json ?? '[]') as string[];
 }
 
 export async function listExistingObservations(database: Database): Promise<ExistingObservation[]> {

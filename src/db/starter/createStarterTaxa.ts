@@ -1,5 +1,6 @@
 import { v5 as createUuidV5 } from 'uuid';
 
+import { EPOCH_TIMESTAMP } from '@/core/datetime/timestamp';
 import type { Taxon } from '@/types/taxon';
 
 import { AMPHIBIANS } from './groups/amphibians';
@@ -27,7 +28,6 @@ import { parseTaxonTree, type TaxonTreeNode } from './parseTaxonTree';
 
 // Restore matches starter taxa by id across installations, so this namespace must never change.
 const ID_NAMESPACE = '7c1f4b0e-52d9-4a6b-9e37-d8a05c6f21b4';
-const EPOCH = new Date(0).toISOString();
 
 /** Each group's roots become children of `parentName`, a taxon of an earlier group. */
 const GROUPS: { text: string; parentName: string | null }[] = [
@@ -91,8 +91,8 @@ function flattenSubtree(
     commonNames,
     isStarter: true,
     externalKey: null,
-    createdAt: EPOCH,
-    updatedAt: EPOCH,
+    createdAt: EPOCH_TIMESTAMP,
+    updatedAt: EPOCH_TIMESTAMP,
   };
   return [taxon, ...children.flatMap((child) => flattenSubtree(child, kingdomName, taxon.id))];
 }

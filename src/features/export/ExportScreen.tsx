@@ -21,10 +21,14 @@ import { type ExportChoices, ExportForm } from './ExportForm';
 import { useExport } from './useExport';
 
 export function ExportScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const filter = parseFilterParams(useLocalSearchParams());
   const isFiltered = Object.keys(createFilterParams(filter)).length > 0;
-  const [choices, setChoices] = useState<ExportChoices>({ format: 'csv', precision: null });
+  const [choices, setChoices] = useState<ExportChoices>({
+    // German, French and Italian Excel open a comma-separated file as a single column.
+    format: language === 'en' ? 'csv' : 'semicolonCsv',
+    precision: null,
+  });
   const { task, errorMessage } = useExport(filter);
   const countQuery = useDatabaseQuery(['exportedSightingCount', filter], (database) =>
     countSightings(database, filter),

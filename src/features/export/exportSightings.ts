@@ -63,7 +63,7 @@ export function exportSightings(
   });
 }
 
-/** The suffix tells the file that is safe to pass on from the exact one. */
+/** The `-5km` suffix distinguishes a rounded export from an exact one. */
 function createFileName(precision: PositionPrecision, extension: string): string {
   const localTime = getSightingTime().observedAt.replace('T', '-').replace(/:/g, '');
   return `dryas-${localTime}${precision === 'grid' ? '-5km' : ''}.${extension}`;

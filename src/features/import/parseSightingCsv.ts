@@ -6,13 +6,21 @@ import { type ImportRecord, isRowProblem, type SkippedRow } from './rows/importR
 import { detectTable, readDataRows, type Table } from './table/detectTable';
 import type { ColumnMapping } from './table/fields';
 import { resolveLayout } from './table/layout';
-import { ROWS_PER_STEP, SURVEY_PROGRESS, type SurveyError, surveyRows } from './table/surveyRows';
+import { ROWS_PER_STEP, SCAN_PROGRESS, type ScanError, scanRows } from './table/scanRows';
 
-export type ParseError = { code: 'tooLarge' | 'noHeader' | 'missingColumns' } | SurveyError;
+export type ParseError = { code: 'tooLarge' | 'noHeader' | 'missingColumns' } | ScanError;
 
-export type ParseResult =
-  | { ok: true; records: ImportRecord[]; skippedRows: SkippedRow[] }
-  | { ok: false; error: ParseError };
+interface ParseFailure {
+  ok: false;
+  error: ParseError;
+}
+
+interface ParseSuccess {
+  ok: true;
+  skippedRows: SkippedRow[];
+}
+
+export type ParseResult = (ParseSuccess & { records: ImportRecord[] }) | ParseFailure;
 
 /**
  * Reads CSV or TSV text. Unless `columnMapping` names columns, they are found from the header.
@@ -22,29 +30,37 @@ export function parseSightingCsv(text: string, columnMapping: ColumnMapping = {}
   if (text.length > MAX_FILE_BYTES) return { ok: false, error: { code: 'tooLarge' } };
   const table = detectTable(text);
   if (!table) return { ok: false, error: { code: 'noHeader' } };
-  return runStepsSync(parseTable(table, columnMapping));
+
+  const records: ImportRecord[] = [];
+  const result = runStepsSync(parseTable(table, columnMapping, (record) => records.push(record)));
+  return result.ok ? { ...result, records } : result;
 }
 
 /** The suspendable part of `parseSightingCsv`, which lets a screen render between its steps. */
-export function* parseTable(table: Table, columnMapping: ColumnMapping): Steps<ParseResult> {
+export function* parseTable(
+  table: Table,
+  columnMapping: ColumnMapping,
+  onRecord: (record: ImportRecord) => void,
+): Steps<ParseSuccess | ParseFailure> {
   const layout = resolveLayout(table, columnMapping);
   if (!layout) return { ok: false, error: { code: 'missingColumns' } };
-  const survey = yield* surveyRows(table, layout, columnMapping.dateOrder);
-  if (!survey.ok) return survey;
+  const scan = yield* scanRows(table, layout, columnMapping);
+  if (!scan.ok) return scan;
 
-  const parseRow = createRowParser(layout, survey.dateOrder);
-  const records: ImportRecord[] = [];
+  const parseRow = createRowParser(layout, scan.notation);
   const skippedRows: SkippedRow[] = [];
+  let rowCount = 0;
   for (const row of readDataRows(table)) {
     const result = parseRow(row);
     if (isRowProblem(result)) {
       skippedRows.push({ line: row.line, ...result });
     } else {
-      records.push(result);
+      onRecord(result);
     }
-    if ((records.length + skippedRows.length) % ROWS_PER_STEP === 0) {
-      yield SURVEY_PROGRESS + ((1 - SURVEY_PROGRESS) * row.endOffset) / table.text.length;
+    rowCount++;
+    if (rowCount % ROWS_PER_STEP === 0) {
+      yield SCAN_PROGRESS + ((1 - SCAN_PROGRESS) * row.endOffset) / table.text.length;
     }
   }
-  return { ok: true, records, skippedRows };
+  return { ok: true, skippedRows };
 }

@@ -1,16 +1,14 @@
 import { getTimestamp } from '@/core/datetime/timestamp';
-import { type ReportProgress, runSteps, scaleProgress } from '@/core/progress';
+import { type ReportProgress, runSteps } from '@/core/progress';
 import type { Database } from '@/db/database';
-import { findExistingSightingValues, listExistingObservations } from '@/db/import/importQueries';
+import { listExistingObservations, listSightingValues } from '@/db/import/importQueries';
 import { listTaxa } from '@/db/taxa/taxonQueries';
 
 import { type ParseError, parseTable } from './parseSightingCsv';
-import { type ImportPlan, type NotebookSnapshot, planImport } from './plan/planImport';
-import type { ImportRecord, SkippedRow } from './rows/importRecord';
+import { createImportPlanner, type ImportPlan, type NotebookSnapshot } from './plan/importPlanner';
+import type { SkippedRow } from './rows/importRecord';
 import type { Table } from './table/detectTable';
 import type { ColumnMapping } from './table/fields';
-
-const PARSING_PROGRESS = 0.7;
 
 export interface ImportPreview {
   plan: ImportPlan;
@@ -26,30 +24,18 @@ export async function previewImport(
   mapping: ColumnMapping,
   reportProgress: ReportProgress,
 ): Promise<PreviewResult> {
-  const result = await runSteps(
-    parseTable(table, mapping),
-    scaleProgress(reportProgress, 0, PARSING_PROGRESS),
-  );
+  const planner = createImportPlanner(await readNotebookSnapshot(database, table), getTimestamp());
+  const result = await runSteps(parseTable(table, mapping, planner.addRecord), reportProgress);
   if (!result.ok) return result;
-
-  const notebook = await readNotebookSnapshot(database, result.records);
-  const plan = await runSteps(
-    planImport(result.records, notebook, getTimestamp()),
-    scaleProgress(reportProgress, PARSING_PROGRESS, 1),
-  );
-  return { ok: true, preview: { plan, skippedRows: result.skippedRows } };
+  return { ok: true, preview: { plan: planner.getPlan(), skippedRows: result.skippedRows } };
 }
 
-async function readNotebookSnapshot(
-  database: Database,
-  records: readonly ImportRecord[],
-): Promise<NotebookSnapshot> {
-  const importKeys = records.map(({ importKey }) => importKey);
-  const sightingIds = records.flatMap(({ origin }) => origin?.sightingId ?? []);
+async function readNotebookSnapshot(database: Database, table: Table): Promise<NotebookSnapshot> {
+  const hasSightingIds = table.format?.id === 'dryas';
   return {
     taxa: await listTaxa(database),
     observations: await listExistingObservations(database),
-    importKeys: await findExistingSightingValues(database, 'importKey', importKeys),
-    sightingIds: await findExistingSightingValues(database, 'id', sightingIds),
+    importKeys: new Set(await listSightingValues(database, 'importKey')),
+    sightingIds: new Set(hasSightingIds ? await listSightingValues(database, 'id') : []),
   };
 }

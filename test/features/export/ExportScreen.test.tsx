@@ -66,3 +66,10 @@ it('says that an empty notebook has nothing to export', async () => {
   await renderApp({ url: '/export' });
   expect(await screen.findByText('Nothing to export')).toBeOnTheScreen();
 });
+
+it('preselects semicolons for German Excel', async () => {
+  const database = await createTestDatabase();
+  await insertObservation(database, { taxonName: 'Aves' });
+  await renderApp({ url: '/export', database, settings: { language: 'de' } });
+  expect(await screen.findByRole('radio', { name: /Semikolons/ })).toBeChecked();
+});

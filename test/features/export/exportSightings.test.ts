@@ -115,6 +115,11 @@ describe('GPX', () => {
     expect(await exportFoxGpx({ utcOffsetMinutes: null })).not.toContain('<time>');
   });
 
+  it('states the uncertainty of a rounded position', async () => {
+    const database = await createFoxNotebook({ accuracyM: null });
+    expect(await exportText(database, { format: 'gpx', precision: 'grid' })).toContain('± 3600 m');
+  });
+
   it('keeps markup in a note as text', async () => {
     expect(await exportFoxGpx({ note: '</desc> & 🦊\u0007' })).toContain(
       '&lt;/desc&gt; &amp; 🦊</desc>',

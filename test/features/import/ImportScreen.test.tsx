@@ -75,6 +75,22 @@ it('asks for the order of an ambiguous date', async () => {
   expect(await importOneSighting()).toMatchObject([{ observedAt: '2024-03-04' }]);
 });
 
+it('asks whether the letter O means east or west', async () => {
+  const { pressButton, importOneSighting } = await openFile(
+    'Taxon;Date;Latitude;Longitude\nParus major;2024-05-01;48,4° N;4,5° O',
+  );
+  await pressButton('Show preview');
+  await pressButton(/^West/);
+  expect(await importOneSighting()).toMatchObject([{ lon: -4.5 }]);
+});
+
+it('warns about obscured positions before importing', async () => {
+  await openFile(
+    'observed_on,scientific_name,latitude,longitude,coordinates_obscured\n2024-05-01,Bubo bubo,46.9,7.4,true',
+  );
+  expect(await screen.findByText(/iNaturalist has obscured 1 position/)).toBeOnTheScreen();
+});
+
 it('goes back from the preview to the mapping', async () => {
   const { pressButton } = await openFile('Taxon,Date,Lat,Lon\nParus major,2024-05-01,46.9,7.4');
   await pressButton('Show preview');

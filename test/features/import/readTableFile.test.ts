@@ -1,18 +1,47 @@
+import type { ReportProgress } from '@/core/progress';
 import { MAX_FILE_BYTES } from '@/features/import/limits';
 import { readTableFile } from '@/features/import/readTableFile';
 import { createFakeFileSystem } from '@test/fakes/fileSystem';
 
 const FILE = { uri: 'content://finds.csv', name: 'finds.csv', byteCount: 20 };
+const HEADER = 'Datum;Breite;Länge\n';
 
-it('refuses an oversized file without reading it', async () => {
-  const fileSystem = { ...createFakeFileSystem(), readBytes: jest.fn() };
-  const result = await readTableFile(fileSystem, { ...FILE, byteCount: MAX_FILE_BYTES + 1 });
+let fileSystem: ReturnType<typeof createFakeFileSystem>;
+
+beforeEach(() => {
+  fileSystem = createFakeFileSystem();
+});
+
+async function readContent(bytes: Uint8Array, reportProgress: ReportProgress = jest.fn()) {
+  await fileSystem.writeBytes(FILE.uri, bytes);
+  return readTableFile(fileSystem, FILE, reportProgress);
+}
+
+it('refuses an oversized file without copying it', async () => {
+  const copyFile = jest.spyOn(fileSystem, 'copyFile');
+  const file = { ...FILE, byteCount: MAX_FILE_BYTES + 1 };
+  const result = await readTableFile(fileSystem, file, jest.fn());
   expect(result).toEqual({ ok: false, errorCode: 'tooLarge' });
-  expect(fileSystem.readBytes).not.toHaveBeenCalled();
+  expect(copyFile).not.toHaveBeenCalled();
+});
+
+it('refuses an oversized file whose size the picker did not report', async () => {
+  const result = await readContent(new Uint8Array(MAX_FILE_BYTES + 1));
+  expect(result).toEqual({ ok: false, errorCode: 'tooLarge' });
 });
 
 it.each(['latin1', 'utf16le'] as const)('refuses %s text', async (encoding) => {
-  const fileSystem = createFakeFileSystem();
-  await fileSystem.writeBytes(FILE.uri, Buffer.from('Datum;Breite;Länge', encoding));
-  expect(await readTableFile(fileSystem, FILE)).toEqual({ ok: false, errorCode: 'notUtf8' });
+  const result = await readContent(Buffer.from(HEADER, encoding));
+  expect(result).toEqual({ ok: false, errorCode: 'notUtf8' });
+});
+
+it('decodes characters that span chunk boundaries', async () => {
+  const text = HEADER + '♀'.repeat(300_000);
+  expect(await readContent(Buffer.from(text))).toMatchObject({ table: { text } });
+});
+
+it('deletes its copy when the read is cancelled', async () => {
+  const reportProgress = jest.fn().mockRejectedValue(new Error('Cancelled.'));
+  await expect(readContent(Buffer.from(HEADER), reportProgress)).rejects.toThrow('Cancelled.');
+  expect(await fileSystem.listFileNames(fileSystem.cacheDirectory)).toEqual([]);
 });

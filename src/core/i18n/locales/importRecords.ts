@@ -78,6 +78,13 @@ export const importRecords = defineMessages({
       dayFirst: 'Day, then month',
       monthFirst: 'Month, then day',
     },
+    hemisphere: {
+      title: 'East or west?',
+      message:
+        'Line %{line} has the longitude “%{value}”. O means east in German, and west in French and Italian. Which is it in this file?',
+      west: { title: 'West', example: 'As in Brittany, Portugal or the Americas' },
+      east: { title: 'East', example: 'As in Switzerland, Germany or Italy' },
+    },
     preview: {
       title: {
         one: '%{count} new sighting',
@@ -85,6 +92,11 @@ export const importRecords = defineMessages({
       },
       emptyTitle: 'Nothing new to import',
       noMedia: 'Photos and sounds that the file links to are not downloaded.',
+      obscured: {
+        one: 'iNaturalist has obscured %{count} position by up to 30 km. For exact ones, first export again with private_latitude and private_longitude.',
+        other:
+          'iNaturalist has obscured %{count} positions by up to 30 km. For exact ones, first export again with private_latitude and private_longitude.',
+      },
       skipped: {
         one: '%{count} row will be skipped',
         other: '%{count} rows will be skipped',
@@ -103,6 +115,7 @@ export const importRecords = defineMessages({
       unidentified: 'Of these, to identify',
       taxa: 'New entries in your tree',
       unplaced: 'Names under “Unplaced”',
+      skipped: 'Skipped rows',
       duplicates: 'Already in your notebook',
     },
     skipReasons: {
@@ -211,6 +224,13 @@ export const importRecords = defineMessages({
       dayFirst: 'Tag, dann Monat',
       monthFirst: 'Monat, dann Tag',
     },
+    hemisphere: {
+      title: 'Ost oder West?',
+      message:
+        'In Zeile %{line} steht «%{value}». O heisst auf Deutsch Ost, auf Französisch und Italienisch aber West. Was gilt in dieser Datei?',
+      west: { title: 'West', example: 'Etwa Bretagne, Portugal oder Amerika' },
+      east: { title: 'Ost', example: 'Etwa Schweiz, Deutschland oder Italien' },
+    },
     preview: {
       title: {
         one: '%{count} neue Sichtung',
@@ -218,6 +238,11 @@ export const importRecords = defineMessages({
       },
       emptyTitle: 'Nichts Neues zu importieren',
       noMedia: 'In der Datei verlinkte Fotos und Töne werden nicht heruntergeladen.',
+      obscured: {
+        one: 'iNaturalist hat %{count} Position um bis zu 30 km verschleiert. Für genaue Fundorte exportiere zuerst neu, mit private_latitude und private_longitude.',
+        other:
+          'iNaturalist hat %{count} Positionen um bis zu 30 km verschleiert. Für genaue Fundorte exportiere zuerst neu, mit private_latitude und private_longitude.',
+      },
       skipped: {
         one: '%{count} Zeile wird übersprungen',
         other: '%{count} Zeilen werden übersprungen',
@@ -236,6 +261,7 @@ export const importRecords = defineMessages({
       unidentified: 'Davon zu bestimmen',
       taxa: 'Neue Einträge im Baum',
       unplaced: 'Namen unter «Nicht eingeordnet»',
+      skipped: 'Übersprungene Zeilen',
       duplicates: 'Schon im Feldbuch',
     },
     skipReasons: {
@@ -343,6 +369,13 @@ export const importRecords = defineMessages({
       dayFirst: 'Jour, puis mois',
       monthFirst: 'Mois, puis jour',
     },
+    hemisphere: {
+      title: 'Est ou ouest ?',
+      message:
+        'La ligne %{line} porte la longitude « %{value} ». O signifie ouest en français, mais est en allemand. Que signifie-t-il dans ce fichier ?',
+      west: { title: 'Ouest', example: 'Comme en Bretagne, au Portugal ou en Amérique' },
+      east: { title: 'Est', example: 'Comme en Suisse, en Allemagne ou en Italie' },
+    },
     preview: {
       title: {
         one: '%{count} nouveau relevé',
@@ -350,6 +383,11 @@ export const importRecords = defineMessages({
       },
       emptyTitle: 'Rien de nouveau à importer',
       noMedia: 'Les photos et les sons liés dans le fichier ne sont pas téléchargés.',
+      obscured: {
+        one: 'iNaturalist a déplacé %{count} position, jusqu’à 30 km. Pour les lieux exacts, refaites d’abord l’export avec private_latitude et private_longitude.',
+        other:
+          'iNaturalist a déplacé %{count} positions, jusqu’à 30 km. Pour les lieux exacts, refaites d’abord l’export avec private_latitude et private_longitude.',
+      },
       skipped: {
         one: '%{count} ligne sera ignorée',
         other: '%{count} lignes seront ignorées',
@@ -368,6 +406,7 @@ export const importRecords = defineMessages({
       unidentified: 'Dont à identifier',
       taxa: 'Nouvelles entrées dans l’arbre',
       unplaced: 'Noms sous « Non classés »',
+      skipped: 'Lignes ignorées',
       duplicates: 'Déjà dans votre carnet',
     },
     skipReasons: {
@@ -475,6 +514,13 @@ export const importRecords = defineMessages({
       dayFirst: 'Giorno, poi mese',
       monthFirst: 'Mese, poi giorno',
     },
+    hemisphere: {
+      title: 'Est o ovest?',
+      message:
+        'La riga %{line} ha la longitudine «%{value}». O significa ovest in italiano, ma est in tedesco. Che cosa significa in questo file?',
+      west: { title: 'Ovest', example: 'Come in Bretagna, Portogallo o America' },
+      east: { title: 'Est', example: 'Come in Svizzera, Germania o Italia' },
+    },
     preview: {
       title: {
         one: '%{count} nuovo avvistamento',
@@ -482,6 +528,11 @@ export const importRecords = defineMessages({
       },
       emptyTitle: 'Niente di nuovo da importare',
       noMedia: 'Le foto e i suoni collegati nel file non vengono scaricati.',
+      obscured: {
+        one: 'iNaturalist ha spostato %{count} posizione fino a 30 km. Per i luoghi esatti, prima esporta di nuovo con private_latitude e private_longitude.',
+        other:
+          'iNaturalist ha spostato %{count} posizioni fino a 30 km. Per i luoghi esatti, prima esporta di nuovo con private_latitude e private_longitude.',
+      },
       skipped: {
         one: '%{count} riga verrà saltata',
         other: '%{count} righe verranno saltate',
@@ -500,6 +551,7 @@ export const importRecords = defineMessages({
       unidentified: 'Di cui da identificare',
       taxa: 'Nuove voci nell’albero',
       unplaced: 'Nomi sotto «Non classificati»',
+      skipped: 'Righe saltate',
       duplicates: 'Già nel taccuino',
     },
     skipReasons: {

@@ -19,12 +19,13 @@ export function createGpxFormat(unidentifiedName: string): FileFormat {
 }
 
 function formatWaypoint(occurrence: Occurrence, unidentifiedName: string): string {
-  const { lat, lon, individualCount, note, vernacularName } = occurrence;
+  const { lat, lon, accuracyM, precision, individualCount, note, vernacularName } = occurrence;
   const scientificName = occurrence.taxonPath.at(-1)?.name;
   const descriptionLines = [
     scientificName,
     occurrence.observedAt.replace('T', ' '),
     individualCount && `× ${individualCount}`,
+    precision === 'grid' && `± ${accuracyM} m`,
     note,
   ];
   const elements = [

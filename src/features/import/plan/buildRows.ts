@@ -1,15 +1,10 @@
+import { EPOCH_TIMESTAMP } from '@/core/datetime/timestamp';
 import type { Observation } from '@/types/observation';
 import type { Sighting } from '@/types/sighting';
 import type { Taxon } from '@/types/taxon';
 
 import { createCommonNameKey } from './taxonResolver';
 import type { ImportRecord } from '../rows/importRecord';
-
-/**
- * A row from a Dryas export keeps its id but can lack notes or the exact position. This `updatedAt`
- * lets the original win when a backup is restored later.
- */
-const EPOCH_TIMESTAMP = new Date(0).toISOString();
 
 /** Authors contain an abbreviation or a year, which `(Feral Pigeon)` does not. */
 const AUTHORSHIP = /^ \(?[A-ZÀ-Þ](?!.* (?:subsp|ssp|var|f|x|×)\.? [a-zA-Z]).*(?:\.|\d{4})/;
@@ -31,6 +26,7 @@ export function buildObservation(
     commonNames: origin ? record.commonNames : selectCommonNames(record, taxon),
     notesMd: origin?.observationNotes ?? '',
     createdAt: timestamp,
+    // An export can lack notes or the exact position, so a later restore must replace its rows.
     updatedAt: id === origin?.observationId ? EPOCH_TIMESTAMP : timestamp,
   };
 }

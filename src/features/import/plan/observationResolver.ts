@@ -1,9 +1,9 @@
-import { createId } from '@/core/createId';
 import type { ExistingObservation } from '@/db/import/importQueries';
 import type { Observation } from '@/types/observation';
 import type { Taxon } from '@/types/taxon';
 
 import { buildObservation } from './buildRows';
+import { createIdSequence } from './createIdSequence';
 import type { ImportRecord } from '../rows/importRecord';
 
 interface ObservationResolver {
@@ -21,6 +21,7 @@ export function createObservationResolver(
   timestamp: string,
 ): ObservationResolver {
   const createdObservations: Observation[] = [];
+  const createId = createIdSequence();
   const usedIds = new Set(existingObservations.map(({ id }) => id));
   const idsByGroupKey = new Map<string, string>();
   for (const { id, taxonId, hasImportedSightings } of existingObservations) {

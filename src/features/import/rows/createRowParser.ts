@@ -8,15 +8,16 @@ import {
   type RowProblem,
 } from './importRecord';
 import { createIdentificationReader } from './readIdentification';
+import { isPositionObscured } from './readPosition';
 import { readNote, readSighting, type RowContent } from './readSighting';
-import type { DateOrder } from '../table/fields';
+import type { Notation } from '../table/fields';
 import { createFieldReader, type Layout } from '../table/layout';
 import { hasContent, type Row } from '../table/readRows';
 
 /** The parser numbers rows that have the same key, so it must see each row once, in file order. */
 export function createRowParser(
   layout: Layout,
-  dateOrder: DateOrder,
+  notation: Notation,
 ): (row: Row) => ImportRecord | RowProblem {
   const readIdentification = createIdentificationReader(layout);
   const occurrenceCounts = new Map<string, number>();
@@ -28,7 +29,7 @@ export function createRowParser(
 
     const readField = createFieldReader(layout, cells);
     const content = { layout, cells, readField };
-    const sighting = readSighting(content, dateOrder);
+    const sighting = readSighting(content, notation);
     if (isRowProblem(sighting)) return sighting;
 
     const identification = readIdentification(readField);
@@ -39,6 +40,7 @@ export function createRowParser(
     // Spreading both objects would take a third of the parsing time.
     return Object.assign(sighting, identification, {
       line,
+      isObscured: isPositionObscured(readField),
       importKey: occurrenceIndex === 0 ? rowKey : `${occurrenceIndex}:${rowKey}`,
       origin: layout.isDryasExport ? readOrigin(content, occurrenceIndex) : null,
     });

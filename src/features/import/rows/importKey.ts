@@ -3,6 +3,7 @@ import type { SightingInput } from '@/types/sighting';
 
 import type { Identification } from './importRecord';
 import type { Format } from '../table/formats';
+import { isExponential } from '../values/numberText';
 
 const UUID_OR_URI = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}|^(?:https?|urn):/i;
 
@@ -18,7 +19,7 @@ export function createRowKey(
 ): string {
   const prefix = format?.id ?? 'sheet';
   const name = scientificName ?? commonNames[0] ?? '';
-  if (sourceId === '') {
+  if (sourceId === '' || isExponential(sourceId)) {
     const { individualCount, note } = sighting;
     const values = [name, describeEvent(sighting), individualCount, note];
     return `${prefix}:${hashText(foldText(values.join('|')))}`;

@@ -13,6 +13,8 @@ export interface Identification {
 export interface ImportRecord extends SightingInput, Identification {
   line: number;
   importKey: string;
+  /** The source has randomized the position. */
+  isObscured: boolean;
   /** Only a Dryas export has these. */
   origin: RecordOrigin | null;
 }

@@ -4,6 +4,7 @@ import { inferLineage, type LineageEntry } from '@/core/taxonomy/lineage';
 import { type Rank, RANKS } from '@/types/taxon';
 
 import type { Identification } from './importRecord';
+import { readNames } from './readNames';
 import { type Field, LINEAGE_FIELDS } from '../table/fields';
 import type { Layout, ReadField } from '../table/layout';
 import { getGroupLineage } from '../values/groupLineage';
@@ -12,6 +13,7 @@ import { reduceScientificName } from '../values/scientificName';
 const NAME_FIELDS: readonly Field[] = [
   'scientificName',
   'commonName',
+  'genericName',
   'rank',
   'group',
   ...LINEAGE_FIELDS,
@@ -59,9 +61,9 @@ function readExportedNames(readField: ReadField): Identification {
   };
 }
 
-function readForeignNames(readField: ReadField, { format, columnIndexes }: Layout): Identification {
-  const scientificName = normalizeName(readField('scientificName'));
-  const commonName = normalizeName(readField('commonName'));
+function readForeignNames(readField: ReadField, layout: Layout): Identification {
+  const { format, columnIndexes } = layout;
+  const { scientificName, commonName } = readNames(readField, layout);
   const commonNames = commonName && commonName !== scientificName ? [commonName] : [];
 
   if (scientificName) {
@@ -125,11 +127,4 @@ function inferGroupRank({ name, rank }: LineageEntry, ancestors: readonly Lineag
 
 function readRank(readField: ReadField): Rank | undefined {
   return RANKS.find((rank) => rank === readField('rank').toLowerCase());
-}
-
-function normalizeName(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s\0]+/g, ' ')
-    .trim();
 }

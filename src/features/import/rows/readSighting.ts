@@ -3,15 +3,17 @@ import { POSITION_SOURCES, type PositionSource } from '@/types/position';
 import type { SightingInput } from '@/types/sighting';
 
 import { isRowProblem, type RowProblem } from './importRecord';
-import { readPosition } from './readPosition';
+import { isPositionObscured, readPosition } from './readPosition';
 import { readTime } from './readTime';
-import type { DateOrder, Field } from '../table/fields';
-import type { Layout, ReadField } from '../table/layout';
+import type { Field, Notation } from '../table/fields';
+import { getColumnName, type Layout, type ReadField } from '../table/layout';
 import { detectDecimalSeparator, parseCount, parseDistanceM } from '../values/numberText';
 
 /** eBird and ornitho write X for "present, not counted". */
 const PRESENT = /^(?:present|x|×)$/i;
 const ABSENT = /^absent$/i;
+/** iNaturalist moves an obscured position to a random point in its 0.2° cell. */
+const OBSCURED_ACCURACY_M = 30_000;
 
 export interface RowContent {
   layout: Layout;
@@ -19,11 +21,14 @@ export interface RowContent {
   readField: ReadField;
 }
 
-export function readSighting(row: RowContent, dateOrder: DateOrder): SightingInput | RowProblem {
+export function readSighting(row: RowContent, notation: Notation): SightingInput | RowProblem {
   const { layout, readField } = row;
-  const time = readTime(readField, { dateOrder, isMidnightDateOnly: !layout.isDryasExport });
+  const time = readTime(readField, {
+    dateOrder: notation.dateOrder,
+    isMidnightDateOnly: !layout.isDryasExport,
+  });
   if (isRowProblem(time)) return time;
-  const position = readPosition(readField, layout);
+  const position = readPosition(readField, layout, notation);
   if (isRowProblem(position)) return position;
 
   // The coordinates reveal whether 1.500 is 1.5 or 1500. A Dryas export never groups digits.
@@ -37,17 +42,20 @@ export function readSighting(row: RowContent, dateOrder: DateOrder): SightingInp
 
   // An optional value that cannot be stored, such as the count "10-20", is kept as text.
   const noteLines = [readNote(row, 'note')];
-  if (!time.observedAt.includes('T')) noteLines.push(quoteField(row, 'time'));
+  if (!time.observedAt.includes('T')) {
+    noteLines.push(quoteField(row, 'time'), quoteField(row, 'instant'));
+  }
   if (!count && !PRESENT.test(readField('count'))) noteLines.push(quoteField(row, 'count'));
   if (accuracyM === null) noteLines.push(quoteField(row, accuracyField));
 
+  const isObscured = isPositionObscured(readField);
   return {
     observedAt: time.observedAt,
     utcOffsetMinutes: time.utcOffsetMinutes,
     lat: position.lat,
     lon: position.lon,
-    accuracyM: accuracyM || null,
-    source: readPositionSource(readField, accuracyM),
+    accuracyM: isObscured ? Math.max(accuracyM ?? 0, OBSCURED_ACCURACY_M) : accuracyM || null,
+    source: isObscured ? 'manual' : readPositionSource(readField, accuracyM),
     individualCount: count || null,
     note: noteLines.filter(Boolean).join('\n') || null,
   };
@@ -77,8 +85,5 @@ function isAbsence({ layout, readField }: RowContent, count: number | null): boo
 
 function quoteField({ layout, readField }: RowContent, field: Field): string {
   const text = readField(field);
-  const columnIndex = layout.columnIndexes[field]?.[0];
-  return text === '' || columnIndex === undefined
-    ? ''
-    : `${layout.columnNames[columnIndex]}: ${text}`;
+  return text === '' ? '' : `${getColumnName(layout, field)}: ${text}`;
 }

@@ -6,6 +6,7 @@ import type { RowProblem } from './importRecord';
 import type { DateOrder } from '../table/fields';
 import type { ReadField } from '../table/layout';
 import { parseDateText, type WrittenDate } from '../values/dateText';
+import { isExponential } from '../values/numberText';
 import {
   MAX_UTC_OFFSET_MINUTES,
   parseTimeCell,
@@ -13,10 +14,11 @@ import {
   type TimeOfDay,
 } from '../values/timeText';
 
-const EMBEDDED_TIME = /\d{1,2}:\d{2}(?::\d{2})?(?:\s?[ap]m)?/i;
+const EMBEDDED_TIME = /\d{1,2}:\d{2}(?::\d{2})?(?:\s?[ap]\.?\s?m)?/i;
 /** A spreadsheet's day number, which counts from either 1900 or 1904. */
 const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
 const UTC_OFFSET_STEP_MINUTES = 15;
+const RECENT_INTERVAL_MS = 2 * 24 * 60 * 60_000;
 
 interface TimeOptions {
   dateOrder: DateOrder;
@@ -31,7 +33,8 @@ export function readTime(readField: ReadField, options: TimeOptions): SightingTi
   const date = parseDateText(value, options.dateOrder);
   const attachedTime = date?.timeText ? parseTimeText(date.timeText) : null;
   if (!date || (date.timeText && !attachedTime)) {
-    return { reason: SERIAL_DATE.test(value) ? 'serialDate' : 'invalidDate', value };
+    const isNumber = SERIAL_DATE.test(value) || isExponential(value);
+    return { reason: isNumber ? 'serialDate' : 'invalidDate', value };
   }
 
   const hasAttachedTime =
@@ -40,7 +43,12 @@ export function readTime(readField: ReadField, options: TimeOptions): SightingTi
     ? attachedTime
     : (parseTimeCell(readField('time')) ?? recoverLocalTime(readField, date, options.dateOrder));
   const time = createSightingTime(date, timeOfDay);
-  return isFutureTime(time) ? { reason: 'futureDate', value } : time;
+  return isRecentOrLater(date) && isFutureTime(time) ? { reason: 'futureDate', value } : time;
+}
+
+/** An earlier date is past in every time zone, which spares most rows the slower exact check. */
+function isRecentOrLater({ year, month, day }: WrittenDate): boolean {
+  return Date.UTC(year, month - 1, day) > Date.now() - RECENT_INTERVAL_MS;
 }
 
 function joinDateColumns(readField: ReadField): string {

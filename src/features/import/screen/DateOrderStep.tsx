@@ -9,18 +9,21 @@ import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 
 import { StepIntroduction } from './StepIntroduction';
-import type { DateOrder } from '../table/fields';
+import type { DateOrder, Notation } from '../table/fields';
+import type { Ambiguity } from '../table/scanRows';
 import { parseDateText } from '../values/dateText';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 
 interface DateOrderStepProps {
-  line: number;
-  value: string;
-  onSelect: (dateOrder: DateOrder) => void;
+  ambiguity: Ambiguity;
+  onAnswer: (notation: Partial<Notation>) => void;
 }
 
-export function DateOrderStep({ line, value, onSelect }: DateOrderStepProps): ReactNode {
+export function DateOrderStep({
+  ambiguity: { line, value },
+  onAnswer,
+}: DateOrderStepProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
 
@@ -45,7 +48,7 @@ export function DateOrderStep({ line, value, onSelect }: DateOrderStepProps): Re
             title={formatExample(dateOrder)}
             subtitle={t(`importRecords.dateOrder.${dateOrder}`)}
             showChevron
-            onPress={() => onSelect(dateOrder)}
+            onPress={() => onAnswer({ dateOrder })}
           />
         ))}
       </ListGroup>

@@ -9,6 +9,7 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 
 import { ChooseFileStep } from './ChooseFileStep';
 import { DateOrderStep } from './DateOrderStep';
+import { HemisphereStep } from './HemisphereStep';
 import { MappingStep } from './MappingStep';
 import { PreviewStep } from './PreviewStep';
 import { ResultStep } from './ResultStep';
@@ -64,19 +65,18 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
           onContinue={() => flow.previewTask.start(step.source)}
         />
       );
-    case 'dateOrder':
+    case 'question': {
+      const { source, ambiguity } = step;
+      const QuestionStep = ambiguity.code === 'ambiguousDateOrder' ? DateOrderStep : HemisphereStep;
       return (
-        <DateOrderStep
-          line={step.line}
-          value={step.value}
-          onSelect={(dateOrder) =>
-            flow.previewTask.start({
-              ...step.source,
-              mapping: { ...step.source.mapping, dateOrder },
-            })
+        <QuestionStep
+          ambiguity={ambiguity}
+          onAnswer={(notation) =>
+            flow.previewTask.start({ ...source, mapping: { ...source.mapping, ...notation } })
           }
         />
       );
+    }
     case 'preview':
       return (
         <PreviewStep

@@ -31,12 +31,13 @@ export function PreviewSummary({
   const hasFileName = source.fileName.includes('.');
   const figures = (
     [
+      { key: 'skipped', count: skippedRows.length },
+      { key: 'duplicates', count: plan.duplicateCount },
       { key: 'species', count: plan.speciesCount },
       { key: 'observations', count: plan.rows.observations.length },
       { key: 'unidentified', count: plan.unidentifiedCount },
       { key: 'taxa', count: plan.rows.taxa.length },
       { key: 'unplaced', count: plan.unplacedNameCount },
-      { key: 'duplicates', count: plan.duplicateCount },
     ] as const
   ).filter(({ count }) => count > 0);
 
@@ -61,6 +62,9 @@ export function PreviewSummary({
             />
           ))}
         </ListGroup>
+      )}
+      {plan.obscuredCount > 0 && (
+        <Banner message={t('importRecords.preview.obscured', { count: plan.obscuredCount })} />
       )}
       {sightingCount > 0 && (
         <Banner tone="info" icon={ImageOff} message={t('importRecords.preview.noMedia')} />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { type Task, useTask } from '@/components/task/useTask';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { isStorageFullError } from '@/core/isStorageFullError';
 import { useDatabase } from '@/db/hooks/useDatabase';
 import { writeImportRows } from '@/db/import/importWrites';
 import type { PickedFile } from '@/services/documentPicker';
@@ -16,7 +17,7 @@ import {
   previewSource,
   type StepResult,
 } from './importStep';
-import type { ImportPlan } from '../plan/planImport';
+import type { ImportPlan } from '../plan/importPlanner';
 
 export type FileErrorCode = ImportErrorCode | 'unreadable';
 
@@ -50,7 +51,8 @@ export function useImportFlow(): ImportFlow {
       result.ok
         ? setSteps((previousSteps) => [...previousSteps, result.step])
         : rejectFile(result.errorCode),
-    onError: (): void => rejectFile('unreadable'),
+    onError: (error: Error): void =>
+      isStorageFullError(error) ? showSaveError(error) : rejectFile('unreadable'),
   };
   const openTask = useTask(
     (file: PickedFile, reportProgress) => openFile({ database, fileSystem }, file, reportProgress),

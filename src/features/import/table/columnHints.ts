@@ -8,7 +8,7 @@ import type { ColumnMapping, MappableField } from './fields';
 const COLUMN_HINTS: [MappableField, ...RegExp[]][] = [
   [
     'scientificName',
-    /scientifi|wissenschaft|wissname|latein|latin(o|name)?$|^sciname$/,
+    /scientifi|wissenschaft|wissname|latein|latin(o|name)?$|^(sci|lat)name$|^(art|name|nome?)(lat|wiss)$/,
     /^taxon(name)?$/,
   ],
   [
@@ -24,33 +24,38 @@ const COLUMN_HINTS: [MappableField, ...RegExp[]][] = [
   ['day', /^(day|tag|jour|giorno)$/],
   ['month', /^(month|monat|mois|mese)$/],
   ['year', /^(year|jahr|annee|anno)$/],
-  ['time', /^((event|start)?time|(uhr)?zeit|heure|ora|orario)$/],
+  ['time', /^((event|start)?time(seen|observed)?|(uhr)?zeit|heure|ora|orario)$/],
   [
     'north',
     /latitud|^(gps)?lat(wgs84|dd)?$|^(geogr[a-z]*)?breite(ngrad)?$/,
-    /northing|^(lv95|lv03|ch|[ck]oord[a-z]*)?(n|y|nord|north)([ck]oord[a-z]*|lv95|lv03)?$/,
+    /northing|hochwert|^(lv95|lv03|ch|[ck]oord[a-z]*)?(n|y|nord|north)([ck]oord[a-z]*|lv95|lv03)?$/,
   ],
   [
     'east',
     /longitud|^(gps)?(long?|lng)(wgs84|dd)?$|^(geogr[a-z]*)?lae?nge(ngrad)?$/,
-    /easting|^(lv95|lv03|ch|[ck]oord[a-z]*)?(e|x|ost|est|east)([ck]oord[a-z]*|lv95|lv03)?$/,
+    /easting|rechtswert|^(lv95|lv03|ch|[ck]oord[a-z]*)?(e|x|ost|est|east)([ck]oord[a-z]*|lv95|lv03)?$/,
   ],
   ['accuracy', /accuracy|uncertainty|genauigkeit|unscharfe|precision|incertezza/],
   [
     'count',
     /^((individual)?count|quantity|abundance|anzahl|nombre|effectif|quantita|individu(als|en|s|i))$/,
+    /^(n|no|nb|number|nombre|numero)(seen|(of|di?)?individu(als|s|i))$|^(anz|nb)$/,
     /^(number|numero)$/,
   ],
   [
     'note',
     /^(not(es?|a|iz|izen)|(comment|remark|remarque|commentaire)s?|bemerkung(en)?|kommentare?|comment[oi])$/,
-    /^(description|beschreibung|descrizione)$/,
+    /^(fieldnotes|description|beschreibung|descrizione|osservazioni)$/,
   ],
 ];
 
 const POSITION_HINT =
   /^(coordinates?|koordinaten|coordonnees|position|posizione|gps|latlong?|latlng)$/;
 const SPECIES_HINTS = [/^(species(name)?|art(name)?|espece|specie)$/, /^(name|nom|nome)$/];
+/** Matches in "Latitude (WGS84)", but not where it identifies the column: "Länge (mm)", "Art (lat.)". */
+const BRACKETED_REMARK = /[([](?![cm]m\b|lat\.?\)|late?in|wiss|scien|engl|deutsch|fran|ital).*/i;
+
+export const GENUS_COLUMN_NAMES = ['genus', 'Gattung', 'genre', 'genere'];
 
 export interface ColumnHints extends ColumnMapping {
   /** A name column whose header does not say whether the names are scientific. */
@@ -58,10 +63,9 @@ export interface ColumnHints extends ColumnMapping {
 }
 
 export function findColumnHints(columnNames: readonly string[]): ColumnHints {
-  // A unit or a remark in brackets, as in "Latitude (WGS84)", does not identify the column.
   let unusedColumns = columnNames.map((name) => ({
     name,
-    key: createColumnKey(name.replace(/[([].*/, '')),
+    key: createColumnKey(name.replace(BRACKETED_REMARK, '')),
   }));
 
   function takeColumn(patterns: readonly RegExp[]): string | undefined {

@@ -24,6 +24,8 @@ export type Field =
   | MappableField
   | (typeof LINEAGE_FIELDS)[number]
   | 'rank'
+  /** The genus, in a sheet whose species column holds only the epithet. */
+  | 'genericName'
   /** An informal group, such as "Birds". */
   | 'group'
   | 'sourceId'
@@ -35,6 +37,7 @@ export type Field =
   | 'privateNorth'
   | 'privateEast'
   | 'privateAccuracy'
+  | 'isObscured'
   | 'positionSource'
   /** Whether the organism was present or absent. */
   | 'status'
@@ -43,11 +46,19 @@ export type Field =
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-/** Names the column of each field. A field that is left out is not imported. */
-export interface ColumnMapping extends Partial<Record<MappableField, string>> {
+/** How a whole file writes the values that have two possible meanings. */
+export interface Notation {
+  dateOrder: DateOrder;
+  /** O after a longitude is the German "Ost", or the French "ouest" and the Italian "ovest". */
+  letterOHemisphere: 'east' | 'west';
+}
+
+/**
+ * Names the column of each field. A field that is left out is not imported. The notation is needed
+ * only when the file does not determine it.
+ */
+export interface ColumnMapping extends Partial<Record<MappableField, string>>, Partial<Notation> {
   coordinateFormat?: CoordinateFormat;
-  /** Needed only when the dates in the file do not reveal their order. */
-  dateOrder?: DateOrder;
 }
 
 /** Candidate column names. In each row, the first of them with a value supplies the field. */

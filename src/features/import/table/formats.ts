@@ -99,6 +99,7 @@ export const FORMATS: readonly Format[] = [
       privateNorth: ['private_latitude'],
       privateEast: ['private_longitude'],
       privateAccuracy: ['positional_accuracy'],
+      isObscured: ['coordinates_obscured'],
       note: ['description'],
     },
   },

@@ -1,5 +1,6 @@
 import type { CoordinateFormat } from '@/types/settings';
 
+import { GENUS_COLUMN_NAMES } from './columnHints';
 import { findColumnIndex } from './columnNames';
 import type { Table } from './detectTable';
 import {
@@ -71,6 +72,11 @@ export function createFieldReader(
   };
 }
 
+/** Returns '' for a field without a column. */
+export function getColumnName({ columnNames, columnIndexes }: Layout, field: Field): string {
+  return columnNames[columnIndexes[field]?.[0] ?? -1] ?? '';
+}
+
 function listSheetColumns(columnNames: readonly string[], mapping: ColumnMapping): FieldColumns {
   const columns: FieldColumns = {};
   // Without a kingdom beside them, "class" and "order" can as well be an age class or a sort order.
@@ -78,6 +84,7 @@ function listSheetColumns(columnNames: readonly string[], mapping: ColumnMapping
     for (const field of LINEAGE_FIELDS) columns[field] = [field];
   }
   columns.family = ['family', 'Familie', 'famille', 'famiglia'];
+  columns.genericName = GENUS_COLUMN_NAMES;
   for (const field of MAPPABLE_FIELDS) {
     const columnName = mapping[field];
     if (columnName) columns[field] = [columnName];

@@ -1,11 +1,12 @@
 import { parseEasting, parseNorthing } from '@/core/coordinates/parseCoordinate';
 
-import { findColumnHints } from './columnHints';
+import { findColumnHints, GENUS_COLUMN_NAMES } from './columnHints';
+import { findColumnIndex } from './columnNames';
 import { readDataRows, type Table } from './detectTable';
 import type { ColumnMapping } from './fields';
 import { takeRows } from './readRows';
 import { expandExponent } from '../values/numberText';
-import { isLikelyBinomial } from '../values/scientificName';
+import { isLikelyBinomial, splitNamePair, startsWithEpithet } from '../values/scientificName';
 
 const SAMPLED_ROW_COUNT = 200;
 
@@ -24,7 +25,8 @@ export function sampleColumns(table: Table): ColumnSamples {
 
 /** Proposes a mapping from the column names, and from the values where a name is not enough. */
 export function suggestMapping(samples: ColumnSamples): ColumnMapping {
-  const { species, day, month, year, ...hints } = findColumnHints([...samples.keys()]);
+  const columnNames = [...samples.keys()];
+  const { species, day, month, year, ...hints } = findColumnHints(columnNames);
   const mapping: ColumnMapping = hints.date ? hints : { ...hints, day, month, year };
 
   function hasMostly(columnName: string | undefined, isMatch: (value: string) => boolean): boolean {
@@ -34,7 +36,10 @@ export function suggestMapping(samples: ColumnSamples): ColumnMapping {
     );
   }
 
-  if (mapping.commonName || hasMostly(species, isLikelyBinomial)) {
+  const hasEpithets =
+    GENUS_COLUMN_NAMES.some((name) => findColumnIndex(columnNames, name) !== -1) &&
+    hasMostly(species, startsWithEpithet);
+  if (mapping.commonName || hasEpithets || hasMostly(species, containsBinomial)) {
     mapping.scientificName ??= species;
   } else {
     mapping.commonName = species;
@@ -51,4 +56,8 @@ export function suggestMapping(samples: ColumnSamples): ColumnMapping {
       hasMostly(columns.east, (value) => parseEasting(value).ok),
   );
   return { ...mapping, ...swissColumns, coordinateFormat: swissColumns ? 'lv95' : 'wgs84' };
+}
+
+function containsBinomial(text: string): boolean {
+  return isLikelyBinomial(text) || splitNamePair(text) !== null;
 }

@@ -6,7 +6,7 @@ import type { DateOrder } from '../table/fields';
 /** The last group of each date pattern is the text of the time. */
 const TIME = '(?:(?:t|,? )(.+))?$';
 const YEAR = '(\\d{4}|\\d{2})';
-const DAY = '(\\d{1,2})(?:\\.|st|nd|rd|th|er)?';
+const DAY = '(\\d{1,2})(?:\\.|st|nd|rd|th|er|[°º])?';
 const WEEKDAY = '(?:[a-z]+\\.?,? )?';
 
 const YEAR_FIRST = new RegExp(`^(\\d{4})[-/.:](\\d{1,2})[-/.:](\\d{1,2})${TIME}`);
@@ -15,7 +15,7 @@ const YEAR_LAST = new RegExp(
   `^(?!\\d\\d-\\d\\d-\\d\\d(?!\\d))(\\d{1,2})([-/.]) ?(\\d{1,2})\\2 ?${YEAR}${TIME}`,
 );
 const COMPACT = /^(\d{4})(\d{2})(\d{2})(?:[t_ ]?(\d{2})(\d{2})(\d{2})?)?$/;
-const DAY_THEN_MONTH_NAME = new RegExp(`^${WEEKDAY}${DAY}[-/ ]?([a-z]+)\\.?,?[-/ ]${YEAR}${TIME}`);
+const DAY_THEN_MONTH_NAME = new RegExp(`^${WEEKDAY}${DAY}[-/ ]?([a-z]+)[-/., ]+${YEAR}${TIME}`);
 const MONTH_NAME_THEN_DAY = new RegExp(`^${WEEKDAY}([a-z]+)\\.? ${DAY}(?:, ?| )(\\d{4})${TIME}`);
 /** An ISO 8601 interval within one day. Groups: start, date. */
 const SINGLE_DAY_INTERVAL = /^((\d{4}-\d{2}-\d{2})[^/]*)\/(?:\2|\d{2}:)/;
@@ -35,6 +35,8 @@ const MONTH_PATTERNS = [
   /^nov/,
   /^(de[cz]|dic)/,
 ];
+/** Specimen labels write `17.V.2024`. */
+const ROMAN_MONTHS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x', 'xi', 'xii'];
 
 export interface WrittenDate {
   year: number;
@@ -91,6 +93,7 @@ function normalizeDateText(text: string): string {
 
 /** Returns 0 for an unknown name. */
 function findMonth(name = ''): number {
+  if (ROMAN_MONTHS.includes(name)) return ROMAN_MONTHS.indexOf(name) + 1;
   return MONTH_PATTERNS.findIndex((pattern) => pattern.test(name)) + 1;
 }
 
@@ -100,8 +103,14 @@ function createDate(
   day = '',
   timeText = '',
 ): WrittenDate | null {
-  const date = { year: expandYear(year), month: Number(month), day: Number(day), timeText };
-  return isValidDateTime({ ...date, time: null }) ? date : null;
+  const date = {
+    year: expandYear(year),
+    month: Number(month),
+    day: Number(day),
+    time: null,
+    timeText,
+  };
+  return isValidDateTime(date) ? date : null;
 }
 
 /** A two-digit year is the latest such year that is not in the future. */

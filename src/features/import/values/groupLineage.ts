@@ -1,31 +1,32 @@
 import type { LineageEntry } from '@/core/taxonomy/lineage';
 import { foldText } from '@/core/text/foldText';
 
-/** The informal groups of iNaturalist, Observation.org and ornitho: pattern, kingdom, class. */
-const GROUPS: [RegExp, string, string?][] = [
-  [/^(aves|birds|vogel)/, 'Animalia', 'Aves'],
-  [/^(mammal|saugetiere|fledermause)/, 'Animalia', 'Mammalia'],
-  [/^amphibi/, 'Animalia', 'Amphibia'],
+const ANIMALIA: LineageEntry = { name: 'Animalia', rank: 'kingdom' };
+
+/** The informal groups of iNaturalist, Observation.org and ornitho. The first match wins. */
+const GROUPS: [RegExp, ...LineageEntry[]][] = [
+  [/^(animalia|reptiles and|fish|other arthropods|other invertebrates)/, ANIMALIA],
+  [/^(aves|birds|vogel)/, ANIMALIA, { name: 'Aves', rank: 'class' }],
+  [/^(mammal|saugetiere|fledermause)/, ANIMALIA, { name: 'Mammalia', rank: 'class' }],
+  [/^reptil/, ANIMALIA, { name: 'Reptilia', rank: 'class' }],
+  [/^amphibi/, ANIMALIA, { name: 'Amphibia', rank: 'class' }],
+  [/^actinopterygii/, ANIMALIA, { name: 'Actinopterygii', rank: 'class' }],
   [
     /^(insect|butterfl|moths|dragonfl|locusts|bees|flies|beetles|bugs|libellen|tagfalter|nachtfalter|heuschrecken)/,
-    'Animalia',
-    'Insecta',
+    ANIMALIA,
+    { name: 'Insecta', rank: 'class' },
   ],
-  [/^arachnida/, 'Animalia', 'Arachnida'],
-  [
-    /^(animalia|reptil|fish|actinopterygii|mollus|other arthropods|other invertebrates)/,
-    'Animalia',
-  ],
-  [/^(plant|orchideen)/, 'Plantae'],
-  [/^fungi/, 'Fungi'],
+  [/^arachnida/, ANIMALIA, { name: 'Arachnida', rank: 'class' }],
+  [/^mollus/, ANIMALIA, { name: 'Mollusca', rank: 'phylum' }],
+  [/^(plant|orchideen)/, { name: 'Plantae', rank: 'kingdom' }],
+  [/^fungi/, { name: 'Fungi', rank: 'kingdom' }],
+  [/^protozoa/, { name: 'Protozoa', rank: 'kingdom' }],
+  [/^chromista/, { name: 'Chromista', rank: 'kingdom' }],
 ];
 
 /** Returns an empty lineage for an unknown group. */
 export function getGroupLineage(groupName: string): LineageEntry[] {
   const key = foldText(groupName);
-  const [, kingdomName, className] = GROUPS.find(([pattern]) => pattern.test(key)) ?? [];
-  const lineage: LineageEntry[] = [];
-  if (kingdomName) lineage.push({ name: kingdomName, rank: 'kingdom' });
-  if (className) lineage.push({ name: className, rank: 'class' });
+  const [, ...lineage] = GROUPS.find(([pattern]) => pattern.test(key)) ?? [];
   return lineage;
 }

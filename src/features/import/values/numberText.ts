@@ -1,6 +1,7 @@
+import { MAX_INDIVIDUAL_COUNT } from '@/types/sighting';
+
 export type DecimalSeparator = '.' | ',';
 
-const MAX_COUNT = 999_999;
 const DECIMAL = /^\d{1,9}(?:[.,]\d+)?(?:e[+-]?0?\d)?$/i;
 /** The separator can be either a decimal or a thousands separator. */
 const THREE_DIGIT_FRACTION = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -17,7 +18,7 @@ export function detectDecimalSeparator(text: string): DecimalSeparator | null {
 /** Returns null unless `text` is one unambiguous whole number. */
 export function parseCount(text: string, decimalSeparator: DecimalSeparator | null): number | null {
   const count = parseNumber(text, decimalSeparator);
-  return count !== null && Number.isInteger(count) && count <= MAX_COUNT ? count : null;
+  return count !== null && Number.isInteger(count) && count <= MAX_INDIVIDUAL_COUNT ? count : null;
 }
 
 /** Returns null unless `text` is one unambiguous distance. The default unit is the metre. */
@@ -30,9 +31,14 @@ export function parseDistanceM(
   return distance && distance * (match?.[2]?.toLowerCase() === 'km' ? 1000 : 1);
 }
 
+/** A spreadsheet saves a long number as `2.02505E+13`, without its last digits. */
+export function isExponential(text: string): boolean {
+  return EXPONENTIAL.test(text);
+}
+
 /** `2.6E+06` becomes `2600000`. Other text is returned unchanged. */
 export function expandExponent(text: string): string {
-  return EXPONENTIAL.test(text) ? String(Number(text.replace(',', '.'))) : text;
+  return isExponential(text) ? String(Number(text.replace(',', '.'))) : text;
 }
 
 function parseNumber(rawText: string, decimalSeparator: DecimalSeparator | null): number | null {

@@ -1,13 +1,16 @@
 const WORD = /^[a-zë]{2,}$/i;
 /** A stray digit or punctuation mark after the epithet is a typing error. */
 const EPITHET = /^([a-zë][a-zë-]*[a-zë])[\d.,;]*$/i;
-const LATIN_ENDING = /(?:a|ae|i|o|um|us|is|es|as|ns|os|ps|x|or|er|on|ale|are|ense|tre)$/i;
+/** Leaves out -o, which ends few epithets and many Italian names. */
+const LATIN_ENDING = /(?:a|ae|i|um|us|is|es|as|ns|os|ps|x|or|er|on|ale|are|ense|tre)$/i;
 /** As in `PARUS MAJOR` and `Erica Carnea`. */
 const CAPITALIZED_EPITHET = /^[A-Z-]{3,}$|(?:a|ae|ii|[^a]u[ms]|is|pes|ens)$/;
 const HYBRID_SIGN = /^[x×]$/i;
 /** These words replace the epithet, or cast doubt on it. */
 const UNDETERMINED = /^(?:spp?|spec|species|indet|cf|aff|nr|sect|subg|subgen|gen|hybride?)\.?\d*$/i;
 const AUTHOR_PARTICLE = /^(?:de|van|von|du|la|le)$/;
+/** Groups: first name, second name. */
+const NAME_PAIR = /^([^(]+?) (?:\(|[-–] )([^()]+)\)?$/;
 const SUBGENUS = /^(\S+) \([A-Z][a-z]+\)(?= [a-z])/;
 
 /**
@@ -24,7 +27,8 @@ export function reduceScientificName(name: string): string {
   if (!WORD.test(firstWord) || secondWord === '/') return name;
 
   const genus = firstWord.charAt(0).toUpperCase() + firstWord.slice(1).toLowerCase();
-  if (UNDETERMINED.test(secondWord)) return `${genus} sp.`;
+  if (UNDETERMINED.test(secondWord) || secondWord.endsWith('?') || thirdWord === '?')
+    return `${genus} sp.`;
   if (HYBRID_SIGN.test(secondWord)) {
     return /^[a-zë-]+$/.test(thirdWord) ? `${genus} × ${thirdWord}` : name;
   }
@@ -37,8 +41,25 @@ export function reduceScientificName(name: string): string {
 
 /** Tells `Parus major` from `Great tit` well enough to suggest a column mapping. */
 export function isLikelyBinomial(name: string): boolean {
-  const [, epithet = ''] = reduceScientificName(name).split(' ');
-  return epithet === 'sp.' || LATIN_ENDING.test(epithet);
+  const [genus = '', epithet] = reduceScientificName(name).toLowerCase().split(' ');
+  return (
+    epithet !== undefined && (epithet === 'sp.' || epithet === genus || LATIN_ENDING.test(epithet))
+  );
+}
+
+/** True for `alba` and `sp.`, which need a genus in front. */
+export function startsWithEpithet(name: string): boolean {
+  return /^[a-z]/.test(name);
+}
+
+/** Splits `Amsel (Turdus merula)` and `Amsel - Turdus merula`. Returns null for other text. */
+export function splitNamePair(text: string): { commonName: string; scientificName: string } | null {
+  const [, commonName, scientificName] = NAME_PAIR.exec(text) ?? [];
+  if (!commonName || !scientificName || startsWithEpithet(scientificName)) return null;
+  // After a binomial, a second one is a synonym.
+  return isLikelyBinomial(scientificName) && !isLikelyBinomial(commonName)
+    ? { commonName, scientificName }
+    : null;
 }
 
 function readEpithet(word: string, nextWord: string): string | null {

@@ -1,6 +1,9 @@
 /** Groups: hour, minute, second, A or P, zone. */
 const TIME_PATTERN =
-  /^(\d{1,2})(?:[:.h](\d{2})(?::(\d{2})(?:[.,]\d+)?)?|(?= ?(?:[ap]\.?m|h|uhr)))(?: ?(?:([ap])\.?m\.?|h|uhr))? ?(z|utc|gmt|[+-]\d{2}(?::?\d{2})?|[a-z]{2,3}t)?$/;
+  /^(\d{1,2})(?:(?:[:.]| ?(?:h|uhr) ?)(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?|(?= ?(?:[ap]\.?m|h|uhr)))(?: ?(?:([ap])\.? ?m\.?|h|uhr))? ?(z|utc|gmt|[+-]\d{2}(?::?\d{2})?|[a-z]{2,3}t)?$/;
+/** "At" in English, German, French and Italian. */
+const PREPOSITION = /^(?:at|um|[aà]|(?:alle )?ore|alle) /;
+const COMPACT_TIME = /^(\d{2})(\d{2})$/;
 const TIME_RANGE = /^(\d{1,2}:\d{2}) ?[-–/] ?\d{1,2}:\d{2}$/;
 
 export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
@@ -14,7 +17,7 @@ export interface TimeOfDay {
 
 /** Reads `16:05`, `4:05 PM`, `16h05`, `16.05 Uhr` and `16:05:30+02:00`. */
 export function parseTimeText(text: string): TimeOfDay | null {
-  const match = TIME_PATTERN.exec(text.toLowerCase().replace(/\s+/g, ' '));
+  const match = TIME_PATTERN.exec(text.toLowerCase().replace(/\s+/g, ' ').replace(PREPOSITION, ''));
   if (!match) return null;
   const hour = convertTo24Hours(Number(match[1]), match[4]);
   const minute = Number(match[2] ?? 0);
@@ -23,9 +26,11 @@ export function parseTimeText(text: string): TimeOfDay | null {
   return { hour, minute, second, utcOffsetMinutes: parseUtcOffset(match[5]) };
 }
 
-/** In a time column, `10:00-11:00` is a period, which counts as its start, and not a UTC offset. */
+/** Also reads `0730`, and reads `10:00-11:00` as the start of a period, not as a UTC offset. */
 export function parseTimeCell(text: string): TimeOfDay | null {
-  return text === '' ? null : parseTimeText(TIME_RANGE.exec(text)?.[1] ?? text);
+  return text === ''
+    ? null
+    : parseTimeText(TIME_RANGE.exec(text)?.[1] ?? text.replace(COMPACT_TIME, '$1:$2'));
 }
 
 function convertTo24Hours(hour: number, meridiem: string | undefined): number {

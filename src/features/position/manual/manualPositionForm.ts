@@ -9,6 +9,7 @@ import {
 } from '@/core/coordinates/parseCoordinate';
 import { parseSwissPair, parseWgs84Pair, type PositionResult } from '@/core/coordinates/parsePair';
 import { parsePosition } from '@/core/coordinates/parsePosition';
+import { replaceLetterOWithW } from '@/core/coordinates/hemispheres';
 import type { Position } from '@/types/position';
 import type { CoordinateFormat, Language } from '@/types/settings';
 
@@ -124,10 +125,9 @@ export function isPartialInput(format: CoordinateFormat, text: string): boolean 
   return /[-+.,\s]$/.test(text) || (digitCount > 0 && digitCount < minDigitCount);
 }
 
-/** The parser reads O as the German "Ost", but in French and Italian it means west. */
 export function translateHemisphere(text: string, language: Language): string {
   const isRomanceLanguage = language === 'fr' || language === 'it';
-  return isRomanceLanguage ? text.replace(/(^|[^a-z])o(?![a-z])/gi, '$1W') : text;
+  return isRomanceLanguage ? replaceLetterOWithW(text) : text;
 }
 
 function parseFields(values: ManualPositionValues): PositionResult {

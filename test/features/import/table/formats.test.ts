@@ -42,8 +42,56 @@ describe('iNaturalist', () => {
     expect(records).toMatchObject([{ lat: 42.26, lon: -83.07, accuracyM: 12 }]);
   });
 
-  it('gives an obscured position its public accuracy', () => {
+  it('gives a public position its public accuracy', () => {
     expect(parseRow(row).records).toMatchObject([{ lat: 42.1, accuracyM: 27000 }]);
+  });
+
+  it.each(['true', 'WAHR'])('widens the accuracy when coordinates_obscured is %s', (value) => {
+    const cells = { public_positional_accuracy: '', coordinates_obscured: value };
+    expect(parseRow({ ...row, ...cells }).records).toMatchObject([
+      { isObscured: true, accuracyM: 30_000, source: 'manual' },
+    ]);
+  });
+
+  it('does not treat a private position as obscured', () => {
+    const cells = {
+      coordinates_obscured: 'true',
+      private_latitude: '42',
+      private_longitude: '-83',
+    };
+    expect(parseRow({ ...row, ...cells }).records).toMatchObject([
+      { isObscured: false, accuracyM: 12 },
+    ]);
+  });
+
+  it('reads a local time that ends in p.m.', () => {
+    expect(parseRow({ ...row, observed_on_string: '2024/03/31 10:40 p.m.' }).records).toMatchObject(
+      [{ observedAt: '2024-03-31T22:40:00' }],
+    );
+  });
+
+  it('keeps the UTC timestamp in the note when the local time is unknown', () => {
+    expect(parseRow({ ...row, observed_on_string: '' }).records).toMatchObject([
+      { note: 'time_observed_at: 2024-04-01 02:40:00 UTC' },
+    ]);
+  });
+
+  it.each([
+    ['Reptilia', 'Anolis sagrei'],
+    ['Actinopterygii', 'Lepomis cyanellus'],
+    ['Mollusca', 'Conus textile'],
+    ['Protozoa', 'Arcyria denudata'],
+  ])('uses the iconic taxon %s without lineage columns', (group, name) => {
+    expect(listLineageNames({ ...row, iconic_taxon_name: group, scientific_name: name })).toContain(
+      group,
+    );
+  });
+
+  it('tells apart records whose ids a spreadsheet has rounded to the same number', () => {
+    const [fox, tit] = ['Vulpes vulpes', 'Parus major'].map(
+      (name) => parseRow({ ...row, id: '1.82E+08', scientific_name: name }).records[0],
+    );
+    expect(fox?.importKey).not.toBe(tit?.importKey);
   });
 });
 

@@ -38,3 +38,15 @@ it.each([
 ])('finds the axes and the coordinate system of %j', (row, expected) => {
   expect(suggestForRow(row)).toMatchObject(expected);
 });
+
+it('does not take measurements for coordinates', () => {
+  const row = { 'Länge (mm)': '24', 'Breite (mm)': '9', X: '2600000', Y: '1200000' };
+  expect(suggestForRow(row)).toMatchObject({ east: 'X', north: 'Y' });
+});
+
+it('tells name columns apart by the language in brackets', () => {
+  expect(suggestForRow({ 'Art (deutsch)': 'Amsel', 'Art (lat.)': 'Turdus merula' })).toMatchObject({
+    commonName: 'Art (deutsch)',
+    scientificName: 'Art (lat.)',
+  });
+});

@@ -1,4 +1,3 @@
-import type { Steps } from '@/core/progress';
 import type { ExistingObservation } from '@/db/import/importQueries';
 import type { ImportRows } from '@/db/import/importWrites';
 import type { Sighting } from '@/types/sighting';
@@ -9,8 +8,6 @@ import { createIdSequence } from './createIdSequence';
 import { createObservationResolver } from './observationResolver';
 import { createTaxonResolver } from './taxonResolver';
 import type { ImportRecord } from '../rows/importRecord';
-
-const RECORDS_PER_STEP = 200;
 
 /** What the planner needs to know about the notebook. */
 export interface NotebookSnapshot {
@@ -27,15 +24,16 @@ export interface ImportPlan {
   speciesCount: number;
   unplacedNameCount: number;
   unidentifiedCount: number;
+  obscuredCount: number;
 }
 
-/** Decides which rows `records` add to `notebook`, without any I/O. */
-export function* planImport(
-  records: readonly ImportRecord[],
-  notebook: NotebookSnapshot,
-  timestamp: string,
-): Steps<ImportPlan> {
-  const newRecords = records.filter((record) => !isInNotebook(record, notebook));
+interface ImportPlanner {
+  addRecord: (record: ImportRecord) => void;
+  getPlan: () => ImportPlan;
+}
+
+/** Decides which rows the records add to `notebook`. It does no I/O and retains no record. */
+export function createImportPlanner(notebook: NotebookSnapshot, timestamp: string): ImportPlanner {
   const { resolveTaxon, createdTaxa } = createTaxonResolver(notebook.taxa);
   const { resolveObservationId, createdObservations } = createObservationResolver(
     notebook.observations,
@@ -45,8 +43,14 @@ export function* planImport(
   const sightings: Sighting[] = [];
   const species = new Set<Taxon>();
   const unplacedTaxa = new Set<Taxon | null>();
+  let duplicateCount = 0;
+  let obscuredCount = 0;
 
-  for (const record of newRecords) {
+  function addRecord(record: ImportRecord): void {
+    if (isInNotebook(record, notebook)) {
+      duplicateCount++;
+      return;
+    }
     const { taxon, isUnplaced } = resolveTaxon(record);
     const observationId = resolveObservationId(record, taxon);
     const id = record.origin?.sightingId ?? createSightingId();
@@ -54,16 +58,21 @@ export function* planImport(
 
     if (taxon?.rank === 'species') species.add(taxon);
     if (isUnplaced) unplacedTaxa.add(taxon);
-    if (sightings.length % RECORDS_PER_STEP === 0) yield sightings.length / newRecords.length;
+    if (record.isObscured) obscuredCount++;
   }
 
-  return {
-    rows: { taxa: createdTaxa, observations: createdObservations, sightings },
-    duplicateCount: records.length - newRecords.length,
-    speciesCount: species.size,
-    unplacedNameCount: unplacedTaxa.size,
-    unidentifiedCount: createdObservations.filter(({ taxonId }) => taxonId === null).length,
-  };
+  function getPlan(): ImportPlan {
+    return {
+      rows: { taxa: createdTaxa, observations: createdObservations, sightings },
+      duplicateCount,
+      speciesCount: species.size,
+      unplacedNameCount: unplacedTaxa.size,
+      unidentifiedCount: createdObservations.filter(({ taxonId }) => taxonId === null).length,
+      obscuredCount,
+    };
+  }
+
+  return { addRecord, getPlan };
 }
 
 function isInNotebook({ importKey, origin }: ImportRecord, notebook: NotebookSnapshot): boolean {
