@@ -20,13 +20,16 @@ export const batchImport = defineMessages({
       menu: 'More for group %{number}',
       chooseTaxon: 'Choose species',
       remove: 'Leave out of the import',
-      futureTime: 'This time is in the future. Correct it in the draft.',
+      futureTime: 'This time is in the future. Set an earlier one in the menu.',
+      setTime: 'Set date and time',
+      preview: 'Enlarge %{name}',
     },
     source: {
       exif: 'position from photo',
       gps: 'your current position',
       manual: 'position set by hand',
       missing: 'no position in photo',
+      missingInVideo: 'no position in video',
     },
     split: {
       action: 'Split',
@@ -46,7 +49,6 @@ export const batchImport = defineMessages({
       label: 'Set position of group %{number}',
       title: 'Set position',
       hint: 'Without a position, a group is kept as a draft.',
-      previous: 'Same as previous',
       all: 'Set for all',
       others: {
         one: 'Also for %{count} other group without a position',
@@ -93,13 +95,16 @@ export const batchImport = defineMessages({
       menu: 'Mehr zu Gruppe %{number}',
       chooseTaxon: 'Art wählen',
       remove: 'Nicht importieren',
-      futureTime: 'Diese Zeit liegt in der Zukunft. Korrigiere sie im Entwurf.',
+      futureTime: 'Diese Zeit liegt in der Zukunft. Setze im Menü eine frühere.',
+      setTime: 'Datum und Uhrzeit setzen',
+      preview: '%{name} vergrössern',
     },
     source: {
       exif: 'Position aus Foto',
       gps: 'deine aktuelle Position',
       manual: 'Position von Hand',
       missing: 'keine Position im Foto',
+      missingInVideo: 'keine Position im Video',
     },
     split: {
       action: 'Trennen',
@@ -119,7 +124,6 @@ export const batchImport = defineMessages({
       label: 'Position von Gruppe %{number} setzen',
       title: 'Position setzen',
       hint: 'Ohne Position bleibt eine Gruppe ein Entwurf.',
-      previous: 'Wie die vorherige',
       all: 'Für alle setzen',
       others: {
         one: 'Auch für %{count} weitere Gruppe ohne Position',
@@ -166,13 +170,16 @@ export const batchImport = defineMessages({
       menu: 'Plus d’options pour le groupe %{number}',
       chooseTaxon: 'Choisir l’espèce',
       remove: 'Ne pas importer',
-      futureTime: 'Cette heure est dans le futur. Corrigez-la dans le brouillon.',
+      futureTime: 'Cette heure est dans le futur. Corrigez-la dans le menu.',
+      setTime: 'Définir la date et l’heure',
+      preview: 'Agrandir %{name}',
     },
     source: {
       exif: 'position de la photo',
       gps: 'votre position actuelle',
       manual: 'position manuelle',
       missing: 'photo sans position',
+      missingInVideo: 'vidéo sans position',
     },
     split: {
       action: 'Séparer',
@@ -192,7 +199,6 @@ export const batchImport = defineMessages({
       label: 'Définir la position du groupe %{number}',
       title: 'Définir la position',
       hint: 'Sans position, un groupe reste un brouillon.',
-      previous: 'Comme le précédent',
       all: 'Définir pour tous',
       others: {
         one: 'Aussi pour %{count} autre groupe sans position',
@@ -239,13 +245,16 @@ export const batchImport = defineMessages({
       menu: 'Altro per il gruppo %{number}',
       chooseTaxon: 'Scegli la specie',
       remove: 'Non importare',
-      futureTime: 'Quest’ora è nel futuro. Correggila nella bozza.',
+      futureTime: 'Quest’ora è nel futuro. Correggila dal menu.',
+      setTime: 'Imposta data e ora',
+      preview: 'Ingrandisci %{name}',
     },
     source: {
       exif: 'posizione dalla foto',
       gps: 'la tua posizione attuale',
       manual: 'posizione manuale',
       missing: 'foto senza posizione',
+      missingInVideo: 'video senza posizione',
     },
     split: {
       action: 'Dividi',
@@ -265,7 +274,6 @@ export const batchImport = defineMessages({
       label: 'Imposta la posizione del gruppo %{number}',
       title: 'Imposta la posizione',
       hint: 'Senza posizione, un gruppo resta una bozza.',
-      previous: 'Come il precedente',
       all: 'Imposta per tutti',
       others: {
         one: 'Anche per %{count} altro gruppo senza posizione',

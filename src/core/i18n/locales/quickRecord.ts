@@ -2,6 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const quickRecord = defineMessages({
   en: {
+    recorded: 'Saved: %{name}',
     seenAgain: {
       title: 'Seen again',
       record: 'Seen again: %{name}',
@@ -17,7 +18,6 @@ export const quickRecord = defineMessages({
       emptyMessage:
         'Type a name and tap it to save it, now and here. Tap it again to count one more.',
       savedCount: { one: '%{count} species saved', other: '%{count} species saved' },
-      recorded: 'Saved: %{name}',
       count: '%{name} count',
       remove: 'Remove %{name}',
     },
@@ -25,9 +25,13 @@ export const quickRecord = defineMessages({
       set: 'Set a position for this list',
       waiting: 'No precise GPS position yet. Dryas keeps searching.',
       fixed: 'Position for this list',
+      previous: 'Same as previous',
+      pending: '%{name} is saved as soon as the position is precise.',
+      distant: 'You are %{distance} from the position set for this list.',
     },
   },
   de: {
+    recorded: 'Gespeichert: %{name}',
     seenAgain: {
       title: 'Wieder gesehen',
       record: 'Wieder gesehen: %{name}',
@@ -43,7 +47,6 @@ export const quickRecord = defineMessages({
       emptyMessage:
         'Gib einen Namen ein und tippe ihn an, um ihn hier und jetzt zu speichern. Nochmals antippen zählt eins dazu.',
       savedCount: { one: '%{count} Art erfasst', other: '%{count} Arten erfasst' },
-      recorded: 'Gespeichert: %{name}',
       count: 'Anzahl %{name}',
       remove: '%{name} entfernen',
     },
@@ -51,9 +54,13 @@ export const quickRecord = defineMessages({
       set: 'Position für diese Liste setzen',
       waiting: 'Noch keine genaue GPS-Position. Dryas sucht weiter.',
       fixed: 'Position für diese Liste',
+      previous: 'Wie die vorherige',
+      pending: '%{name} wird gespeichert, sobald die Position genau ist.',
+      distant: 'Du bist %{distance} von der Position dieser Liste entfernt.',
     },
   },
   fr: {
+    recorded: 'Enregistré\u00a0: %{name}',
     seenAgain: {
       title: 'Revu',
       record: 'Revu\u00a0: %{name}',
@@ -69,7 +76,6 @@ export const quickRecord = defineMessages({
       emptyMessage:
         'Saisissez un nom et touchez-le pour l’enregistrer, ici et maintenant. Touchez-le à nouveau pour compter un individu de plus.',
       savedCount: { one: '%{count} espèce notée', other: '%{count} espèces notées' },
-      recorded: 'Enregistré\u00a0: %{name}',
       count: 'Nombre pour %{name}',
       remove: 'Retirer %{name}',
     },
@@ -77,9 +83,13 @@ export const quickRecord = defineMessages({
       set: 'Définir la position de cette liste',
       waiting: 'Pas encore de position GPS précise. Dryas continue de chercher.',
       fixed: 'Position de cette liste',
+      previous: 'Comme le précédent',
+      pending: '%{name}\u00a0: le relevé sera enregistré dès que la position sera précise.',
+      distant: 'Vous êtes à %{distance} de la position de cette liste.',
     },
   },
   it: {
+    recorded: 'Salvato: %{name}',
     seenAgain: {
       title: 'Visto di nuovo',
       record: 'Visto di nuovo: %{name}',
@@ -95,7 +105,6 @@ export const quickRecord = defineMessages({
       emptyMessage:
         'Scrivi un nome e toccalo per salvarlo, qui e ora. Toccalo di nuovo per contare un individuo in più.',
       savedCount: { one: '%{count} specie salvata', other: '%{count} specie salvate' },
-      recorded: 'Salvato: %{name}',
       count: 'Numero per %{name}',
       remove: 'Rimuovi %{name}',
     },
@@ -103,6 +112,9 @@ export const quickRecord = defineMessages({
       set: 'Imposta la posizione della lista',
       waiting: 'Ancora nessuna posizione GPS precisa. Dryas continua a cercare.',
       fixed: 'Posizione di questa lista',
+      previous: 'Come il precedente',
+      pending: '%{name}: l’avvistamento sarà salvato appena la posizione è precisa.',
+      distant: 'Sei a %{distance} dalla posizione di questa lista.',
     },
   },
 });

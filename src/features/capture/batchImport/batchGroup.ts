@@ -1,4 +1,5 @@
 import { createId } from '@/core/createId';
+import { isFutureTime } from '@/core/datetime/sightingTime';
 import { createDraft, type Draft } from '@/features/observation/draft/draft';
 import { getSelectionMetadata } from '@/features/observation/media/validateSelection';
 import {
@@ -9,6 +10,7 @@ import {
 import type { PickedMedia } from '@/services/mediaPicker';
 import type { MediaInput } from '@/types/media';
 import type { SightingPosition } from '@/types/position';
+import type { SightingTime } from '@/types/sighting';
 import type { TaxonSummary } from '@/types/taxon';
 
 export interface StoredItem {
@@ -24,18 +26,30 @@ export interface BatchGroup {
   taxon: TaxonSummary | null;
   /** The user's choice, which applies only while no item has a position of its own. */
   assignedPosition: SightingPosition | null;
+  /** The user's choice, which applies only while `hasValidPhotoTime` is false. */
+  assignedTime: SightingTime | null;
 }
 
 export function createGroup(items: StoredItem[]): BatchGroup {
-  return { id: createId(), items, taxon: null, assignedPosition: null };
+  return { id: createId(), items, taxon: null, assignedPosition: null, assignedTime: null };
 }
 
-export function getGroupSighting({ items, assignedPosition }: BatchGroup): SightingFormValue {
-  const metadata = getSelectionMetadata(items.map(({ source }) => source));
-  const sighting = createPhotoSightingForm(metadata, null);
+function getPhotoSighting({ items }: BatchGroup): SightingFormValue {
+  return createPhotoSightingForm(getSelectionMetadata(items.map(({ source }) => source)), null);
+}
+
+export function hasValidPhotoTime(group: BatchGroup): boolean {
+  const sighting = getPhotoSighting(group);
+  return !sighting.isPhotoDateMissing && !isFutureTime(sighting);
+}
+
+export function getGroupSighting(group: BatchGroup): SightingFormValue {
+  const sighting = getPhotoSighting(group);
+  const usesAssignedTime = group.assignedTime !== null && !hasValidPhotoTime(group);
   return {
     ...sighting,
-    position: sighting.position ?? assignedPosition,
+    ...(usesAssignedTime && { ...group.assignedTime, isPhotoDateMissing: false }),
+    position: sighting.position ?? group.assignedPosition,
     // The editor would otherwise apply the device's fix when it opens the draft.
     searchStartedAt: null,
   };

@@ -1,6 +1,9 @@
+import { changeObservedAt } from '@/core/datetime/sightingTime';
 import { MAX_MEDIA_COUNT } from '@/core/media/limits';
 import { createManualPosition } from '@/features/position/positionValue';
+import { convertToSightingInput } from '@/features/sighting/sightingForm';
 import type { SightingPosition } from '@/types/position';
+import type { SightingInput } from '@/types/sighting';
 import type { TaxonSummary } from '@/types/taxon';
 
 import { type BatchGroup, createGroup, getGroupSighting } from './batchGroup';
@@ -16,10 +19,11 @@ export function splitGroup(
 ): BatchGroup[] {
   return groups.flatMap((group) => {
     if (group.id !== groupId) return group;
+    const { assignedPosition, assignedTime } = group;
     const laterParts = itemIndexes
       .map((startIndex, partIndex) => group.items.slice(startIndex, itemIndexes[partIndex + 1]))
       .filter((items) => items.length > 0)
-      .map((items) => ({ ...createGroup(items), assignedPosition: group.assignedPosition }));
+      .map((items) => ({ ...createGroup(items), assignedPosition, assignedTime }));
     return [{ ...group, items: group.items.slice(0, itemIndexes[0]) }, ...laterParts];
   });
 }
@@ -40,6 +44,7 @@ export function joinWithPrevious(groups: BatchGroup[], groupId: string): BatchGr
     items: [...previous.items, ...group.items],
     taxon: previous.taxon ?? group.taxon,
     assignedPosition: previous.assignedPosition ?? group.assignedPosition,
+    assignedTime: previous.assignedTime ?? group.assignedTime,
   };
   return [...groups.slice(0, index - 1), joinedGroup, ...groups.slice(index + 1)];
 }
@@ -52,6 +57,18 @@ export function assignTaxon(
   return groups.map((group) => (group.id === groupId ? { ...group, taxon } : group));
 }
 
+export function assignTime(
+  groups: BatchGroup[],
+  groupId: string,
+  observedAt: string,
+): BatchGroup[] {
+  return groups.map((group) =>
+    group.id === groupId
+      ? { ...group, assignedTime: changeObservedAt(getGroupSighting(group), observedAt) }
+      : group,
+  );
+}
+
 export function assignPosition(
   groups: BatchGroup[],
   groupIds: string[],
@@ -59,21 +76,19 @@ export function assignPosition(
 ): BatchGroup[] {
   return groups.map((group) => {
     if (!groupIds.includes(group.id)) return group;
-    const assignedPosition =
-      choice === 'previous' ? findPreviousPosition(groups, group.id) : choice;
-    return { ...group, assignedPosition };
+    if (choice !== 'previous') return { ...group, assignedPosition: choice };
+    const previous = findPreviousSighting(groups, group.id);
+    // The copy is a manual position, because it was not measured for this group.
+    return { ...group, assignedPosition: previous && createManualPosition(previous) };
   });
 }
 
-/** The result is a manual position, because it was not measured for the group `groupId`. */
-export function findPreviousPosition(
-  groups: BatchGroup[],
-  groupId: string,
-): SightingPosition | null {
+/** The sighting of the closest group before `groupId` that has a position. */
+export function findPreviousSighting(groups: BatchGroup[], groupId: string): SightingInput | null {
   const index = groups.findIndex(({ id }) => id === groupId);
   for (const group of groups.slice(0, index).reverse()) {
-    const { position } = getGroupSighting(group);
-    if (position) return createManualPosition(position);
+    const sighting = convertToSightingInput(getGroupSighting(group));
+    if (sighting) return sighting;
   }
   return null;
 }

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,26 +12,39 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
-import { useHasElapsed } from '../useHasElapsed';
+import { DelayedTouchView, useTapThrottle } from '../doubleTap';
 import { EntryRow } from './EntryRow';
 import type { QuickListState } from './quickListStore';
 
-export const DOUBLE_TAP_INTERVAL_MS = 300;
-
 interface EntryListProps {
   list: QuickListState;
-  header: ReactNode;
+  header: ReactElement;
 }
 
 export function EntryList({ list, header }: EntryListProps): ReactNode {
   const { t } = useTranslation();
   const paddingBottom = useBottomPadding();
-  // This list replaces the search results, so it would receive the second tap of a double tap.
-  const acceptsTouches = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
+  const throttleTap = useTapThrottle();
   const taxonCount = new Set(list.entries.map(({ taxon }) => taxon.id)).size;
 
   return (
-    <View style={[styles.container, !acceptsTouches && styles.inert]}>
+    <DelayedTouchView style={styles.container}>
+      {list.undoStack.length > 0 && (
+        <View style={styles.summary}>
+          <SectionHeader
+            title={t('quickRecord.list.savedCount', { count: taxonCount })}
+            trailing={
+              <Button
+                variant="text"
+                size="small"
+                icon={Undo2}
+                label={t('common.undo')}
+                onPress={() => throttleTap(list.undoLastChange)}
+              />
+            }
+          />
+        </View>
+      )}
       <FlashList
         data={list.entries}
         keyExtractor={(entry) => entry.id}
@@ -40,29 +53,11 @@ export function EntryList({ list, header }: EntryListProps): ReactNode {
             <EntryRow
               entry={item}
               onChangeCount={(count) => list.changeCount(item, count)}
-              onRemove={() => list.removeEntry(item.id)}
+              onRemove={() => throttleTap(() => list.removeEntry(item.id))}
             />
           </ListGroupItem>
         )}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            {list.undoStack.length > 0 && (
-              <SectionHeader
-                title={t('quickRecord.list.savedCount', { count: taxonCount })}
-                trailing={
-                  <Button
-                    variant="text"
-                    size="small"
-                    icon={Undo2}
-                    label={t('common.undo')}
-                    onPress={list.undoLastChange}
-                  />
-                }
-              />
-            )}
-          </View>
-        }
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <View style={styles.emptyState}>
             <DryasMark size={64} />
@@ -78,13 +73,12 @@ export function EntryList({ list, header }: EntryListProps): ReactNode {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />
-    </View>
+    </DelayedTouchView>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  inert: { pointerEvents: 'none' },
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  summary: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   emptyState: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
 });

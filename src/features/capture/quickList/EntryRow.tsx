@@ -6,12 +6,14 @@ import { AppText } from '@/components/AppText';
 import { CountStepper } from '@/components/form/CountStepper';
 import { IconButton } from '@/components/IconButton';
 import { SupportingText } from '@/components/SupportingText';
+import { usePositionFormatter } from '@/core/coordinates/usePositionFormatter';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { spacing } from '@/core/theme/tokens';
+import { isPoorAccuracy } from '@/features/position/positionNotice';
 
-import type { QuickListEntry } from './quickListStore';
+import type { QuickListEntry } from './quickListEntry';
 
 /** With less room than this, the stepper wraps below the name. */
 const MIN_LABEL_WIDTH = 168;
@@ -25,6 +27,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, onChangeCount, onRemove }: EntryRowProps): ReactNode {
   const { t, language } = useTranslation();
   const { formatRecent } = useDateFormatter();
+  const { formatOrigin } = usePositionFormatter();
   const { fontScale } = useWindowDimensions();
   const { text: name, isItalic } = getTaxonDisplayName(entry.taxon, language);
 
@@ -40,6 +43,11 @@ export function EntryRow({ entry, onChangeCount, onRemove }: EntryRowProps): Rea
         <View accessible style={styles.textColumn}>
           <AppText scientific={isItalic}>{name}</AppText>
           <SupportingText>{formatRecent(entry.sighting.observedAt)}</SupportingText>
+          {isPoorAccuracy(entry.sighting.accuracyM) && (
+            <AppText variant="secondary" color="warning">
+              {formatOrigin(entry.sighting)}
+            </AppText>
+          )}
         </View>
       </View>
       <CountStepper

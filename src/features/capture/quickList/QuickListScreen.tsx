@@ -6,51 +6,44 @@ import { SearchField, type SearchFieldHandle } from '@/components/form/SearchFie
 import { FormColumn } from '@/components/layout/FormColumn';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { getSightingTime } from '@/core/datetime/sightingTime';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 import { AccuracyBadge } from '@/features/position/AccuracyBadge';
-import { ManualPositionOverlay } from '@/features/position/manual/ManualPositionOverlay';
-import { isPoorAccuracy } from '@/features/position/positionNotice';
-import { createGpsPosition, createManualPosition } from '@/features/position/positionValue';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 import { MAX_NAME_LENGTH } from '@/features/taxonomy/form/useTaxonForm';
 import type { SightingPosition } from '@/types/position';
 import type { TaxonSummary } from '@/types/taxon';
 
-import { createInstantSighting, getAccuratePosition } from '../instantSighting';
+import { createInstantSighting } from '../instantSighting';
 import { EntryList } from './EntryList';
 import { ListPositionStatus } from './ListPositionStatus';
+import { type PendingEntry, PendingEntrySheet } from './PendingEntrySheet';
 import { QuickListResults } from './QuickListResults';
+import { useListPosition } from './useListPosition';
 import { useQuickList } from './useQuickList';
 
 export function QuickListScreen(): ReactNode {
   const { t } = useTranslation();
   const list = useQuickList();
+  const listPosition = useListPosition();
   const { fix, getFreshFix } = useCurrentPosition();
   const searchFieldRef = useRef<SearchFieldHandle>(null);
   const [searchText, setSearchText] = useState('');
-  // Null while the list follows the GPS.
-  const [listPosition, setListPosition] = useState<SightingPosition | null>(null);
-  // `taxon` is recorded as soon as the user has given a position.
-  const [positionRequest, setPositionRequest] = useState<{ taxon?: TaxonSummary } | null>(null);
+  const [pendingEntry, setPendingEntry] = useState<PendingEntry | null>(null);
   const query = searchText.trim();
 
-  function recordTaxon(taxon: TaxonSummary, position: SightingPosition): void {
-    void list.recordTaxon(taxon, createInstantSighting(position));
+  function recordEntry({ taxon, time }: PendingEntry, position: SightingPosition): void {
+    void list.recordTaxon(taxon, createInstantSighting(position, time));
+    setPendingEntry(null);
     searchFieldRef.current?.clearAndFocus();
   }
 
   function selectTaxon(taxon: TaxonSummary): void {
-    const position = listPosition ?? getAccuratePosition(getFreshFix());
-    if (position) recordTaxon(taxon, position);
-    else setPositionRequest({ taxon });
-  }
-
-  function submitPosition(position: SightingPosition): void {
-    const canFollowGps = position.source === 'gps' && !isPoorAccuracy(position.accuracyM);
-    setListPosition(canFollowGps ? null : position);
-    setPositionRequest(null);
-    if (positionRequest?.taxon) recordTaxon(positionRequest.taxon, position);
+    const entry = { taxon, time: getSightingTime() };
+    const position = listPosition.resolvePosition(getFreshFix());
+    if (position) recordEntry(entry, position);
+    else setPendingEntry(entry);
   }
 
   return (
@@ -60,7 +53,7 @@ export function QuickListScreen(): ReactNode {
         onClose={() => router.back()}
         actions={
           fix &&
-          !listPosition && (
+          !listPosition.manualPosition && (
             <View style={styles.badge}>
               <AccuracyBadge />
             </View>
@@ -79,27 +72,20 @@ export function QuickListScreen(): ReactNode {
           />
         </View>
         {query === '' ? (
-          <EntryList
-            list={list}
-            header={
-              <ListPositionStatus
-                listPosition={listPosition}
-                onEdit={() => setPositionRequest({})}
-              />
-            }
-          />
+          <EntryList list={list} header={<ListPositionStatus listPosition={listPosition} />} />
         ) : (
           <QuickListResults query={query} onSelect={selectTaxon} />
         )}
       </FormColumn>
-      <ManualPositionOverlay
-        visible={positionRequest !== null}
-        initialPosition={listPosition}
-        initialCenter={list.entries[0]?.sighting}
-        onSubmit={(position) => submitPosition(createManualPosition(position))}
-        onSelectFix={(fix) => submitPosition(createGpsPosition(fix))}
-        onClose={() => setPositionRequest(null)}
-      />
+      {pendingEntry && (
+        <PendingEntrySheet
+          entry={pendingEntry}
+          listPosition={listPosition}
+          previousSighting={list.entries[0]?.sighting ?? null}
+          onResolve={(position) => recordEntry(pendingEntry, position)}
+          onClose={() => setPendingEntry(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,36 +1,22 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand';
 
-import { getDistanceM } from '@/core/coordinates/distance';
 import { createId } from '@/core/createId';
-import { getEpochMs } from '@/core/datetime/sightingTime';
 import type { Database } from '@/db/database';
-import {
-  addTaxonSighting,
-  type SightingIds,
-  undoTaxonSighting,
-} from '@/db/observations/taxonSightings';
+import { addTaxonSighting, undoTaxonSighting } from '@/db/observations/taxonSightings';
 import { getSighting } from '@/db/sightings/sightingQueries';
 import { updateSighting } from '@/db/sightings/sightingWrites';
 import type { SightingInput } from '@/types/sighting';
 import type { TaxonSummary } from '@/types/taxon';
 
-/** Beyond either limit, a repeated taxon is a new sighting, with its own time and position. */
-const MAX_REPEAT_DISTANCE_M = 250;
-const MAX_REPEAT_INTERVAL_MS = 60 * 60_000;
+import { applyCount, type EntryContent, isRepeat, type QuickListEntry } from './quickListEntry';
 
-interface EntryContent {
-  /** Unlike `sightingId`, it stays the same when Undo restores a removed entry. */
-  id: string;
-  taxon: TaxonSummary;
-  sighting: SightingInput;
-}
-
-export interface QuickListEntry extends EntryContent, SightingIds {}
+/** Edits of one count within this interval, such as the digits of `120`, are one Undo step. */
+const EDIT_MERGE_INTERVAL_MS = 2000;
 
 interface Change {
-  kind: 'added' | 'counted' | 'removed';
-  /** The entry as it was added, or as it was before it was counted or removed. */
+  kind: 'added' | 'repeated' | 'edited' | 'removed';
+  /** The entry as it was added, or as it was before any other kind of change. */
   entry: EntryContent;
 }
 
@@ -48,6 +34,7 @@ export interface QuickListState {
 
 export function createQuickListStore(database: Database): StoreApi<QuickListState> {
   const mutex = new Mutex();
+  let lastEditTime = 0;
 
   return createStore<QuickListState>((set, get) => {
     function findEntry(entryId: string): QuickListEntry | undefined {
@@ -64,6 +51,16 @@ export function createQuickListStore(database: Database): StoreApi<QuickListStat
 
     function pushChange(kind: Change['kind'], entry: EntryContent): void {
       set({ undoStack: [...get().undoStack, { kind, entry }] });
+    }
+
+    function pushEdit(entry: EntryContent): void {
+      const lastChange = get().undoStack.at(-1);
+      const continuesEdit =
+        lastChange?.kind === 'edited' &&
+        lastChange.entry.id === entry.id &&
+        Date.now() - lastEditTime <= EDIT_MERGE_INTERVAL_MS;
+      if (!continuesEdit) pushChange('edited', entry);
+      lastEditTime = Date.now();
     }
 
     async function insertEntry(content: EntryContent): Promise<void> {
@@ -101,7 +98,7 @@ export function createQuickListStore(database: Database): StoreApi<QuickListStat
           const earlierEntry = get().entries.find((entry) => isRepeat(entry, content));
           if (earlierEntry) {
             await incrementCount(earlierEntry);
-            pushChange('counted', earlierEntry);
+            pushChange('repeated', earlierEntry);
           } else {
             await insertEntry(content);
             pushChange('added', content);
@@ -113,7 +110,7 @@ export function createQuickListStore(database: Database): StoreApi<QuickListStat
         return mutex.runExclusive(async () => {
           try {
             await updateSighting(database, entry.sightingId, { individualCount });
-            pushChange('counted', entry);
+            pushEdit(entry);
           } catch (error) {
             const storedSighting = await getSighting(database, entry.sightingId);
             replaceEntry(applyCount(entry, storedSighting?.individualCount ?? null));
@@ -137,16 +134,4 @@ export function createQuickListStore(database: Database): StoreApi<QuickListStat
         }),
     };
   });
-}
-
-function applyCount(entry: QuickListEntry, individualCount: number | null): QuickListEntry {
-  return { ...entry, sighting: { ...entry.sighting, individualCount } };
-}
-
-function isRepeat(earlier: EntryContent, later: EntryContent): boolean {
-  return (
-    earlier.taxon.id === later.taxon.id &&
-    getDistanceM(earlier.sighting, later.sighting) <= MAX_REPEAT_DISTANCE_M &&
-    getEpochMs(later.sighting) - getEpochMs(earlier.sighting) <= MAX_REPEAT_INTERVAL_MS
-  );
 }

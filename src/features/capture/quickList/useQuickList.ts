@@ -30,7 +30,7 @@ export function useQuickList(): QuickListState {
   function confirmRecord(taxon: TaxonSummary): void {
     const name = getTaxonDisplayName(taxon, language).text;
     haptics.playSuccess();
-    AccessibilityInfo.announceForAccessibility(t('quickRecord.list.recorded', { name }));
+    AccessibilityInfo.announceForAccessibility(t('quickRecord.recorded', { name }));
   }
 
   return {

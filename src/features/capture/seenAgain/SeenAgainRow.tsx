@@ -19,6 +19,7 @@ import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
 import { useTaxonPath } from '@/features/taxonomy/useTaxonPath';
 import { useMediaUri } from '@/services/useMediaUri';
 
+import { DelayedTouchView } from '../doubleTap';
 import { createInstantSighting, getAccuratePosition } from '../instantSighting';
 
 const THUMBNAIL_SIZE = 48;
@@ -39,13 +40,15 @@ export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRow
   const { fix, getFreshFix } = useCurrentPosition();
   const thumbnailUri = useMediaUri(item.coverThumbUri);
   const taxonPath = useTaxonPath(item.taxon?.id ?? null).data ?? [];
+  const name = getObservationName(item);
   const { saveSighting } = useSaveSighting({
     observationId: item.id,
     sightingId: undefined,
+    // The name reveals a tap on the wrong row while Undo is still available.
+    successMessage: t('quickRecord.recorded', { name: name.text }),
     onSaved,
   });
 
-  const name = getObservationName(item);
   const userPosition = getAccuratePosition(fix);
   const subtitle = userPosition
     ? t('quickRecord.seenAgain.distanceAndDate', {
@@ -75,13 +78,16 @@ export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRow
           {subtitle}
         </AppText>
       </View>
-      <IconButton
-        icon={Plus}
-        variant="tonal"
-        size="large"
-        accessibilityLabel={t('quickRecord.seenAgain.record', { name: name.text })}
-        onPress={recordSighting}
-      />
+      {/* This button appears where the one that opens the sheet was. */}
+      <DelayedTouchView>
+        <IconButton
+          icon={Plus}
+          variant="tonal"
+          size="large"
+          accessibilityLabel={t('quickRecord.seenAgain.record', { name: name.text })}
+          onPress={recordSighting}
+        />
+      </DelayedTouchView>
     </View>
   );
 }

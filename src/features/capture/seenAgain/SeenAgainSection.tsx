@@ -27,7 +27,7 @@ export function SeenAgainSection({
   onPositionRequired,
 }: SeenAgainSectionProps): ReactNode {
   const { t } = useTranslation();
-  const { origin, applyLateFix } = useSortOrigin();
+  const { origin, updateOrigin } = useSortOrigin();
   // Runs before the first fix too: its row count gives the sheet its final height.
   const query = useDatabaseQuery(
     ['seenAgain', origin ?? null],
@@ -47,13 +47,13 @@ export function SeenAgainSection({
       <SectionHeader
         title={t(isEmpty ? 'quickRecord.list.title' : 'quickRecord.seenAgain.title')}
         trailing={
-          applyLateFix && !isEmpty ? (
+          updateOrigin && !isEmpty ? (
             <Button
               variant="text"
               size="small"
               icon={LocateFixed}
               label={t('quickRecord.seenAgain.showNearest')}
-              onPress={applyLateFix}
+              onPress={updateOrigin}
             />
           ) : (
             <AccuracyBadge />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getDistanceM } from '@/core/coordinates/distance';
 import { isLocationBlocked } from '@/features/position/tracker/watchLocation';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 import type { Position } from '@/types/position';
@@ -8,12 +9,13 @@ import { getAccuratePosition } from '../instantSighting';
 import { useHasElapsed } from '../useHasElapsed';
 
 export const FIRST_FIX_TIMEOUT_MS = 1000;
+const MAX_ORIGIN_DISTANCE_M = 100;
 
 interface SortOrigin {
   /** Undefined while waiting for the first fix; null when none arrived in time. */
   origin: Position | null | undefined;
-  /** Sorts by a fix that arrived after the timeout. Null without such a fix. */
-  applyLateFix: (() => void) | null;
+  /** Sorts by the current fix. Null without a fix, and while the user is near `origin`. */
+  updateOrigin: (() => void) | null;
 }
 
 /** Once set, `origin` changes only on request, so that no fix reorders rows that are visible. */
@@ -26,5 +28,8 @@ export function useSortOrigin(): SortOrigin {
   if (origin === undefined && (position || hasTimedOut || isLocationBlocked(access))) {
     setOrigin(position);
   }
-  return { origin, applyLateFix: origin === null && position ? () => setOrigin(position) : null };
+  if (origin === undefined || position === null) return { origin, updateOrigin: null };
+
+  const isOutdated = origin === null || getDistanceM(origin, position) > MAX_ORIGIN_DISTANCE_M;
+  return { origin, updateOrigin: isOutdated ? () => setOrigin(position) : null };
 }

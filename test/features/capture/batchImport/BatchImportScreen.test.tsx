@@ -4,7 +4,7 @@ import { pressButton, startCapture } from '@test/support/captureSteps';
 import { countTaps } from '@test/support/countTaps';
 import { readObservations } from '@test/support/draftFixture';
 import { getPositionNorth } from '@test/support/getPositionNorth';
-import { enterPosition } from '@test/support/positionSteps';
+import { enterPosition, pickDateTime } from '@test/support/positionSteps';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 import { pickTaxon } from '@test/support/taxonSteps';
 
@@ -115,6 +115,34 @@ test('Join adds a group to the previous one', async () => {
   expect(observations.map(({ media }) => media.length)).toEqual([1, 2]);
 });
 
+test('a double tap on Join does not join the group that moves up', async () => {
+  await openReview([buildPhoto(0), buildPhoto(10), buildPhoto(20)]);
+
+  await pressButton(app.user, 'Join group 2 with the previous one');
+  await pressButton(app.user, 'Join group 2 with the previous one');
+
+  expect(await saveGroups('Save 2 observations')).toHaveLength(2);
+});
+
+test('a tap on a thumbnail enlarges the photo', async () => {
+  await openReview([{ ...buildPhoto(0), fileName: 'fox.jpg' }, buildPhoto(10)]);
+
+  await pressButton(app.user, 'Enlarge fox.jpg');
+
+  expect(await screen.findByRole('header', { name: 'fox.jpg' })).toBeOnTheScreen();
+});
+
+test('a group without a date takes the one that the user sets', async () => {
+  await openReview([buildPhoto(0), buildPhoto(null)]);
+
+  await pressButton(app.user, 'More for group 2');
+  await pressButton(app.user, 'Set date and time');
+  await pickDateTime(app.user, '2026-06-13T15:30:00');
+
+  const observations = await saveGroups('Save 2 observations');
+  expect(observations[1]?.lastObservedAt).toBe('2026-06-13T15:30:00');
+});
+
 test('a species applies to its own group only', async () => {
   await openReview([buildPhoto(0), buildPhoto(10)]);
 
@@ -187,19 +215,19 @@ describe('while the first of three photos is being read', () => {
     await screen.findByRole('progressbar', { name: 'Reading your photos' });
   });
 
-  async function interruptWith(buttonName: string) {
+  async function interruptImport(buttonName: string) {
     await pressButton(app.user, buttonName);
     await advanceTime(DECODE_DURATION_MS);
   }
 
   test('Cancel stops the import and says what is missing', async () => {
-    await interruptWith('Cancel');
+    await interruptImport('Cancel');
 
     expect(await screen.findByText('2 photos are not imported yet.')).toBeOnTheScreen();
   });
 
   test('a cancelled import can be continued', async () => {
-    await interruptWith('Cancel');
+    await interruptImport('Cancel');
 
     await pressButton(app.user, 'Continue import');
 
@@ -207,7 +235,7 @@ describe('while the first of three photos is being read', () => {
   });
 
   test('closing asks before it drops the remaining photos', async () => {
-    await interruptWith('Close');
+    await interruptImport('Close');
 
     expect(
       await screen.findByText(/2 photos are not imported yet and will be left out/),

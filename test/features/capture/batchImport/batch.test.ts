@@ -7,6 +7,7 @@ import {
 } from '@/features/capture/batchImport/batch';
 import {
   assignPosition,
+  assignTime,
   joinWithPrevious,
   splitGroup,
 } from '@/features/capture/batchImport/groupEdits';
@@ -39,7 +40,7 @@ const THREE_GROUPS = [
 
 async function ignoreProgress() {}
 
-function cancelAt(limit: number) {
+function cancelAtProgress(limit: number) {
   return async (progress: number) => {
     if (progress >= limit) throw new Error('Cancelled.');
   };
@@ -100,14 +101,14 @@ describe('preparing', () => {
   test('a cancellation inside a group leaves only whole groups as drafts', async () => {
     const batch = await createTestBatch(THREE_GROUPS);
 
-    await expect(prepareBatch(batch, cancelAt(4 / 6))).rejects.toThrow('Cancelled.');
+    await expect(prepareBatch(batch, cancelAtProgress(4 / 6))).rejects.toThrow('Cancelled.');
 
     expect(await readStoredState(batch)).toEqual({ ...PREPARED_STATE, drafts: [3] });
   });
 
   test('resumes after a cancellation', async () => {
     const batch = await createTestBatch(THREE_GROUPS);
-    await expect(prepareBatch(batch, cancelAt(4 / 6))).rejects.toThrow('Cancelled.');
+    await expect(prepareBatch(batch, cancelAtProgress(4 / 6))).rejects.toThrow('Cancelled.');
 
     await prepareBatch(batch, ignoreProgress);
 
@@ -161,9 +162,20 @@ describe('editing', () => {
     ]);
   });
 
+  test('the time of a joined photo replaces an assigned time', async () => {
+    const batch = await createPreparedBatch([buildPhoto(0), buildPhoto(null, null)]);
+    await editGroups(batch, (groups) => assignTime(groups, groups[1]!.id, '2026-06-01T12:00:00'));
+
+    await editGroups(batch, (groups) => joinWithPrevious(groups, groups[1]!.id));
+
+    expect(await readDrafts(batch.database)).toMatchObject([
+      { sighting: { observedAt: '2026-06-13T09:00:00' } },
+    ]);
+  });
+
   test('discarding an interrupted import leaves no file', async () => {
     const batch = await createTestBatch(THREE_GROUPS);
-    await expect(prepareBatch(batch, cancelAt(4 / 6))).rejects.toThrow('Cancelled.');
+    await expect(prepareBatch(batch, cancelAtProgress(4 / 6))).rejects.toThrow('Cancelled.');
 
     await discardBatch(batch);
 
@@ -175,7 +187,7 @@ describe('saving', () => {
   test('a cancellation leaves every group a draft', async () => {
     const batch = await createPreparedBatch(THREE_GROUPS);
 
-    await expect(saveBatch(batch, cancelAt(0.5))).rejects.toThrow('Cancelled.');
+    await expect(saveBatch(batch, cancelAtProgress(0.5))).rejects.toThrow('Cancelled.');
 
     expect(await readStoredState(batch)).toEqual(PREPARED_STATE);
   });

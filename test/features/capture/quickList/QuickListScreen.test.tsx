@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { countSightings } from '@/db/sightings/sightingQueries';
 import { listTaxa } from '@/db/taxa/taxonQueries';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/features/capture/quickList/EntryList';
-import { createFakeServices } from '@test/fakes/createFakeServices';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/features/capture/doubleTap';
 import { openCaptureSheet, pressButton } from '@test/support/captureSteps';
 import { countTaps } from '@test/support/countTaps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { readObservations } from '@test/support/draftFixture';
 import { insertObservation } from '@test/support/factories';
 import { getPositionNorth } from '@test/support/getPositionNorth';
-import { enterPosition } from '@test/support/positionSteps';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 import { pickTaxon } from '@test/support/taxonSteps';
 
@@ -19,12 +17,6 @@ async function renderWithFox() {
   await pickTaxon(app.user, 'Vulpes vulpes');
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   return app;
-}
-
-function renderWithoutFix() {
-  const services = createFakeServices();
-  services.location.fix = null;
-  return renderApp({ url: '/quick-list', services });
 }
 
 test('40 species take 43 taps, from the gallery and back', async () => {
@@ -87,6 +79,18 @@ test('a typed count is saved', async () => {
   ]);
 });
 
+test('a double tap on Undo reverts one change', async () => {
+  const { user } = await renderWithFox();
+  await pickTaxon(user, 'Strix aluco');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+
+  await pressButton(user, 'Undo');
+  await pressButton(user, 'Undo');
+  await advanceTime(0);
+
+  expect(screen.getByText('1 species saved')).toBeOnTheScreen();
+});
+
 test('Undo removes the observation that the tap created', async () => {
   const { user } = await renderWithFox();
 
@@ -94,38 +98,4 @@ test('Undo removes the observation that the tap created', async () => {
   await pressButton(user, 'Close');
 
   expect(await screen.findByText('No observations yet')).toBeOnTheScreen();
-});
-
-describe('without a fix', () => {
-  test('a position set by hand applies to the whole list', async () => {
-    const { user, database } = await renderWithoutFix();
-    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
-    await pressButton(user, /^Set a position for this list/);
-    await enterPosition(user, { lat: '46.5', lon: '8' });
-
-    await pickTaxon(user, 'Vulpes vulpes');
-    await pickTaxon(user, 'Strix aluco');
-    await screen.findByText('2 species saved');
-
-    const expected = { sightings: [{ lat: 46.5, lon: 8, source: 'manual' }] };
-    expect(await readObservations(database)).toMatchObject([expected, expected]);
-  });
-
-  test('a tapped species is recorded once the user has given a position', async () => {
-    const { user } = await renderWithoutFix();
-
-    await pickTaxon(user, 'Vulpes vulpes');
-    await enterPosition(user, { lat: '46.5', lon: '8' });
-
-    expect(await screen.findByText('1 species saved')).toBeOnTheScreen();
-  });
-
-  test('a denied permission is explained', async () => {
-    const services = createFakeServices();
-    services.location.permission.status = 'denied';
-
-    await renderApp({ url: '/quick-list', services });
-
-    expect(await screen.findByText('Location is off for Dryas.')).toBeOnTheScreen();
-  });
 });

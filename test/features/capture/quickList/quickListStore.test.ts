@@ -18,6 +18,8 @@ beforeEach(async () => {
   fox = (await getTaxon(database, await findTaxonId(database, 'Vulpes vulpes')))!;
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 function recordFox(overrides: Partial<SightingInput> = {}) {
   const sighting = buildSighting({
     ...getPositionNorth(0),
@@ -76,6 +78,13 @@ describe('recording', () => {
 
     expect(await readCounts()).toEqual([null, null]);
   });
+
+  test('a repeat after midnight is a sighting of the new day', async () => {
+    await recordFox({ observedAt: '2026-05-31T23:55:00' });
+    await recordFox({ observedAt: '2026-06-01T00:05:00' });
+
+    expect(await readCounts()).toEqual([null, null]);
+  });
 });
 
 describe('Undo', () => {
@@ -105,6 +114,36 @@ describe('Undo', () => {
     await store.getState().undoLastChange();
 
     expect(await readCounts()).toEqual([12]);
+  });
+
+  test('reverts all digits of a typed count', async () => {
+    await recordFox({ individualCount: 3 });
+    for (const count of [1, 12, 120]) await store.getState().changeCount(getFirstEntry(), count);
+
+    await store.getState().undoLastChange();
+
+    expect(await readCounts()).toEqual([3]);
+  });
+
+  test('reverts only the later of two counts that are a minute apart', async () => {
+    await recordFox();
+    await store.getState().changeCount(getFirstEntry(), 4);
+    jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 60_000);
+    await store.getState().changeCount(getFirstEntry(), 5);
+
+    await store.getState().undoLastChange();
+
+    expect(await readCounts()).toEqual([4]);
+  });
+
+  test('steps back through several changes to an empty notebook', async () => {
+    await recordFox();
+    await recordFox(getPositionNorth(500));
+    await store.getState().removeEntry(store.getState().entries[1]!.id);
+
+    for (let step = 0; step < 3; step += 1) await store.getState().undoLastChange();
+
+    expect(await readObservations(database)).toEqual([]);
   });
 
   test('restores a removed entry with its count', async () => {

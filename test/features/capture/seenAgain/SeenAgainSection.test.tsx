@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/features/capture/doubleTap';
 import { FIRST_FIX_TIMEOUT_MS } from '@/features/capture/seenAgain/useSortOrigin';
 import { openCaptureSheet, pressButton } from '@test/support/captureSteps';
 import { countTaps } from '@test/support/countTaps';
@@ -30,6 +31,8 @@ beforeEach(async () => {
 async function recordFox() {
   await openCaptureSheet(app.user);
   await advanceTime(FIRST_FIX_TIMEOUT_MS);
+  await screen.findByRole('button', { name: NEARBY_FOX });
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await pressButton(app.user, NEARBY_FOX);
 }
 
@@ -67,6 +70,20 @@ test('a repeat sighting, now and here, takes 2 taps from the gallery', async () 
   ]);
 });
 
+test('the confirmation names the species', async () => {
+  await recordFox();
+
+  expect(await screen.findByText('Saved: Red fox')).toBeOnTheScreen();
+});
+
+test('a double tap on the button that opens the sheet saves nothing', async () => {
+  await openCaptureSheet(app.user);
+
+  await pressButton(app.user, NEARBY_FOX);
+
+  expect(await readFoxSightings()).toHaveLength(1);
+});
+
 test('Undo removes the sighting', async () => {
   await recordFox();
   await advanceTime(2000);
@@ -79,10 +96,11 @@ test('Undo removes the sighting', async () => {
 test('a double tap saves once', async () => {
   await openCaptureSheet(app.user);
   const button = await screen.findByRole('button', { name: NEARBY_FOX });
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
   fireEvent.press(button);
   fireEvent.press(button);
-  await screen.findByText('Sighting saved');
+  await screen.findByText('Saved: Red fox');
 
   expect(await readFoxSightings()).toHaveLength(2);
 });
@@ -114,6 +132,16 @@ test('"Show nearest" sorts by a late first fix', async () => {
   await pressButton(app.user, 'Show nearest');
 
   expect(await listRowLabels()).toEqual([NEARBY_FOX, RECENT_OWL]);
+});
+
+test('"Show nearest" sorts again after the user has moved', async () => {
+  await openCaptureSheet(app.user);
+  await screen.findByRole('button', { name: NEARBY_FOX });
+  await emitFix(5000);
+
+  await pressButton(app.user, 'Show nearest');
+
+  expect(await listRowLabels()).toEqual([RECENT_OWL, NEARBY_FOX]);
 });
 
 test.each([

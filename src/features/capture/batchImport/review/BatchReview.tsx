@@ -9,13 +9,15 @@ import { FormColumn } from '@/components/layout/FormColumn';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
+import { useTapThrottle } from '../../doubleTap';
 import { countItems } from '../batch';
-import { type BatchGroup, isGroupComplete } from '../batchGroup';
+import { type BatchGroup, isGroupComplete, type StoredItem } from '../batchGroup';
 import { EmptyBatch } from '../EmptyBatch';
 import { canJoinGroups, joinWithPrevious, splitGroup } from '../groupEdits';
 import type { BatchImport } from '../useBatchImport';
 import { GroupCard } from './GroupCard';
 import { GroupOverlay, type GroupOverlayKind } from './GroupOverlay';
+import { ItemPreview } from './ItemPreview';
 import { ReviewNotices } from './ReviewNotices';
 
 export function BatchReview({ batchImport }: { batchImport: BatchImport }): ReactNode {
@@ -26,6 +28,8 @@ export function BatchReview({ batchImport }: { batchImport: BatchImport }): Reac
   const [overlay, setOverlay] = useState<{ kind: GroupOverlayKind; group: BatchGroup } | null>(
     null,
   );
+  const [previewItem, setPreviewItem] = useState<StoredItem | null>(null);
+  const throttleTap = useTapThrottle();
   const completeCount = groups.filter(isGroupComplete).length;
   const draftCount = groups.length - completeCount;
 
@@ -40,6 +44,10 @@ export function BatchReview({ batchImport }: { batchImport: BatchImport }): Reac
     else applyEdit((current) => splitGroup(current, group.id, [1]));
   }
 
+  function joinGroup(group: BatchGroup): void {
+    applyEdit((current) => joinWithPrevious(current, group.id));
+  }
+
   function renderGroup(group: BatchGroup, index: number): ReactElement {
     const previous = groups[index - 1];
     return (
@@ -47,8 +55,9 @@ export function BatchReview({ batchImport }: { batchImport: BatchImport }): Reac
         group={group}
         number={index + 1}
         canJoin={previous !== undefined && canJoinGroups(previous, group)}
-        onSplit={() => startSplit(group)}
-        onJoin={() => applyEdit((current) => joinWithPrevious(current, group.id))}
+        onPreview={setPreviewItem}
+        onSplit={() => throttleTap(() => startSplit(group))}
+        onJoin={() => throttleTap(() => joinGroup(group))}
         onOpenOverlay={(kind) => setOverlay({ kind, group })}
       />
     );
@@ -83,6 +92,7 @@ export function BatchReview({ batchImport }: { batchImport: BatchImport }): Reac
           onClose={() => setOverlay(null)}
         />
       )}
+      {previewItem && <ItemPreview item={previewItem} onClose={() => setPreviewItem(null)} />}
     </>
   );
 }

@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { Touchable } from '@/components/Touchable';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
-import { type BatchGroup, getGroupSighting } from '../batchGroup';
+import { type BatchGroup, getGroupSighting, type StoredItem } from '../batchGroup';
 import type { GroupOverlayKind } from './GroupOverlay';
 import { GroupSummary } from './GroupSummary';
 import { ItemThumbnail } from './ItemThumbnail';
@@ -20,6 +21,7 @@ interface GroupCardProps {
   /** Starts at 1. It tells the cards' buttons apart for screen readers. */
   number: number;
   canJoin: boolean;
+  onPreview: (item: StoredItem) => void;
   onSplit: () => void;
   onJoin: () => void;
   onOpenOverlay: (kind: GroupOverlayKind) => void;
@@ -29,6 +31,7 @@ export function GroupCard({
   group,
   number,
   canJoin,
+  onPreview,
   onSplit,
   onJoin,
   onOpenOverlay,
@@ -41,7 +44,13 @@ export function GroupCard({
       <View style={styles.mediaRow}>
         <View style={styles.thumbnails}>
           {group.items.map((item) => (
-            <ItemThumbnail key={item.media.id} item={item} />
+            <Touchable
+              key={item.media.id}
+              accessibilityLabel={t('batchImport.group.preview', { name: item.source.fileName })}
+              onPress={() => onPreview(item)}
+            >
+              <ItemThumbnail item={item} />
+            </Touchable>
           ))}
         </View>
         {canSplit && (

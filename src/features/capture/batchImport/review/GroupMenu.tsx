@@ -1,3 +1,4 @@
+import Calendar from 'lucide-react-native/icons/calendar';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Merge from 'lucide-react-native/icons/merge';
 import Search from 'lucide-react-native/icons/search';
@@ -8,7 +9,7 @@ import { ActionSheet, type SheetAction } from '@/components/overlay/ActionSheet'
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { MAX_MEDIA_COUNT } from '@/core/media/limits';
 
-import { type BatchGroup, getGroupSighting } from '../batchGroup';
+import { type BatchGroup, getGroupSighting, hasValidPhotoTime } from '../batchGroup';
 import { canJoinGroups } from '../groupEdits';
 
 interface GroupMenuProps {
@@ -17,6 +18,7 @@ interface GroupMenuProps {
   onJoin: () => void;
   onChooseTaxon: () => void;
   onSetPosition: () => void;
+  onSetTime: () => void;
   onRemove: () => void;
   onClose: () => void;
 }
@@ -27,6 +29,7 @@ export function GroupMenu({
   onJoin,
   onChooseTaxon,
   onSetPosition,
+  onSetTime,
   onRemove,
   onClose,
 }: GroupMenuProps): ReactNode {
@@ -39,6 +42,9 @@ export function GroupMenu({
   ];
   if (getGroupSighting(group).isPhotoPositionMissing) {
     actions.push({ icon: MapPin, label: t('batchImport.position.title'), onPress: onSetPosition });
+  }
+  if (!hasValidPhotoTime(group)) {
+    actions.push({ icon: Calendar, label: t('batchImport.group.setTime'), onPress: onSetTime });
   }
   if (previous) {
     const canJoin = canJoinGroups(previous, group);

@@ -1,15 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { useTranslation } from '@/core/i18n/I18nProvider';
+import { DateTimeOverlay } from '@/features/sighting/DateTimeOverlay';
 import { TaxonPicker } from '@/features/taxonomy/picker/TaxonPicker';
 
 import type { GroupEdit } from '../batch';
-import type { BatchGroup } from '../batchGroup';
-import { assignPosition, assignTaxon, joinWithPrevious, splitGroup } from '../groupEdits';
+import { type BatchGroup, getGroupSighting } from '../batchGroup';
+import {
+  assignPosition,
+  assignTaxon,
+  assignTime,
+  joinWithPrevious,
+  splitGroup,
+} from '../groupEdits';
 import { GroupMenu } from './GroupMenu';
 import { GroupPositionSheet } from './GroupPositionSheet';
 import { SplitSheet } from './SplitSheet';
 
-export type GroupOverlayKind = 'menu' | 'taxon' | 'position' | 'split';
+export type GroupOverlayKind = 'menu' | 'taxon' | 'position' | 'time' | 'split';
 
 interface GroupOverlayProps {
   kind: GroupOverlayKind;
@@ -28,6 +36,8 @@ export function GroupOverlay({
   onOpenOverlay,
   onClose,
 }: GroupOverlayProps): ReactNode {
+  const { t } = useTranslation();
+
   switch (kind) {
     case 'menu':
       return (
@@ -37,6 +47,7 @@ export function GroupOverlay({
           onJoin={() => onEdit((current) => joinWithPrevious(current, group.id))}
           onChooseTaxon={() => onOpenOverlay('taxon')}
           onSetPosition={() => onOpenOverlay('position')}
+          onSetTime={() => onOpenOverlay('time')}
           onRemove={() => onEdit((current) => current.filter(({ id }) => id !== group.id))}
           onClose={onClose}
         />
@@ -56,6 +67,17 @@ export function GroupOverlay({
           group={group}
           groups={groups}
           onAssign={(ids, choice) => onEdit((current) => assignPosition(current, ids, choice))}
+          onClose={onClose}
+        />
+      );
+    case 'time':
+      return (
+        <DateTimeOverlay
+          visible
+          title={t('sighting.dateTime')}
+          mode="datetime"
+          value={getGroupSighting(group).observedAt}
+          onSelect={(observedAt) => onEdit((current) => assignTime(current, group.id, observedAt))}
           onClose={onClose}
         />
       );

@@ -1,21 +1,15 @@
-import Copy from 'lucide-react-native/icons/copy';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapIcon from 'lucide-react-native/icons/map';
 import { type ReactNode, useState } from 'react';
 
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { ListGroup } from '@/components/ListGroup';
-import { ListRow } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { AccuracyBadge } from '@/features/position/AccuracyBadge';
 import { ManualPositionOverlay } from '@/features/position/manual/ManualPositionOverlay';
 import { createGpsPosition, createManualPosition } from '@/features/position/positionValue';
-import { isLocationBlocked } from '@/features/position/tracker/watchLocation';
-import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 
+import { PositionChoices } from '../../PositionChoices';
 import { type BatchGroup, getGroupSighting } from '../batchGroup';
-import { findPreviousPosition, type PositionChoice } from '../groupEdits';
+import { findPreviousSighting, type PositionChoice } from '../groupEdits';
 
 interface GroupPositionSheetProps {
   group: BatchGroup;
@@ -31,10 +25,9 @@ export function GroupPositionSheet({
   onClose,
 }: GroupPositionSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { access, fix } = useCurrentPosition();
   const [appliesToAll, setAppliesToAll] = useState(false);
   const [isMapVisible, setIsMapVisible] = useState(false);
-  const previousPosition = findPreviousPosition(groups, group.id);
+  const previousSighting = findPreviousSighting(groups, group.id);
   const otherIdsWithoutPosition = groups
     .filter((other) => other.id !== group.id && getGroupSighting(other).position === null)
     .map(({ id }) => id);
@@ -64,38 +57,17 @@ export function GroupPositionSheet({
             />
           </ListGroup>
         )}
-        <ListGroup>
-          {previousPosition && (
-            <ListRow
-              icon={Copy}
-              title={t('batchImport.position.previous')}
-              onPress={() => submitChoice('previous')}
-            />
-          )}
-          <ListRow
-            icon={LocateFixed}
-            title={t('position.useCurrent')}
-            subtitle={
-              fix
-                ? undefined
-                : t(`position.badge.${isLocationBlocked(access) ? 'unavailable' : 'searching'}`)
-            }
-            accessory={fix && <AccuracyBadge />}
-            disabled={fix === null}
-            onPress={() => fix && submitChoice(createGpsPosition(fix))}
-          />
-          <ListRow
-            icon={MapIcon}
-            title={t('sighting.wereYouHere.map')}
-            showChevron
-            onPress={() => setIsMapVisible(true)}
-          />
-        </ListGroup>
+        <PositionChoices
+          previousSighting={previousSighting}
+          onSelectPrevious={() => submitChoice('previous')}
+          onSelectFix={(fix) => submitChoice(createGpsPosition(fix))}
+          onOpenMap={() => setIsMapVisible(true)}
+        />
       </BottomSheet>
       <ManualPositionOverlay
         visible={isMapVisible}
         initialPosition={group.assignedPosition}
-        initialCenter={previousPosition}
+        initialCenter={previousSighting}
         onSubmit={(position) => submitChoice(createManualPosition(position))}
         onClose={() => setIsMapVisible(false)}
       />

@@ -8,6 +8,7 @@ import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { sizes } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
 import { type BatchGroup, getGroupSighting } from '../batchGroup';
 
@@ -20,9 +21,14 @@ interface GroupSummaryProps {
 export function GroupSummary({ group, onPress }: GroupSummaryProps): ReactNode {
   const { t, language } = useTranslation();
   const { formatShortDateTime } = useDateFormatter();
+  const { isNarrow } = useBreakpoint();
   const sighting = getGroupSighting(group);
   const name = group.taxon && getTaxonDisplayName(group.taxon, language);
-  const sourceText = t(`batchImport.source.${sighting.position?.source ?? 'missing'}`);
+  const isVideo = group.items.every(({ media }) => media.kind === 'video');
+  const missingSource = isVideo ? 'missingInVideo' : 'missing';
+  const sourceText = t(`batchImport.source.${sighting.position?.source ?? missingSource}`);
+  // Beside the Set button, or in a narrow window, one line would wrap inside `sourceText`.
+  const separator = sighting.position && !isNarrow ? ' · ' : '\n';
 
   return (
     <Touchable onPress={() => onPress()} style={styles.summary}>
@@ -34,11 +40,11 @@ export function GroupSummary({ group, onPress }: GroupSummaryProps): ReactNode {
         </AppText>
       )}
       <AppText variant="secondary" color={sighting.position ? 'onSurfaceVariant' : 'warning'}>
-        {`${formatShortDateTime(sighting.observedAt)} · ${sourceText}`}
+        {[formatShortDateTime(sighting.observedAt), sourceText].join(separator)}
       </AppText>
       {sighting.isPhotoDateMissing && (
         <AppText variant="secondary" color="warning">
-          {t('sighting.noPhotoDate')}
+          {t(isVideo ? 'sighting.noVideoDate' : 'sighting.noPhotoDate')}
         </AppText>
       )}
       {isFutureTime(sighting) && (
