@@ -7,6 +7,8 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import { PickerMap } from '@/features/map/PickerMap';
 import type { LocationFix, Position } from '@/types/position';
 
@@ -35,6 +37,7 @@ export function ManualPositionBody({
   onSelectFix,
 }: ManualPositionBodyProps): ReactNode {
   const { t } = useTranslation();
+  const { isTablet } = useBreakpoint();
   const scrollViewRef = useRef<ScrollView>(null);
   const [isLocateRequested, setIsLocateRequested] = useState(false);
   const { access, fix } = useCurrentPosition(isLocateRequested);
@@ -48,7 +51,7 @@ export function ManualPositionBody({
   return (
     <ScrollBody ref={scrollViewRef} onLayout={revealFields}>
       {isLocationBlocked(access) && <PositionBanner notice={access} />}
-      <Card style={styles.map}>
+      <Card style={[styles.map, !isTablet && !isLocationBlocked(access) && styles.fullWidthMap]}>
         <PickerMap
           position={readPosition(values)}
           onChange={(position) => onChange(createManualValues(position, values.format))}
@@ -82,6 +85,7 @@ export function ManualPositionBody({
 }
 
 const styles = StyleSheet.create({
-  map: { flexGrow: 1, minHeight: 260 },
+  map: { flexGrow: 1, minHeight: 200 },
+  fullWidthMap: { minHeight: 240, marginHorizontal: -spacing.lg, borderWidth: 0, borderRadius: 0 },
   link: { alignSelf: 'flex-start' },
 });

@@ -1,6 +1,7 @@
 import type { CoordinateError } from '@/core/coordinates/coordinateError';
 import { getDistanceM } from '@/core/coordinates/distance';
 import { formatPosition } from '@/core/coordinates/formatPosition';
+import { replaceLetterOWithW } from '@/core/coordinates/hemispheres';
 import {
   parseEasting,
   parseLatitude,
@@ -9,7 +10,6 @@ import {
 } from '@/core/coordinates/parseCoordinate';
 import { parseSwissPair, parseWgs84Pair, type PositionResult } from '@/core/coordinates/parsePair';
 import { parsePosition } from '@/core/coordinates/parsePosition';
-import { replaceLetterOWithW } from '@/core/coordinates/hemispheres';
 import type { Position } from '@/types/position';
 import type { CoordinateFormat, Language } from '@/types/settings';
 
