@@ -92,6 +92,12 @@ describe('taxa', () => {
     );
   });
 
+  it('does not add a name with a kingdom to an unplaced genus', async () => {
+    await importLines(database, createSheet(['Morus bassanus']));
+    const lines = createSheet(['Morus rubra;Plantae'], 'Scientific name;Kingdom');
+    expect(await getImportedPath(lines)).toMatch(/^Plantae/);
+  });
+
   it('does not choose between a bird genus and a plant genus of the same name', async () => {
     expect(await getImportedPath(createSheet(['Prunella rubida']))).toMatch(/^Unplaced/);
   });

@@ -1,6 +1,6 @@
 import { groupByKey } from '@/core/collections/groupByKey';
 import { resolveLineage } from '@/core/taxonomy/resolveLineage';
-import { createTaxonIndex } from '@/core/taxonomy/taxonIndex';
+import { createTaxonIndex, type TaxonIndex } from '@/core/taxonomy/taxonIndex';
 import { HYPHENS, transliterateText } from '@/core/text/foldText';
 import type { LocalizedNames, Taxon } from '@/types/taxon';
 
@@ -32,20 +32,32 @@ export function createTaxonResolver(taxa: readonly Taxon[]): TaxonResolver {
   // Rows with the same names share one `lineage` array.
   const placements = new Map<Identification['lineage'], Placement>();
 
+  function isUnplaced(taxon: Taxon): boolean {
+    return index.getPath(taxon.id).some(isUnplacedRoot);
+  }
+
+  // A new name with a kingdom must not join a genus that an earlier import left under Unplaced.
+  const placedIndex: TaxonIndex = {
+    ...index,
+    findByName: (name) => index.findByName(name).filter((taxon) => !isUnplaced(taxon)),
+  };
+
   function findOrCreateTaxon({
     scientificName,
     commonNames,
     lineage,
   }: Identification): Taxon | null {
-    const taxonName = lineage.at(-1)?.name ?? '';
+    const isNewName = index.findByName(lineage.at(-1)?.name ?? '').length === 0;
+    const hasKingdom = lineage[0]?.rank === 'kingdom';
     // A column of scientific names often holds a few common names too.
-    if (scientificName === null || index.findByName(taxonName).length === 0) {
+    if (scientificName === null || isNewName) {
       const namedTaxon = findByCommonName(scientificName ?? commonNames[0] ?? '');
-      if (namedTaxon && lineage[0]?.rank !== 'kingdom') return namedTaxon;
+      if (namedTaxon && !hasKingdom) return namedTaxon;
     }
     if (lineage.length === 0) return null;
 
-    const resolved = resolveLineage(index, lineage, UNPLACED_ROOT_NAME);
+    const searchedIndex = isNewName && hasKingdom ? placedIndex : index;
+    const resolved = resolveLineage(searchedIndex, lineage, UNPLACED_ROOT_NAME);
     for (const taxon of resolved.createdTaxa) {
       createdTaxa.push(
         isUnplacedRoot(taxon) ? { ...taxon, commonNames: UNPLACED_COMMON_NAMES } : taxon,
@@ -58,7 +70,7 @@ export function createTaxonResolver(taxa: readonly Taxon[]): TaxonResolver {
     let placement = placements.get(identification.lineage);
     if (!placement) {
       const taxon = findOrCreateTaxon(identification);
-      placement = { taxon, isUnplaced: index.getPath(taxon?.id ?? null).some(isUnplacedRoot) };
+      placement = { taxon, isUnplaced: taxon !== null && isUnplaced(taxon) };
       placements.set(identification.lineage, placement);
     }
     return placement;

@@ -51,6 +51,9 @@ export function PreviewSummary({
         }
         message={hasFileName ? `${formatName} · ${source.fileName}` : formatName}
       />
+      {plan.obscuredCount > 0 && (
+        <Banner message={t('importRecords.preview.obscured', { count: plan.obscuredCount })} />
+      )}
       {figures.length > 0 && (
         <ListGroup>
           {figures.map(({ key, count }) => (
@@ -62,9 +65,6 @@ export function PreviewSummary({
             />
           ))}
         </ListGroup>
-      )}
-      {plan.obscuredCount > 0 && (
-        <Banner message={t('importRecords.preview.obscured', { count: plan.obscuredCount })} />
       )}
       {sightingCount > 0 && (
         <Banner tone="info" icon={ImageOff} message={t('importRecords.preview.noMedia')} />
