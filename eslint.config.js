@@ -27,6 +27,13 @@ const FEATURE_ORDER = [
 
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 
+const RESTRICTED_GLOBALS = ['Buffer', 'window', 'document', '__DEV__'];
+
+/** The only modules that may make a request: the tile source and the species look-up. */
+const NETWORK_MODULES = ['src/services/httpTileSource.ts', 'src/services/device/speciesLookup.ts'];
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const NETWORK_MESSAGE = 'Only the tile source and the species look-up may use the network.';
+
 function allowImports(importer, dependency) {
   return { from: { element: importer }, allow: { to: { element: dependency } } };
 }
@@ -140,7 +147,7 @@ module.exports = defineConfig([
           message: "React Native's AbortSignal does not implement this method.",
         },
       ],
-      'no-restricted-globals': ['error', 'Buffer', 'window', 'document', '__DEV__'],
+      'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS],
       'no-restricted-syntax': [
         'error',
         {
@@ -148,7 +155,43 @@ module.exports = defineConfig([
             'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|flatMap|forEach|reduce|some|every|find|take|drop|toArray)$/]',
           message: `Iterator helpers: ${HERMES_MESSAGE}`,
         },
+        {
+          // The transfer methods of expo-file-system's File.
+          selector:
+            'MemberExpression[property.name=/^(downloadFileAsync|upload|create(Down|Up)loadTask)$/]',
+          message: NETWORK_MESSAGE,
+        },
         { selector: 'Literal[value="web"]', message: 'Browser code belongs in dev/.' },
+      ],
+    },
+  },
+  {
+    files: ['index.tsx', '{app,src}/**/*.{ts,tsx}'],
+    ignores: NETWORK_MODULES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        {
+          globals: [
+            ...RESTRICTED_GLOBALS,
+            ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
+          ],
+          checkGlobalObject: true,
+          globalObjects: ['global'],
+        },
+      ],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['axios', 'expo/fetch'], message: NETWORK_MESSAGE },
+            {
+              group: ['expo-file-system'],
+              importNamePattern: '[Dd]ownload|[Uu]pload',
+              message: NETWORK_MESSAGE,
+            },
+          ],
+        },
       ],
     },
   },

@@ -18,8 +18,14 @@ export interface PreviewServer {
   stopServer: () => void;
 }
 
-/** Serves the output of `npm run build:preview` on a free loopback port. */
+/**
+ * Serves the output of `npm run build:preview` on a free loopback port. When PREVIEW_URL is set,
+ * returns that running preview instead.
+ */
 export async function startPreviewServer(): Promise<PreviewServer> {
+  if (process.env.PREVIEW_URL) {
+    return { url: new URL(process.env.PREVIEW_URL).origin, stopServer: () => undefined };
+  }
   if (!existsSync(INDEX_PATH))
     throw new Error(`${INDEX_PATH} is missing. Run "npm run build:preview".`);
 
@@ -35,6 +41,8 @@ export async function startPreviewServer(): Promise<PreviewServer> {
       'Content-Type',
       CONTENT_TYPES[path.extname(filePath)] ?? 'application/octet-stream',
     );
+    // Lets Chromium reuse the bundle and its compiled code between page loads.
+    response.setHeader('Cache-Control', 'max-age=3600');
     createReadStream(filePath).pipe(response);
   });
   await new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve));
