@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { MAX_INDIVIDUAL_COUNT } from '@/types/sighting';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { fontFamilies } from '@/core/theme/typography';
+import { MAX_INDIVIDUAL_COUNT } from '@/types/sighting';
 
 import { IconButton } from '../IconButton';
 import { AppTextInput } from './AppTextInput';
