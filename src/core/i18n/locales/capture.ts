@@ -40,7 +40,7 @@ export const capture = defineMessages({
       saved: 'Saved: %{name}',
       savedUnidentified: 'Saved under “To identify”',
       savedImprecise: '%{message}. The position may be off by more than 100 m.',
-      keptWithoutPosition: 'No position for this shot, so it is kept as a draft in the gallery.',
+      keptWithoutPosition: 'No position for this shot yet, so it is kept as a draft for now.',
       shotFailed: 'That shot did not work. Please try again.',
       libraryFailed:
         'The shot is safe in Dryas, but was not copied to your photo library. Check photo access in the system settings.',
@@ -103,7 +103,7 @@ export const capture = defineMessages({
       savedUnidentified: 'Unter «Zu bestimmen» gespeichert',
       savedImprecise: '%{message}. Die Position kann mehr als 100 m abweichen.',
       keptWithoutPosition:
-        'Keine Position für diese Aufnahme. Sie bleibt als Entwurf in der Galerie.',
+        'Noch keine Position für diese Aufnahme. Sie bleibt vorerst ein Entwurf.',
       shotFailed: 'Die Aufnahme hat nicht geklappt. Bitte versuche es erneut.',
       libraryFailed:
         'Die Aufnahme ist in Dryas gespeichert, aber nicht in deiner Mediathek. Prüfe den Fotozugriff in den Systemeinstellungen.',
@@ -166,7 +166,7 @@ export const capture = defineMessages({
       savedUnidentified: 'Enregistré sous « À identifier »',
       savedImprecise: '%{message}. L’écart de position peut dépasser 100 m.',
       keptWithoutPosition:
-        'Pas de position pour cette prise de vue : elle reste en brouillon dans la galerie.',
+        'Pas encore de position pour cette prise de vue : elle reste en brouillon pour l’instant.',
       shotFailed: 'La prise de vue a échoué. Veuillez réessayer.',
       libraryFailed:
         'La prise de vue est dans Dryas, mais pas dans votre photothèque. Vérifiez l’accès aux photos dans les réglages.',
@@ -228,7 +228,7 @@ export const capture = defineMessages({
       saved: 'Salvato: %{name}',
       savedUnidentified: 'Salvato in «Da identificare»',
       savedImprecise: '%{message}. Lo scarto della posizione può superare i 100 m.',
-      keptWithoutPosition: 'Nessuna posizione per questo scatto: resta come bozza nella galleria.',
+      keptWithoutPosition: 'Ancora nessuna posizione per questo scatto: per ora resta una bozza.',
       shotFailed: 'Lo scatto non è riuscito. Riprova.',
       libraryFailed:
         'Lo scatto è salvato in Dryas, ma non nella libreria foto. Controlla l’accesso alle foto nelle impostazioni di sistema.',

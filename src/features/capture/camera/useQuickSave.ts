@@ -8,12 +8,8 @@ import type { DraftSession } from '@/features/observation/draft/draftSession';
 import { undoSaveDraft } from '@/features/observation/draft/saveDraft';
 import { isPoorAccuracy } from '@/features/position/positionNotice';
 import { useToast } from '@/stores/toastStore';
-import type { TaxonSummary } from '@/types/taxon';
 
-interface QuickSaveRequest {
-  session: DraftSession;
-  taxon: TaxonSummary | null;
-}
+import { type QuickSaveRequest, useDeferredSave } from './useDeferredSave';
 
 interface SavedDraft {
   draft: Draft;
@@ -62,11 +58,14 @@ export function useQuickSave(
       onError: handleError,
     },
   );
+  const deferSave = useDeferredSave(saveDraft);
   const { mutate: keepDraft } = useDatabaseMutation(
     (_database, { session }: QuickSaveRequest) => session.keepDraft(),
     {
-      onSuccess: () =>
-        showToast({ message: t('capture.camera.keptWithoutPosition'), tone: 'info' }),
+      onSuccess: (_result, request) => {
+        deferSave(request);
+        showToast({ message: t('capture.camera.keptWithoutPosition'), tone: 'info' });
+      },
       onError: handleError,
     },
   );

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { pressButton, startCapture, takePhoto } from '@test/support/captureSteps';
 import { countTaps } from '@test/support/countTaps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { readObservations } from '@test/support/draftFixture';
 import { insertObservation } from '@test/support/factories';
-import { renderApp } from '@test/support/renderApp';
+import { advanceTime, renderApp } from '@test/support/renderApp';
 
 const FOX_WITH_PHOTO = { taxon: { name: 'Vulpes vulpes' }, media: [{ kind: 'photo' }] };
 const EARLIER_FOX = { media: [] };
@@ -87,3 +87,21 @@ test('with a fix worse than 100 m, a chip saves with a warning', async () => {
     await screen.findByText('Saved: Red fox. The position may be off by more than 100 m.'),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  [5, [FOX_WITH_PHOTO, EARLIER_FOX]],
+  [11 * 60, [EARLIER_FOX]],
+])(
+  'a first fix %i s after the chip leads to the observations %j',
+  async (delaySeconds, expected) => {
+    app.services.location.fix = null;
+    await photographFirstFox();
+    await screen.findByText(/^No position for this shot/);
+
+    jest.setSystemTime(Date.now() + delaySeconds * 1000);
+    await act(async () => app.services.location.emitFix({ lat: 46.5, lon: 8.1, accuracyM: 8 }));
+    await advanceTime(1000);
+
+    expect(await readObservations(app.database)).toMatchObject(expected);
+  },
+);
