@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 
-import { getTimestamp } from '@/core/datetime/timestamp';
 import { MAX_MEDIA_COUNT } from '@/core/media/limits';
 import type { ObservationDetail } from '@/types/observation';
 
 import type { Database } from '../database';
 import { getDraftRow } from '../drafts/draftRows';
+import { getNextUpdatedAt } from '../nextUpdatedAt';
 import { sightings } from '../schema';
 import { mergeContent } from './mergeContent';
 import { getObservation } from './observationQueries';
@@ -52,7 +52,7 @@ export async function mergeObservations(database: Database, pair: MergePair): Pr
 
     await transaction
       .update(sightings)
-      .set({ observationId: targetId, updatedAt: getTimestamp() })
+      .set({ observationId: targetId, updatedAt: getNextUpdatedAt() })
       .where(eq(sightings.observationId, sourceId));
     // This frees the ids of the source's media rows, which the update inserts for the target.
     await deleteObservation(transaction, sourceId);

@@ -2,9 +2,11 @@ import { eq } from 'drizzle-orm';
 
 import { createId } from '@/core/createId';
 import { getTimestamp } from '@/core/datetime/timestamp';
+import { createSearchKey } from '@/core/text/searchKey';
 import type { Sighting } from '@/types/sighting';
 
 import type { Database } from '../database';
+import { getNextUpdatedAt } from '../nextUpdatedAt';
 import { observations, sightings } from '../schema';
 import { countSightings, getSighting } from '../sightings/sightingQueries';
 import { LastSightingError, refreshLastObservedAt } from '../sightings/sightingWrites';
@@ -22,7 +24,7 @@ export async function moveSighting(
 
     await transaction
       .update(sightings)
-      .set({ observationId: targetId, updatedAt: getTimestamp() })
+      .set({ observationId: targetId, updatedAt: getNextUpdatedAt() })
       .where(eq(sightings.id, sightingId));
     await refreshLastObservedAt(transaction, [sourceId, targetId]);
   });
@@ -42,7 +44,7 @@ export async function moveSightingToNewObservation(
       id: observationId,
       taxonId,
       commonNames: [],
-      searchKey: '',
+      searchKey: createSearchKey([]),
       notesMd: '',
       lastObservedAt: observedAt,
       createdAt: timestamp,

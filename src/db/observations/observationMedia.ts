@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import { getTimestamp } from '@/core/datetime/timestamp';
 import { MAX_MEDIA_COUNT } from '@/core/media/limits';
 import type { Media, MediaFiles, MediaInput } from '@/types/media';
 
@@ -17,13 +16,14 @@ export async function listMedia(database: Database, observationId: string): Prom
 }
 
 /**
- * Makes `items` the observation's media, in that order. Returns the files of the removed items,
- * which the caller deletes after the commit.
+ * Makes `items` the observation's media, in that order; an added or moved item gets `updatedAt`.
+ * Returns the files of the removed items, which the caller deletes after the commit.
  */
 export async function replaceMedia(
   database: Database,
   observationId: string,
   items: readonly MediaInput[],
+  updatedAt: string,
 ): Promise<MediaFiles[]> {
   if (items.length > MAX_MEDIA_COUNT) {
     throw new RangeError(`items has ${items.length} entries; the maximum is ${MAX_MEDIA_COUNT}.`);
@@ -41,7 +41,7 @@ export async function replaceMedia(
         ...item,
         observationId,
         sortIndex,
-        updatedAt: unchangedItem?.updatedAt ?? getTimestamp(),
+        updatedAt: unchangedItem?.updatedAt ?? updatedAt,
       };
     });
     await insertRows(transaction, media, rows);

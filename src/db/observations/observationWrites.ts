@@ -8,9 +8,10 @@ import type { ObservationInput } from '@/types/observation';
 import type { SightingInput } from '@/types/sighting';
 
 import type { Database } from '../database';
+import { getNextUpdatedAt } from '../nextUpdatedAt';
 import { observations } from '../schema';
-import { addSighting } from '../sightings/sightingWrites';
 import { listMedia, replaceMedia } from './observationMedia';
+import { addSighting } from '../sightings/sightingWrites';
 
 export interface ObservationContent extends ObservationInput {
   media: readonly MediaInput[];
@@ -23,15 +24,16 @@ export async function createObservation(
   sighting: SightingInput,
 ): Promise<{ observationId: string; sightingId: string }> {
   const observationId = createId();
-  const columns = createEditableColumns(content);
+  const timestamp = getTimestamp();
   return database.transaction(async (transaction) => {
     await transaction.insert(observations).values({
-      ...columns,
+      ...createEditableColumns(content),
       id: observationId,
       lastObservedAt: sighting.observedAt,
-      createdAt: columns.updatedAt,
+      createdAt: timestamp,
+      updatedAt: timestamp,
     });
-    await replaceMedia(transaction, observationId, content.media);
+    await replaceMedia(transaction, observationId, content.media, timestamp);
     return { observationId, sightingId: await addSighting(transaction, observationId, sighting) };
   });
 }
@@ -43,13 +45,13 @@ export async function updateObservation(
   content: ObservationContent,
 ): Promise<MediaFiles[]> {
   return database.transaction(async (transaction) => {
-    const updatedRows = await transaction
+    const [updatedRow] = await transaction
       .update(observations)
-      .set(createEditableColumns(content))
+      .set({ ...createEditableColumns(content), updatedAt: getNextUpdatedAt() })
       .where(eq(observations.id, observationId))
-      .returning({ id: observations.id });
-    if (updatedRows.length === 0) throw new Error(`observationId ${observationId} does not exist.`);
-    return replaceMedia(transaction, observationId, content.media);
+      .returning({ updatedAt: observations.updatedAt });
+    if (!updatedRow) throw new Error(`observationId ${observationId} does not exist.`);
+    return replaceMedia(transaction, observationId, content.media, updatedRow.updatedAt);
   });
 }
 
@@ -69,12 +71,6 @@ function createEditableColumns({
   taxonId,
   commonNames,
   notesMd,
-}: ObservationInput): ObservationInput & { searchKey: string; updatedAt: string } {
-  return {
-    taxonId,
-    commonNames,
-    notesMd,
-    searchKey: createSearchKey(commonNames),
-    updatedAt: getTimestamp(),
-  };
+}: ObservationInput): ObservationInput & { searchKey: string } {
+  return { taxonId, commonNames, notesMd, searchKey: createSearchKey(commonNames) };
 }

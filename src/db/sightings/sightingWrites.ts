@@ -6,6 +6,7 @@ import type { SightingInput } from '@/types/sighting';
 
 import type { Database } from '../database';
 import { isInList } from '../isInList';
+import { getNextUpdatedAt } from '../nextUpdatedAt';
 import { observations, sightings } from '../schema';
 import { getSighting } from './sightingQueries';
 
@@ -24,16 +25,14 @@ export async function addSighting(
   const id = createId();
   const timestamp = getTimestamp();
   await database.transaction(async (transaction) => {
-    await transaction
-      .insert(sightings)
-      .values({
-        ...input,
-        id,
-        observationId,
-        importKey: null,
-        createdAt: timestamp,
-        updatedAt: timestamp,
-      });
+    await transaction.insert(sightings).values({
+      ...input,
+      id,
+      observationId,
+      importKey: null,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    });
     await refreshLastObservedAt(transaction, [observationId]);
   });
   return id;
@@ -47,7 +46,7 @@ export async function updateSighting(
   await database.transaction(async (transaction) => {
     const [sighting] = await transaction
       .update(sightings)
-      .set({ ...changes, updatedAt: getTimestamp() })
+      .set({ ...changes, updatedAt: getNextUpdatedAt() })
       .where(eq(sightings.id, sightingId))
       .returning({ observationId: sightings.observationId });
     if (!sighting) throw new Error(`sightingId ${sightingId} does not exist.`);

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import { getTimestamp } from '@/core/datetime/timestamp';
 import { buildTaxon } from '@/core/taxonomy/buildTaxon';
 import {
   findRankInversion,
@@ -11,6 +10,7 @@ import {
 import type { Taxon } from '@/types/taxon';
 
 import type { Database } from '../database';
+import { getNextUpdatedAt } from '../nextUpdatedAt';
 import { observations, taxa } from '../schema';
 import { createTaxonKeys, insertTaxa } from './insertTaxa';
 import { getTaxonContents } from './taxonContents';
@@ -119,7 +119,7 @@ async function moveContents(
     await moveTaxon(transaction, child.id, destinationId, options);
   }
 
-  const updatedAt = getTimestamp();
+  const updatedAt = getNextUpdatedAt();
   await transaction
     .update(taxa)
     .set({ parentId: destinationId, updatedAt })
@@ -139,12 +139,12 @@ async function findViolation(database: Database, taxon: Taxon): Promise<TreeViol
 }
 
 async function writeTaxon(database: Database, { id, ...fields }: Taxon): Promise<Taxon> {
-  const columns = { ...fields, name: fields.name.trim(), updatedAt: getTimestamp() };
+  const columns = { ...fields, name: fields.name.trim(), updatedAt: getNextUpdatedAt() };
   await database
     .update(taxa)
     .set({ ...columns, ...createTaxonKeys(columns) })
     .where(eq(taxa.id, id));
-  return { id, ...columns };
+  return requireTaxon(database, id);
 }
 
 async function requireTaxon(database: Database, taxonId: string): Promise<Taxon> {
