@@ -140,7 +140,14 @@ export const cachedTiles = sqliteTable('cached_tiles', {
 
 export const metadata = sqliteTable('metadata', {
   key: text('key', {
-    enum: ['starterTreeSeededAt', 'lastBackupAt', 'lastFullBackupAt'],
+    enum: [
+      'starterTreeSeededAt',
+      'starterTaxonCount',
+      'lastBackupAt',
+      'lastFullBackupAt',
+      'backedUpSightingCount',
+      'backedUpMediaCount',
+    ],
   }).primaryKey(),
   value: text('value').notNull(),
 });

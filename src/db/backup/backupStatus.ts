@@ -1,9 +1,12 @@
-import { gt } from 'drizzle-orm';
+import { and, gt, lte } from 'drizzle-orm';
 
+import { getTimestamp } from '@/core/datetime/timestamp';
+
+import { countRows } from '../countRows';
 import type { Database } from '../database';
 import { getMetadata, setMetadata } from '../metadata';
 import { media, sightings } from '../schema';
-import { countRows } from './recordQueries';
+import type { RecordCounts } from './notebookRecords';
 
 export interface BackupStatus {
   lastBackupAt: string | null;
@@ -13,27 +16,56 @@ export interface BackupStatus {
   newerMediaCount: number;
 }
 
+interface CompletedBackup {
+  createdAt: string;
+  includesMedia: boolean;
+  recordCounts: RecordCounts;
+}
+
 export async function getBackupStatus(database: Database): Promise<BackupStatus> {
   const lastBackupAt = await getMetadata(database, 'lastBackupAt');
-  const lastFullBackupAt = await getMetadata(database, 'lastFullBackupAt');
   return {
     lastBackupAt,
-    newerSightingCount: await countRows(
-      database,
-      sightings,
-      gt(sightings.updatedAt, lastBackupAt ?? ''),
-    ),
-    newerMediaCount: await countRows(database, media, gt(media.updatedAt, lastFullBackupAt ?? '')),
+    newerSightingCount: await countNewerRows(database, sightings, {
+      backedUpAt: lastBackupAt,
+      backedUpCount: Number(await getMetadata(database, 'backedUpSightingCount')),
+    }),
+    newerMediaCount: await countNewerRows(database, media, {
+      backedUpAt: await getMetadata(database, 'lastFullBackupAt'),
+      backedUpCount: Number(await getMetadata(database, 'backedUpMediaCount')),
+    }),
   };
 }
 
 /** Call only for an archive that is known to exist outside the app. */
 export function setLastBackup(
   database: Database,
-  { createdAt, includesMedia }: { createdAt: string; includesMedia: boolean },
+  { createdAt, includesMedia, recordCounts }: CompletedBackup,
 ): Promise<void> {
   return database.transaction(async (transaction) => {
     await setMetadata(transaction, 'lastBackupAt', createdAt);
-    if (includesMedia) await setMetadata(transaction, 'lastFullBackupAt', createdAt);
+    await setMetadata(transaction, 'backedUpSightingCount', String(recordCounts.sightings));
+    if (!includesMedia) return;
+    await setMetadata(transaction, 'lastFullBackupAt', createdAt);
+    await setMetadata(transaction, 'backedUpMediaCount', String(recordCounts.media));
   });
+}
+
+/**
+ * A new row has an `updatedAt` before the backup when it was restored, imported from an export or
+ * saved with a wrong device clock. The increase of the row count reveals such rows.
+ */
+async function countNewerRows(
+  database: Database,
+  table: typeof sightings | typeof media,
+  { backedUpAt, backedUpCount }: { backedUpAt: string | null; backedUpCount: number },
+): Promise<number> {
+  // Without the upper bound, a row with a future `updatedAt` would be newer than every backup.
+  const isUpdated = and(
+    gt(table.updatedAt, backedUpAt ?? ''),
+    lte(table.updatedAt, getTimestamp()),
+  );
+  const updatedCount = await countRows(database, table, isUpdated);
+  const addedCount = (await countRows(database, table)) - backedUpCount;
+  return Math.max(updatedCount, addedCount);
 }

@@ -1,9 +1,9 @@
-import { count, getTableColumns, gt, type SQL } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, gt } from 'drizzle-orm';
 
 import type { ReportProgress } from '@/core/progress';
 import type { MediaFiles } from '@/types/media';
 
+import { countRows } from '../countRows';
 import type { Database } from '../database';
 import { media, observations, sightings, taxa } from '../schema';
 import {
@@ -102,13 +102,4 @@ export async function countRecords(database: Database): Promise<RecordCounts> {
     sightings: await countRows(database, sightings),
     media: await countRows(database, media),
   };
-}
-
-export async function countRows(
-  database: Database,
-  table: SQLiteTable,
-  condition?: SQL,
-): Promise<number> {
-  const [row] = await database.select({ rowCount: count() }).from(table).where(condition);
-  return row?.rowCount ?? 0;
 }

@@ -1,7 +1,9 @@
 import { getTimestamp } from '@/core/datetime/timestamp';
 
+import { countRows } from '../countRows';
 import type { Database } from '../database';
 import { getMetadata, setMetadata } from '../metadata';
+import { taxa } from '../schema';
 
 /** Seeds a notebook once, so that a deleted starter taxon never comes back. */
 export async function seedStarterTree(database: Database): Promise<void> {
@@ -15,5 +17,6 @@ export async function insertStarterTree(database: Database): Promise<void> {
   await database.transaction(async (transaction) => {
     await insertStarterRows(transaction);
     await setMetadata(transaction, 'starterTreeSeededAt', getTimestamp());
+    await setMetadata(transaction, 'starterTaxonCount', String(await countRows(transaction, taxa)));
   });
 }

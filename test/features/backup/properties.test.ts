@@ -33,7 +33,7 @@ async function createDeviceWithRecords(records: NotebookRecords) {
 }
 
 function mergeRecords(local: NotebookRecords, backup: NotebookRecords) {
-  return runStepsSync(planRestore(local, backup)).records;
+  return runStepsSync(planRestore(local, backup, 0)).records;
 }
 
 function collectSightingKeys(sightings: Sighting[]) {
@@ -98,7 +98,7 @@ it('violates no tree rule', () => {
 
 it('changes nothing in a second run', () => {
   const property = fc.property(notebookArbitrary, notebookArbitrary, (local, backup) => {
-    const { changes } = runStepsSync(planRestore(mergeRecords(local, backup), backup));
+    const { changes } = runStepsSync(planRestore(mergeRecords(local, backup), backup, 0));
 
     expect(
       Object.values(changes).flatMap(({ inserts, updates }) => [...inserts, ...updates]),

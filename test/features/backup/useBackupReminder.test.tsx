@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { getTimestamp } from '@/core/datetime/timestamp';
 import { setLastBackup } from '@/db/backup/backupStatus';
+import { countRecords } from '@/db/backup/recordQueries';
 import { useBackupReminder } from '@/features/backup/useBackupReminder';
 import { insertObservation } from '@test/support/factories';
 import { renderInApp } from '@test/support/renderApp';
@@ -23,7 +24,11 @@ it('says that a notebook in use has no backup', async () => {
 
 it('counts the sightings that were saved after the last backup, whatever their date', async () => {
   const { database } = await createDeviceWithPhoto();
-  await setLastBackup(database, { createdAt: getTimestamp(), includesMedia: true });
+  await setLastBackup(database, {
+    createdAt: getTimestamp(),
+    includesMedia: true,
+    recordCounts: await countRecords(database),
+  });
   jest.advanceTimersByTime(1000);
   await insertObservation(database, { sightings: [{ observedAt: '1998-07-12' }] });
 

@@ -1,6 +1,7 @@
 import { type ReportProgress, runSteps, scaleProgress } from '@/core/progress';
 import { readNotebookRecords } from '@/db/backup/recordQueries';
 import type { Database } from '@/db/database';
+import { getMetadata } from '@/db/metadata';
 import type { FileSystem } from '@/services/fileSystem';
 
 import type { BackupArchive } from './openArchive';
@@ -21,8 +22,9 @@ export async function prepareRestore(
   reportProgress: ReportProgress,
 ): Promise<PreparedRestore> {
   const notebook = await readNotebookRecords(database, scaleProgress(reportProgress, 0, 0.4));
+  const starterTaxonCount = Number(await getMetadata(database, 'starterTaxonCount'));
   const plan = await runSteps(
-    planRestore(notebook, archive.records),
+    planRestore(notebook, archive.records, starterTaxonCount),
     scaleProgress(reportProgress, 0.4, 0.6),
   );
   const filePlan = await planMediaFiles(

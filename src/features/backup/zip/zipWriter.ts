@@ -1,9 +1,13 @@
+import { clamp } from 'date-fns/clamp';
 import { Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 
 import type { AppendBytes } from '@/services/outputFile';
 
 import { concatenateBytes } from './concatenateBytes';
 import { CHUNK_BYTES, type EntrySize } from './zipEntry';
+
+/** fflate throws for an entry whose modification time is outside these years. */
+const ENTRY_TIME_RANGE = { start: new Date(1980, 0, 2), end: new Date(2099, 11, 30) };
 
 /** Await each call before the next one. */
 export interface ZipWriter {
@@ -19,6 +23,7 @@ export interface ZipWriter {
 
 /** fflate switches to ZIP64 by itself past 4 GiB or 65,535 entries. */
 export function createZipWriter(appendOutput: AppendBytes): ZipWriter {
+  const modifiedAt = clamp(new Date(), ENTRY_TIME_RANGE);
   const entries: EntrySize[] = [];
   let bufferedChunks: Uint8Array[] = [];
   let bufferedByteCount = 0;
@@ -41,6 +46,7 @@ export function createZipWriter(appendOutput: AppendBytes): ZipWriter {
     stream: ZipPassThrough | ZipDeflate,
     writeContent: (appendBytes: AppendBytes) => Promise<void>,
   ): Promise<void> {
+    stream.mtime = modifiedAt;
     zip.add(stream);
     await writeContent(async (bytes) => {
       stream.push(bytes);

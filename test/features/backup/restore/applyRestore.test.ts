@@ -5,6 +5,7 @@ import { getBackupStatus } from '@/db/backup/backupStatus';
 import { mergeObservations } from '@/db/observations/mergeObservations';
 import { moveSighting } from '@/db/observations/moveSighting';
 import { deleteObservation } from '@/db/observations/observationWrites';
+import { resetStarterTree } from '@/db/taxa/resetStarterTree';
 import { addTaxon, deleteTaxon, updateTaxon } from '@/db/taxa/treeEdits';
 import { InsufficientSpaceError } from '@/features/backup/errors';
 import { applyRestore } from '@/features/backup/restore/applyRestore';
@@ -50,6 +51,16 @@ describe('into an untouched notebook', () => {
     await restoreArchive(target, await createArchive(source));
 
     expect(await dumpNotebook(target)).toEqual(await dumpNotebook(source));
+  });
+
+  it('replaces a tree that was reset', async () => {
+    const target = await createDevice({ hasStarterTree: true });
+    await deleteTaxon(target.database, await findTaxonId(target.database, 'Canidae'));
+    await resetStarterTree(target.database);
+
+    const { mode } = await restoreArchive(target, await createArchive(await createDevice()));
+
+    expect(mode).toBe('replace');
   });
 
   // Users keep their backups for years: add a fixture for a new format, and never regenerate this one.
@@ -105,6 +116,16 @@ describe('into an untouched notebook', () => {
 });
 
 describe('into a notebook in use', () => {
+  it('keeps a tree whose only edit is a deleted leaf', async () => {
+    const target = await createDevice({ hasStarterTree: true });
+    await deleteTaxon(target.database, await findTaxonId(target.database, 'Vulpes vulpes'));
+    const expectedNotebook = await dumpNotebook(target);
+
+    await restoreArchive(target, await createArchive(await createDevice()));
+
+    expect(await dumpNotebook(target)).toEqual(expectedNotebook);
+  });
+
   it('returns a deleted observation with its files', async () => {
     const device = await createDeviceWithPhoto();
     await insertObservation(device.database);

@@ -35,6 +35,14 @@ export function mergeSightings(
     return true;
   });
 
+  // Only the move is skipped: a corrected position, date or note still applies.
+  const retainedSightings = rejectedSightings.flatMap((backupSighting) => {
+    const local = findCounterpart(backupSighting);
+    if (!local) return [];
+    return { ...selectVersion(local, backupSighting), observationId: local.observationId };
+  });
+  retainedSightings.forEach(rows.putRow);
+
   const substituteIds = new Map<string, string>();
   for (const backupSighting of backupSightings) {
     if (rows.countRows(backupSighting.observationId) > 0) continue;
@@ -42,11 +50,7 @@ export function mergeSightings(
     if (counterpart) substituteIds.set(backupSighting.observationId, counterpart.observationId);
   }
 
-  return {
-    sightings: rows.listRows(),
-    retainedSightings: rejectedSightings.flatMap((sighting) => findCounterpart(sighting) ?? []),
-    substituteIds,
-  };
+  return { sightings: rows.listRows(), retainedSightings, substituteIds };
 }
 
 function selectVersion(local: Sighting, backup: Sighting): Sighting {

@@ -17,12 +17,16 @@ export interface RestorePlan {
   skippedChanges: SkippedChange[];
 }
 
-/** Decides what a restore writes, without any I/O. `backup` has passed `validateRelations`. */
+/**
+ * Decides what a restore writes, without any I/O. `backup` has passed `validateRelations`.
+ * `starterTaxonCount` is the number of taxa that `notebook` was seeded with.
+ */
 export function* planRestore(
   notebook: NotebookRecords,
   backup: NotebookRecords,
+  starterTaxonCount: number,
 ): Steps<RestorePlan> {
-  const mode = isUntouched(notebook) ? 'replace' : 'merge';
+  const mode = isUntouched(notebook, starterTaxonCount) ? 'replace' : 'merge';
   const local = mode === 'replace' ? { ...notebook, taxa: [] } : notebook;
 
   const tree = mergeTaxa(local.taxa, backup.taxa);
@@ -67,10 +71,11 @@ export function* planRestore(
   };
 }
 
-/** True when the notebook holds nothing that the user has added or edited. */
-function isUntouched({ observations, taxa }: NotebookRecords): boolean {
+/** True for a notebook without observations whose starter tree is complete and unedited. */
+function isUntouched({ observations, taxa }: NotebookRecords, starterTaxonCount: number): boolean {
   return (
     observations.length === 0 &&
+    taxa.length >= starterTaxonCount &&
     taxa.every((taxon) => taxon.isStarter && taxon.updatedAt === taxon.createdAt)
   );
 }

@@ -15,7 +15,7 @@ import {
 
 function createPlan(local: Partial<NotebookRecords>, backup: Partial<NotebookRecords>) {
   const { mode, records, skippedChanges } = runStepsSync(
-    planRestore(buildRecords(local), buildRecords(backup)),
+    planRestore(buildRecords(local), buildRecords(backup), 0),
   );
   const skips = skippedChanges.map(({ reason, subject }) => `${subject.commonNames[0]}: ${reason}`);
   return { mode, ...records, skips };
@@ -88,6 +88,15 @@ describe('moved sightings', () => {
 
     expect(sightings.map(({ observationId }) => observationId)).toEqual(['vixen', 'fox']);
     expect(skips).toEqual(['fox: lastSighting']);
+  });
+
+  it('applies the other edits of a sighting whose move is skipped', () => {
+    const { sightings } = createPlan(
+      { sightings: [buildSightingRecord('1', 'fox')] },
+      { sightings: [buildSightingRecord('1', 'vixen', { lat: 47, updatedAt: LATER_EDIT })] },
+    );
+
+    expect(sightings).toMatchObject([{ observationId: 'fox', lat: 47 }]);
   });
 
   it('moves the only sighting when the backup adds another', () => {
