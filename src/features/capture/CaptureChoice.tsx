@@ -53,7 +53,8 @@ export function CaptureChoice({
 
 const useStyles = createThemedStyles((colors) => ({
   choice: {
-    flex: 1,
+    width: '100%',
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import { createDraft } from '@/features/observation/draft/draft';
 import { useDraftRegistry } from '@/features/observation/draft/DraftProvider';
 import { MediaAccessBanner, useMediaAccess } from '@/features/observation/media/MediaAccessBanner';
@@ -28,6 +29,7 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
   const { pickMedia } = useLibraryPicker();
   const startImport = useLibraryImport();
   const [isPicking, setIsPicking] = useState(false);
+  const groupStyle = useBreakpoint().hasLargeFont ? styles.column : styles.row;
 
   function openCamera(mode: MediaKind): void {
     onClose();
@@ -53,7 +55,7 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={groupStyle}>
         <CaptureChoice
           icon={Camera}
           label={t('capture.photo')}
@@ -68,7 +70,7 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
           onPress={() => openCamera('video')}
         />
       </View>
-      <View style={styles.row}>
+      <View style={groupStyle}>
         <CaptureChoice
           icon={Images}
           label={t('capture.library')}
@@ -85,4 +87,5 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.md },
 });
