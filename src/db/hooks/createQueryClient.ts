@@ -8,8 +8,17 @@ export function createQueryClient(): QueryClient {
       mutations: { networkMode: 'always' },
     },
     mutationCache: new MutationCache({
-      onSuccess: () => void queryClient.invalidateQueries(),
+      onSuccess: () => refreshQueries(queryClient),
     }),
   });
   return queryClient;
+}
+
+function refreshQueries(queryClient: QueryClient): void {
+  // Invalidation does not restart a first load, which can have read its rows before the write.
+  void queryClient.cancelQueries({
+    fetchStatus: 'fetching',
+    predicate: ({ observers }) => observers.every(({ options }) => options.staleTime !== 'static'),
+  });
+  void queryClient.invalidateQueries();
 }
