@@ -10,6 +10,7 @@ import { isInSubtree } from '../taxa/subtree';
 export function buildObservationCondition(filter: ObservationFilter): SQL | undefined {
   const dateCondition = buildDateCondition(filter);
   return and(
+    buildLastSightingCondition(filter),
     buildIdentityCondition(filter),
     dateCondition &&
       sql`EXISTS (SELECT 1 FROM sightings WHERE sightings.observation_id = observations.id AND ${dateCondition})`,
@@ -45,10 +46,16 @@ export function buildDateCondition({ fromDate, toDate }: ObservationFilter): SQL
   );
 }
 
+/** Condition on `observations` that `fromDate` implies. It skips rows without reading sightings. */
+export function buildLastSightingCondition({ fromDate }: ObservationFilter): SQL | undefined {
+  return fromDate ? gte(observations.lastObservedAt, fromDate) : undefined;
+}
+
 function buildTermCondition(term: string): SQL {
-  // Unlike LIKE, instr has no wildcards to escape.
+  // Unlike LIKE, instr has no wildcards to escape. `taxon_id` is tested first because an index
+  // holds it, whereas `search_key` needs the table row.
   return sql`(
-    instr(observations.search_key, ${term}) > 0
-    OR observations.taxon_id IN (SELECT named.id FROM taxa AS named WHERE instr(named.search_key, ${term}) > 0)
+    observations.taxon_id IN (SELECT named.id FROM taxa AS named WHERE instr(named.search_key, ${term}) > 0)
+    OR instr(observations.search_key, ${term}) > 0
   )`;
 }

@@ -4,7 +4,11 @@ import type { ObservationFilter } from '@/types/observation';
 import type { TaxonSummary } from '@/types/taxon';
 
 import type { Database } from '../database';
-import { buildDateCondition, buildIdentityCondition } from '../observations/filterConditions';
+import {
+  buildDateCondition,
+  buildIdentityCondition,
+  buildLastSightingCondition,
+} from '../observations/filterConditions';
 import { observations, sightings } from '../schema';
 import { loadPathLookup } from './pathLookup';
 import { coverThumbUriColumn, speciesIdColumn } from '../taxa/derivedColumns';
@@ -47,7 +51,13 @@ export async function listTaxonTotals(
     .select(totalColumns)
     .from(observations)
     .innerJoin(sightings, eq(sightings.observationId, observations.id))
-    .where(and(buildIdentityCondition(filter), buildDateCondition(filter)))
+    .where(
+      and(
+        buildLastSightingCondition(filter),
+        buildIdentityCondition(filter),
+        buildDateCondition(filter),
+      ),
+    )
     .groupBy(observations.taxonId);
   const getPath = await loadPathLookup(database);
   return rows.map(({ taxonId, ...totals }) => ({ ...totals, path: getPath(taxonId) }));
