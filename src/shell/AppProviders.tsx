@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 
 import { I18nProvider } from '@/core/i18n/I18nProvider';
 import { type DeviceLocale, resolveLocale } from '@/core/i18n/resolveLocale';
+import { palettes } from '@/core/theme/colors';
 import { ThemeProvider } from '@/core/theme/ThemeProvider';
 import type { Services } from '@/services/services';
 import { ServicesContext } from '@/services/useServices';
@@ -35,7 +36,11 @@ export function AppProviders({ services, settingsStore, children }: AppProviders
         <I18nProvider {...resolveLocale(language, deviceLocales)}>
           <ThemeProvider colorScheme={colorScheme}>
             <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <SafeAreaProvider
+              initialMetrics={initialWindowMetrics}
+              // Visible between the splash screen and the router's first screen.
+              style={{ backgroundColor: palettes[colorScheme].background }}
+            >
               <DateFormatterProvider>{children}</DateFormatterProvider>
             </SafeAreaProvider>
           </ThemeProvider>

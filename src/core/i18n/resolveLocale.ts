@@ -1,5 +1,8 @@
 import { type Language, LANGUAGES, type Settings } from '@/types/settings';
 
+/** `Intl` throws for any other region, and on Xiaomi phones it is an unvalidated system property. */
+const REGION_SUBTAG = /^([A-Z]{2}|\d{3})$/i;
+
 export interface DeviceLocale {
   languageCode: string | null;
   regionCode: string | null;
@@ -19,8 +22,9 @@ export function resolveLocale(
   const systemLanguage =
     deviceLocales.map(({ languageCode }) => languageCode).find(isLanguage) ?? 'en';
   const language = languageSetting === 'system' ? systemLanguage : languageSetting;
-  const regionCode = deviceLocales[0]?.regionCode;
-  return { language, locale: regionCode ? `${language}-${regionCode}` : language };
+  const regionCode = deviceLocales[0]?.regionCode ?? '';
+  const locale = REGION_SUBTAG.test(regionCode) ? `${language}-${regionCode}` : language;
+  return { language, locale };
 }
 
 function isLanguage(languageCode: string | null): languageCode is Language {

@@ -71,4 +71,8 @@ describe('resolveLocale', () => {
   test('a chosen language keeps the region of the device', () => {
     expect(resolveLocale('it', [german]).locale).toBe('it-CH');
   });
+
+  test('a region code that is not a BCP 47 subtag is left out of the locale', () => {
+    expect(resolveLocale('system', [{ languageCode: 'de', regionCode: 'EEA' }]).locale).toBe('de');
+  });
 });
