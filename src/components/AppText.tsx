@@ -3,7 +3,12 @@ import { Text, type TextProps } from 'react-native';
 
 import type { ColorToken } from '@/core/theme/colors';
 import { useTheme } from '@/core/theme/ThemeProvider';
-import { getScientificStyle, type TextVariant, typography } from '@/core/theme/typography';
+import {
+  getMaxFontScale,
+  getScientificStyle,
+  type TextVariant,
+  typography,
+} from '@/core/theme/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -32,6 +37,7 @@ export function AppText({
   return (
     <ParentVariantContext value={resolvedVariant}>
       <Text
+        maxFontSizeMultiplier={isRoot ? getMaxFontScale(resolvedVariant) : undefined}
         {...textProps}
         style={[
           (isRoot || variant) && typography[resolvedVariant],

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
+import type { TextRange } from '@/core/text/findMatchRanges';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 
 import { AppText, type AppTextProps } from './AppText';
-import { splitByRanges, type TextRange } from './splitByRanges';
+import { splitByRanges } from './splitByRanges';
 
 interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;

@@ -25,11 +25,12 @@ interface ListRowProps {
   trailing?: ReactNode;
   showChevron?: boolean;
   onPress?: () => void;
-  onLongPress?: () => void;
   destructive?: boolean;
   disabled?: boolean;
   selected?: boolean;
   accessibilityLabel?: string;
+  /** Set when `onPress` leaves the app. */
+  role?: 'link';
 }
 
 export function ListRow({
@@ -43,11 +44,11 @@ export function ListRow({
   trailing,
   showChevron = false,
   onPress,
-  onLongPress,
   destructive = false,
   disabled = false,
   selected,
   accessibilityLabel,
+  role,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const hasTrailing = Boolean(trailing);
@@ -81,11 +82,11 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
+          role={role}
           accessibilityLabel={accessibilityLabel}
           aria-selected={selected}
           disabled={disabled}
           onPress={() => onPress()}
-          onLongPress={onLongPress}
           pressedStyle={styles.pressed}
           style={bodyStyle}
         >

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { TextRange } from '@/core/text/findMatchRanges';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, spacing } from '@/core/theme/tokens';
 
@@ -9,7 +10,6 @@ import { Card } from './Card';
 import { getTileFontSize } from './getTileFontSize';
 import { HighlightedText } from './HighlightedText';
 import type { IconComponent } from './Icon';
-import type { TextRange } from './splitByRanges';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 
@@ -22,7 +22,6 @@ interface PhotoTileProps {
   subtitle?: ReactNode;
   uri: string | null;
   onPress: () => void;
-  onLongPress?: () => void;
   accessibilityLabel?: string;
   scientific?: boolean;
   fallbackIcon?: IconComponent;
@@ -40,7 +39,6 @@ export function PhotoTile({
   subtitle,
   uri,
   onPress,
-  onLongPress,
   accessibilityLabel,
   scientific,
   fallbackIcon,
@@ -58,7 +56,6 @@ export function PhotoTile({
       accessibilityLabel={accessibilityLabel}
       aria-selected={selected}
       onPress={() => onPress()}
-      onLongPress={onLongPress}
       style={styles.tile}
     >
       <Card style={styles.card}>

@@ -1,8 +1,4 @@
-export interface TextRange {
-  start: number;
-  /** Exclusive. */
-  end: number;
-}
+import type { TextRange } from '@/core/text/findMatchRanges';
 
 interface TextSegment {
   text: string;

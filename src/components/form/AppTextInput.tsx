@@ -3,7 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { useTheme } from '@/core/theme/ThemeProvider';
-import { typography } from '@/core/theme/typography';
+import { getMaxFontScale, typography } from '@/core/theme/typography';
 
 export interface AppTextInputProps extends TextInputProps {
   value: string;
@@ -33,6 +33,7 @@ export function AppTextInput({
     <TextInput
       cursorColor={colors.primary}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={getMaxFontScale('body')}
       placeholderTextColor={colors.onSurfaceVariant}
       selectionHandleColor={colors.primary}
       {...inputProps}
@@ -50,7 +51,5 @@ const useStyles = createThemedStyles((colors) => ({
     fontSize: typography.body.fontSize,
     color: colors.onSurface,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 }));

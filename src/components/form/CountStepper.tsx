@@ -1,7 +1,7 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { sizes, spacing } from '@/core/theme/tokens';
@@ -39,6 +39,12 @@ export function CountStepper({
     onChange(nextCount === 0 ? null : nextCount);
   }
 
+  function stepCount(step: number): void {
+    changeCount(count + step);
+    // The screen reader's focus stays on the button, so it would not read the input.
+    AccessibilityInfo.announceForAccessibility(String(count + step));
+  }
+
   function handleChangeText(nextText: string): void {
     const digits = nextText.trim().replace(THOUSANDS_SEPARATOR, '');
     if (/^\d*$/.test(digits) && Number(digits) <= max) {
@@ -53,7 +59,7 @@ export function CountStepper({
         variant="outlined"
         accessibilityLabel={t('components.decrease', { label })}
         disabled={count === 0}
-        onPress={() => changeCount(count - 1)}
+        onPress={() => stepCount(-1)}
       />
       <AppTextInput
         accessibilityLabel={label}
@@ -70,7 +76,7 @@ export function CountStepper({
         variant="outlined"
         accessibilityLabel={t('components.increase', { label })}
         disabled={count >= max}
-        onPress={() => changeCount(count + 1)}
+        onPress={() => stepCount(1)}
       />
     </View>
   );

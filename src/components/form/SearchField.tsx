@@ -20,17 +20,11 @@ interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
-  accessibilityLabel?: string;
   autoFocus?: boolean;
   maxLength?: number;
-  onSubmitEditing?: () => void;
 }
 
-export function SearchField({
-  ref,
-  accessibilityLabel,
-  ...inputProps
-}: SearchFieldProps): ReactNode {
+export function SearchField({ ref, ...inputProps }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -49,7 +43,7 @@ export function SearchField({
         {...inputProps}
         ref={inputRef}
         role="searchbox"
-        accessibilityLabel={accessibilityLabel ?? inputProps.placeholder}
+        accessibilityLabel={inputProps.placeholder}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

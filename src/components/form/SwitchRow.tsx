@@ -13,7 +13,6 @@ interface SwitchRowProps {
   value: boolean;
   onChange: (value: boolean) => void;
   icon?: IconComponent;
-  disabled?: boolean;
 }
 
 /** The whole row is the touch target. */
@@ -23,7 +22,6 @@ export function SwitchRow({
   value,
   onChange,
   icon,
-  disabled,
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
 
@@ -33,7 +31,6 @@ export function SwitchRow({
       aria-checked={value}
       accessibilityLabel={label}
       accessibilityHint={description}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       pressedStyle={styles.pressed}
     >
@@ -41,7 +38,6 @@ export function SwitchRow({
         title={label}
         subtitle={description}
         icon={icon}
-        disabled={disabled}
         accessory={<SwitchIndicator isOn={value} />}
       />
     </Touchable>

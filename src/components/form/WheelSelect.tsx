@@ -43,12 +43,7 @@ export function WheelSelect<Value extends string>({
 
   return (
     <>
-      <Touchable
-        accessibilityLabel={label}
-        aria-valuetext={selectedLabel}
-
-        onPress={openSheet}
-      >
+      <Touchable accessibilityLabel={label} aria-valuetext={selectedLabel} onPress={openSheet}>
         {children}
       </Touchable>
       <BottomSheet

@@ -1,12 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '@/core/theme/tokens';
+import { breakpoints, spacing } from '@/core/theme/tokens';
 
 import { Divider } from '../Divider';
-import { useToastClearance } from '../overlay/useToastClearance';
 import { FormColumn } from './FormColumn';
 import { useBottomPadding } from './useBottomPadding';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { useToastClearance } from '../overlay/useToastClearance';
 
 interface BottomBarProps {
   children: ReactNode;
@@ -17,9 +18,15 @@ export function BottomBar({ children, showDivider = true }: BottomBarProps): Rea
   const paddingBottom = useBottomPadding();
   const [height, setHeight] = useState(0);
   useToastClearance({ bottom: height });
+  const { height: windowHeight } = useWindowDimensions();
+  // On a phone in landscape, the keyboard and this bar would leave no room for the focused field.
+  const isHidden = useIsKeyboardVisible() && windowHeight < breakpoints.short;
 
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={isHidden && styles.hidden}
+    >
       {showDivider && <Divider />}
       <FormColumn style={[styles.content, { paddingBottom }]}>{children}</FormColumn>
     </View>
@@ -27,5 +34,6 @@ export function BottomBar({ children, showDivider = true }: BottomBarProps): Rea
 }
 
 const styles = StyleSheet.create({
+  hidden: { display: 'none' },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

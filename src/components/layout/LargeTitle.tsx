@@ -17,12 +17,7 @@ export function LargeTitle({ title, subtitle, actions, scientific }: LargeTitleP
   return (
     <View style={styles.header}>
       <View style={styles.textColumn}>
-        <AppText
-          variant="title"
-          scientific={scientific}
-          accessibilityRole="header"
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="title" scientific={scientific} accessibilityRole="header">
           {title}
         </AppText>
         <SupportingText>{subtitle}</SupportingText>

@@ -16,26 +16,24 @@ export function NavigationBar(props: NavigationProps): ReactNode {
 
   return (
     <View
-      role="tablist"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[
         styles.bar,
         { paddingLeft: left, paddingRight: right, paddingBottom: Math.max(bottom, spacing.sm) },
       ]}
     >
-      <NavigationTabs {...props} tabStyle={styles.tab} />
+      <NavigationTabs {...props} style={styles.tabs} tabStyle={styles.tab} />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   bar: {
-    flexDirection: 'row',
-    justifyContent: 'space-around',
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderColor: colors.outlineVariant,
   },
+  tabs: { flexDirection: 'row', justifyContent: 'space-around' },
   // Slightly under a quarter, which leaves room for one long label at 320 dp.
   tab: { flexShrink: 1, minWidth: '23%', paddingHorizontal: spacing.xs },
 }));

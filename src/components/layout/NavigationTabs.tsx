@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { spacing } from '@/core/theme/tokens';
@@ -7,6 +7,9 @@ import { spacing } from '@/core/theme/tokens';
 import { AppText } from '../AppText';
 import { Icon, type IconComponent } from '../Icon';
 import { Touchable } from '../Touchable';
+
+/** iOS ignores the roles `tab` and `tablist`; VoiceOver reads the children of a `tabbar` as tabs. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 interface NavigationItem {
   key: string;
@@ -21,6 +24,7 @@ export interface NavigationProps {
 }
 
 interface NavigationTabsProps extends NavigationProps {
+  style: StyleProp<ViewStyle>;
   tabStyle: StyleProp<ViewStyle>;
 }
 
@@ -28,17 +32,22 @@ export function NavigationTabs({
   items,
   activeKey,
   onSelect,
+  style,
   tabStyle,
 }: NavigationTabsProps): ReactNode {
-  return items.map((item) => (
-    <NavigationTab
-      key={item.key}
-      item={item}
-      isActive={item.key === activeKey}
-      onSelect={onSelect}
-      style={tabStyle}
-    />
-  ));
+  return (
+    <View accessibilityRole={TAB_LIST_ROLE} collapsable={false} style={style}>
+      {items.map((item) => (
+        <NavigationTab
+          key={item.key}
+          item={item}
+          isActive={item.key === activeKey}
+          onSelect={onSelect}
+          style={tabStyle}
+        />
+      ))}
+    </View>
+  );
 }
 
 interface NavigationTabProps {

@@ -30,7 +30,7 @@ export function ScreenHeader({
 
   return (
     <View style={styles.header}>
-      <View style={[styles.side, { minWidth: actionsWidth }]}>
+      <View style={[styles.side, styles.leadingSide, { width: actionsWidth }]}>
         {onBack && (
           <IconButton icon={ChevronLeft} accessibilityLabel={t('common.back')} onPress={onBack} />
         )}
@@ -70,5 +70,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
-  title: { flex: 1 },
+  // Shrinks to its button before `title` has to wrap.
+  leadingSide: { flexShrink: 10_000 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

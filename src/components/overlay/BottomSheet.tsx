@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
 import { spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
 import { AppText } from '../AppText';
 import { type OverlayProps, Portal } from './Portal';
@@ -49,18 +50,20 @@ function SheetContent({
   children,
 }: SheetContentProps): ReactNode {
   const bottomPadding = useBottomPadding();
+  const { isShort } = useBreakpoint();
   const hasFooter = Boolean(footer);
+  const heading = Boolean(title) && (
+    <View style={!isShort && styles.pinnedHeading}>
+      <AppText variant="section" accessibilityRole="header">
+        {title}
+      </AppText>
+      <SupportingText>{subtitle}</SupportingText>
+    </View>
+  );
 
   return (
     <>
-      {Boolean(title) && (
-        <View style={styles.header}>
-          <AppText variant="section" accessibilityRole="header">
-            {title}
-          </AppText>
-          <SupportingText>{subtitle}</SupportingText>
-        </View>
-      )}
+      {!isShort && heading}
       <ScrollView
         ref={scrollRef}
         onLayout={onScrollLayout}
@@ -69,6 +72,7 @@ function SheetContent({
         style={styles.scrollView}
         contentContainerStyle={[styles.content, !hasFooter && { paddingBottom: bottomPadding }]}
       >
+        {isShort && heading}
         {children}
       </ScrollView>
       {hasFooter && <BottomBar showDivider={false}>{footer}</BottomBar>}
@@ -77,7 +81,11 @@ function SheetContent({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  pinnedHeading: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 });

@@ -7,23 +7,11 @@ export interface TextRange {
   end: number;
 }
 
-/** Finds the parts of `text` that match `query`, sorted and without overlaps. */
+/** Finds the first match in `text` for each term of `query`. The ranges can overlap. */
 export function findMatchRanges(text: string, query: string): TextRange[] {
-  const ranges = getSearchTerms(query)
+  return getSearchTerms(query)
     .map((term) => findTerm(text, term, foldText) ?? findTerm(text, term, transliterateText))
-    .filter((range) => range !== null)
-    .sort((left, right) => left.start - right.start);
-
-  const mergedRanges: TextRange[] = [];
-  for (const range of ranges) {
-    const previousRange = mergedRanges.at(-1);
-    if (previousRange && range.start <= previousRange.end) {
-      previousRange.end = Math.max(previousRange.end, range.end);
-    } else {
-      mergedRanges.push(range);
-    }
-  }
-  return mergedRanges;
+    .filter((range) => range !== null);
 }
 
 function findTerm(

@@ -13,6 +13,12 @@ export const sizes = {
   formMaxWidth: 640,
 } as const;
 
-export const breakpoints = { narrow: 375, tablet: 768, wide: 1000 } as const;
+export const breakpoints = {
+  narrow: 375,
+  tablet: 768,
+  wide: 1000,
+  short: 480,
+  largeFontScale: 1.5,
+} as const;
 
 export const motion = { shortMs: 200, longMs: 300 } as const;

@@ -9,13 +9,19 @@ interface Breakpoint {
   isTablet: boolean;
   /** Two panes fit side by side. */
   isWide: boolean;
+  /** A phone in landscape or a large font leaves no height for a heading that does not scroll. */
+  isShort: boolean;
+  /** One long word can fill a phone's width, so text needs the whole line. */
+  hasLargeFont: boolean;
 }
 
 export function useBreakpoint(): Breakpoint {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
     isNarrow: width / fontScale < breakpoints.narrow,
     isTablet: width >= breakpoints.tablet,
     isWide: width >= breakpoints.wide,
+    isShort: height / fontScale < breakpoints.short,
+    hasLargeFont: fontScale >= breakpoints.largeFontScale,
   };
 }

@@ -1,5 +1,5 @@
 import type { Dispatch, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ChipGroup } from '@/components/ChipGroup';
@@ -7,6 +7,7 @@ import { SearchField } from '@/components/form/SearchField';
 import { LargeTitle } from '@/components/layout/LargeTitle';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { ObservationFilter } from '@/types/observation';
 
 import { DateChips } from './filters/DateChips';
@@ -16,9 +17,6 @@ import { isFilterEmpty, type SearchAction, type SearchState } from './searchStat
 
 const MAX_TEXT_LENGTH = 100;
 
-/** The header does not scroll, so a low window or a large font leaves no room for the title. */
-const MIN_HEIGHT_FOR_TITLE = 480;
-
 interface SearchHeaderProps {
   search: SearchState;
   dispatch: Dispatch<SearchAction>;
@@ -26,8 +24,7 @@ interface SearchHeaderProps {
 
 export function SearchHeader({ search, dispatch }: SearchHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const hasTitle = height / fontScale >= MIN_HEIGHT_FOR_TITLE;
+  const { isShort } = useBreakpoint();
   const { filter } = search;
 
   function changeFilter(changes: ObservationFilter): void {
@@ -36,7 +33,7 @@ export function SearchHeader({ search, dispatch }: SearchHeaderProps): ReactNode
 
   return (
     <>
-      {hasTitle && <LargeTitle title={t('shell.tabs.search')} />}
+      {!isShort && <LargeTitle title={t('shell.tabs.search')} />}
       <View style={styles.controls}>
         <SearchField
           placeholder={t('search.placeholder')}

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { type ReactNode, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { CountStepper } from '@/components/form/CountStepper';
 
@@ -17,6 +18,14 @@ describe('CountStepper', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Increase Count' }));
 
     expect(screen.getByLabelText('Count')).toHaveDisplayValue('1');
+  });
+
+  it('announces the count after a step', () => {
+    renderComponent(<ControlledStepper initialValue={4} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Increase Count' }));
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('5');
   });
 
   it('decreases 1 to an empty count', () => {

@@ -33,10 +33,10 @@ describe('search keys', () => {
 describe('findMatchRanges', () => {
   test.each([
     ['gent', 'Spring gentian', ['gent']],
-    ['ver gen', 'Gentiana verna', ['Gen', 'ver']],
+    ['ver gen', 'Gentiana verna', ['ver', 'Gen']],
     ['maeuse', 'Mäusebussard', ['Mäuse']],
     ['cettis', 'Cetti’s warbler', ['Cetti’s']],
-    ['gent tian', 'Gentiana', ['Gentian']],
+    ['gent tian', 'Gentiana', ['Gent', 'tian']],
     ['owl', 'Red fox', []],
   ])('"%s" in %s marks %j', (query, text, expectedParts) => {
     const parts = findMatchRanges(text, query).map(({ start, end }) => text.slice(start, end));

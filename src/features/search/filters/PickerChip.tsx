@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 
@@ -19,18 +18,13 @@ export function PickerChip({
   onOpen,
   onRemove,
 }: PickerChipProps): ReactNode {
-  function openPicker(): void {
-    Keyboard.dismiss();
-    onOpen();
-  }
-
   return (
     <Chip
       variant="dropdown"
       label={label}
       scientific={scientific}
       selected={isSet}
-      onPress={openPicker}
+      onPress={onOpen}
       onRemove={isSet ? onRemove : undefined}
     />
   );

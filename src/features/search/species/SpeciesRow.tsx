@@ -10,6 +10,7 @@ import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
 import { findMatchRanges } from '@/core/text/findMatchRanges';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { TaxonTotals } from '@/db/search/taxonTotals';
 import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
 import { TaxonCaption } from '@/features/taxonomy/TaxonCaption';
@@ -27,6 +28,7 @@ interface SpeciesRowProps {
 export function SpeciesRow({ entry, searchText = '', onPress }: SpeciesRowProps): ReactNode {
   const { t, formatNumber } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const { hasLargeFont } = useBreakpoint();
   const getObservationName = useObservationName();
   const coverUri = useMediaUri(entry.coverThumbUri);
   const taxon = entry.path.at(-1) ?? null;
@@ -40,11 +42,13 @@ export function SpeciesRow({ entry, searchText = '', onPress }: SpeciesRowProps)
   return (
     <ListRow
       leading={
-        <Thumbnail
-          uri={coverUri}
-          size={56}
-          fallbackIcon={getGroupIcon(entry.path.map(({ name }) => name))}
-        />
+        !hasLargeFont && (
+          <Thumbnail
+            uri={coverUri}
+            size={56}
+            fallbackIcon={getGroupIcon(entry.path.map(({ name }) => name))}
+          />
+        )
       }
       title={
         <HighlightedText
@@ -58,12 +62,12 @@ export function SpeciesRow({ entry, searchText = '', onPress }: SpeciesRowProps)
           <TaxonCaption taxon={taxon} query={searchText} showRank={taxon.rank !== 'species'} />
         )
       }
-      accessory={<Badge icon={Eye} label={formatNumber(entry.sightingCount)} />}
+      accessory={!hasLargeFont && <Badge icon={Eye} label={formatNumber(entry.sightingCount)} />}
       accessibilityLabel={`${text}, ${countText}, ${dateText}`}
       onPress={onPress}
     >
       <AppText variant="caption" color="onSurfaceVariant">
-        {dateText}
+        {hasLargeFont ? `${countText}\n${dateText}` : dateText}
       </AppText>
     </ListRow>
   );

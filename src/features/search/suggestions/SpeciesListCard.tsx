@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import { useObservationCounts } from '@/features/observation/list/useObservationCounts';
 import type { ObservationFilter } from '@/types/observation';
 
@@ -19,11 +20,12 @@ interface SpeciesListCardProps {
 
 export function SpeciesListCard({ title, filter, onPress }: SpeciesListCardProps): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeFont } = useBreakpoint();
   const counts = useObservationCounts(filter);
   const countText = counts ? t('common.speciesCount', { count: counts.speciesCount }) : '…';
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, hasLargeFont && styles.fullWidth]}>
       <Touchable
         accessibilityLabel={`${title}, ${countText}`}
         onPress={onPress}
@@ -43,6 +45,7 @@ export function SpeciesListCard({ title, filter, onPress }: SpeciesListCardProps
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%' },
+  fullWidth: { flexBasis: '100%' },
   body: {
     flexGrow: 1,
     justifyContent: 'space-between',

@@ -31,7 +31,9 @@ export function AboutScreen(): ReactNode {
       <ScrollBody>
         <View style={styles.header}>
           <DryasMark variant="tile" size={80} />
-          <AppText variant="title">Dryas</AppText>
+          <AppText variant="title" accessibilityRole="header">
+            Dryas
+          </AppText>
           <AppText align="center">{t('about.tagline')}</AppText>
           <SupportingText>{t('about.version', { version: appVersion })}</SupportingText>
         </View>
@@ -57,6 +59,7 @@ function CreditList({ credits }: { credits: readonly Credit[] }): ReactNode {
       {credits.map(({ name, usageKey, license, url }) => (
         <ListRow
           key={name}
+          role="link"
           title={name}
           subtitle={license ? `${t(usageKey)} · ${license}` : t(usageKey)}
           accessory={<Icon icon={ExternalLink} size={18} color="onSurfaceVariant" />}

@@ -11,7 +11,7 @@ test('the page shows the installed version', async () => {
 test('a credit opens its source', async () => {
   const { user, services } = await renderApp({ url: '/about' });
 
-  await user.press(screen.getByRole('button', { name: '© OpenStreetMap contributors' }));
+  await user.press(screen.getByRole('link', { name: '© OpenStreetMap contributors' }));
 
   expect(services.linking.openUrl).toHaveBeenCalledWith('https://www.openstreetmap.org/copyright');
 });
