@@ -4,12 +4,18 @@ import { writeFileSync } from 'node:fs';
 import { createStarterTaxa } from '@/db/starter/createStarterTaxa';
 import { createTaxonKeys } from '@/db/taxa/insertTaxa';
 
-// The column order is that of the statement in src/db/starter/insertStarterRows.ts.
-const rows = createStarterTaxa().map((taxon) => {
-  const { id, parentId, name, rank, commonNames, updatedAt } = taxon;
-  const { nameKey, searchKey } = createTaxonKeys(taxon);
-  return [id, parentId, name, nameKey, rank, searchKey, JSON.stringify(commonNames), updatedAt];
-});
+const taxa = createStarterTaxa();
+const indexesById = new Map<string | null, number>(taxa.map(({ id }, index) => [id, index]));
+
+// src/db/starter/insertStarterRows.ts reads the fields by index.
+const rows = taxa.map((taxon) => [
+  taxon.id,
+  indexesById.get(taxon.parentId) ?? null,
+  taxon.name,
+  taxon.rank,
+  createTaxonKeys(taxon).searchKey,
+  taxon.commonNames,
+]);
 
 // Hermes stores a string with two bytes per character unless all of it is ASCII.
 const rowsJson = JSON.stringify(rows).replace(

@@ -1,18 +1,22 @@
 import type { Database } from '../database';
 import starterRows from './starterRows.generated.json';
 
-/** Binds one JSON parameter, because expo-sqlite converts and binds each parameter separately. */
+/**
+ * Each row is `[id, parentIndex, name, rank, searchKey, commonNames]`. All rows are bound as one
+ * JSON parameter, because expo-sqlite converts and binds each parameter separately.
+ */
 export async function insertStarterRows(database: Database): Promise<void> {
+  const epoch = new Date(0).toISOString();
   await database.execute(
-    `WITH starter_rows AS MATERIALIZED (SELECT value FROM json_each(?))
+    `WITH starter_rows AS MATERIALIZED (SELECT key, value, value ->> 0 AS id FROM json_each(?))
     INSERT INTO taxa (
       id, parent_id, name, name_key, rank, search_key, common_names,
-      created_at, updated_at, is_starter
+      is_starter, created_at, updated_at
     )
     SELECT
-      value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
-      value ->> 7, value ->> 7, TRUE
-    FROM starter_rows`,
-    [starterRows.rowsJson],
+      child.id, parent.id, child.value ->> 2, lower(child.value ->> 2), child.value ->> 3,
+      child.value ->> 4, child.value ->> 5, TRUE, ?, ?
+    FROM starter_rows AS child LEFT JOIN starter_rows AS parent ON parent.key = child.value ->> 1`,
+    [starterRows.rowsJson, epoch, epoch],
   );
 }

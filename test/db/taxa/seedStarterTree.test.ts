@@ -13,8 +13,8 @@ test('the precomputed rows equal those that insertTaxa writes', async () => {
 
   await seedStarterTree(database);
 
-  const statement = 'SELECT * FROM taxa ORDER BY id';
-  expect(await database.execute(statement)).toEqual(await expectedDatabase.execute(statement));
+  const expectedRows = await expectedDatabase.select().from(taxa).orderBy(taxa.id);
+  expect(await database.select().from(taxa).orderBy(taxa.id)).toEqual(expectedRows);
 });
 
 test('a deleted starter taxon does not come back on the next start', async () => {
