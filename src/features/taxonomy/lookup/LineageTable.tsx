@@ -9,10 +9,12 @@ import { Icon } from '@/components/Icon';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { isItalicRank } from '@/core/observation/displayName';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { LineagePlan } from '@/db/taxa/lineages';
 
 export function LineageTable({ plan }: { plan: LineagePlan }): ReactNode {
   const { t } = useTranslation();
+  const { hasLargeFont } = useBreakpoint();
 
   return (
     <Card style={styles.table}>
@@ -27,12 +29,14 @@ export function LineageTable({ plan }: { plan: LineagePlan }): ReactNode {
             accessibilityLabel={`${rankLabel}, ${name}, ${statusLabel}`}
             style={styles.row}
           >
-            <AppText variant="secondary" color="onSurfaceVariant" style={styles.rank}>
-              {rankLabel}
-            </AppText>
-            <AppText scientific={isItalicRank(rank)} style={styles.name}>
-              {name}
-            </AppText>
+            <View style={[styles.labels, !hasLargeFont && styles.inlineLabels]}>
+              <AppText variant="secondary" color="onSurfaceVariant" style={styles.rank}>
+                {rankLabel}
+              </AppText>
+              <AppText scientific={isItalicRank(rank)} style={styles.name}>
+                {name}
+              </AppText>
+            </View>
             {isNew ? <Badge label={statusLabel} /> : <Icon icon={Check} color="primary" />}
           </View>
         );
@@ -44,6 +48,8 @@ export function LineageTable({ plan }: { plan: LineagePlan }): ReactNode {
 const styles = StyleSheet.create({
   table: { paddingHorizontal: sizes.listRowInset, paddingVertical: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 38 },
+  labels: { flex: 1 },
+  inlineLabels: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   rank: { minWidth: 72 },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });
