@@ -16,23 +16,46 @@ interface CapturePoint {
 /**
  * Proposes one group per find, oldest first. A photo continues a group when it was taken within
  * `MAX_INTERVAL_MS` of the previous photo and `MAX_DISTANCE_M` of the group's first position.
- * Items without a date, such as videos, come last and are separated by distance only.
+ * An item without a date, such as a video, is a group of its own, unless no item has a date.
  */
 export function groupPhotos<Item extends { exif: PickerExif | null }>(
   items: readonly Item[],
 ): Item[][] {
   const points = items.map((item) => ({ item, ...getCapturePoint(item.exif) }));
-  points.sort((first, second) => getSortKey(first) - getSortKey(second));
+  const datedPoints = points
+    .filter(({ epochMs }) => epochMs !== null)
+    .sort((first, second) => getIntervalMs(second, first));
+  const groups =
+    datedPoints.length > 0
+      ? insertUndatedPoints(clusterPoints(datedPoints), points)
+      : clusterPoints(points);
+  return groups
+    .map((group) => group.map(({ item }) => item))
+    .flatMap((group) => splitIntoChunks(group, MAX_MEDIA_COUNT));
+}
 
-  const groups: (typeof points)[] = [];
+function clusterPoints<Point extends CapturePoint>(points: Point[]): Point[][] {
+  const groups: Point[][] = [];
   for (const point of points) {
     const group = groups.at(-1);
     if (group && isCloseInTime(group, point) && isCloseInSpace(group, point)) group.push(point);
     else groups.push([point]);
   }
-  return groups
-    .map((group) => group.map(({ item }) => item))
-    .flatMap((group) => splitIntoChunks(group, MAX_MEDIA_COUNT));
+  return groups;
+}
+
+/** Each follows the group of the item selected before it, to which it most likely belongs. */
+function insertUndatedPoints<Point extends CapturePoint>(
+  datedGroups: Point[][],
+  selectedPoints: Point[],
+): Point[][] {
+  const groups = [...datedGroups];
+  let insertionIndex = groups.length;
+  for (const point of selectedPoints) {
+    if (point.epochMs === null) groups.splice(insertionIndex, 0, [point]);
+    insertionIndex = groups.findIndex((group) => group.includes(point)) + 1;
+  }
+  return groups;
 }
 
 function getCapturePoint(exif: PickerExif | null): CapturePoint {
@@ -41,14 +64,13 @@ function getCapturePoint(exif: PickerExif | null): CapturePoint {
   return { epochMs: getEpochMs({ observedAt: capturedAt, utcOffsetMinutes }), position };
 }
 
-function getSortKey({ epochMs }: CapturePoint): number {
-  return epochMs ?? Number.MAX_SAFE_INTEGER;
+/** Returns 0 when either point has no date. */
+function getIntervalMs(start: CapturePoint, end: CapturePoint): number {
+  return start.epochMs === null || end.epochMs === null ? 0 : end.epochMs - start.epochMs;
 }
 
-function isCloseInTime(group: readonly CapturePoint[], { epochMs }: CapturePoint): boolean {
-  const previousEpochMs = group.at(-1)?.epochMs ?? null;
-  if (epochMs === null || previousEpochMs === null) return epochMs === previousEpochMs;
-  return epochMs - previousEpochMs <= MAX_INTERVAL_MS;
+function isCloseInTime(group: readonly CapturePoint[], point: CapturePoint): boolean {
+  return group.some((earlierPoint) => getIntervalMs(earlierPoint, point) <= MAX_INTERVAL_MS);
 }
 
 function isCloseInSpace(group: readonly CapturePoint[], { position }: CapturePoint): boolean {

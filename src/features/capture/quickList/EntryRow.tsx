@@ -42,12 +42,12 @@ export function EntryRow({ entry, onChangeCount, onRemove }: EntryRowProps): Rea
         />
         <View accessible style={styles.textColumn}>
           <AppText scientific={isItalic}>{name}</AppText>
-          <SupportingText>{formatRecent(entry.sighting.observedAt)}</SupportingText>
-          {isPoorAccuracy(entry.sighting.accuracyM) && (
-            <AppText variant="secondary" color="warning">
-              {formatOrigin(entry.sighting)}
-            </AppText>
-          )}
+          <SupportingText>
+            {formatRecent(entry.sighting.observedAt)}
+            {isPoorAccuracy(entry.sighting.accuracyM) && (
+              <AppText color="warning">{` · ${formatOrigin(entry.sighting)}`}</AppText>
+            )}
+          </SupportingText>
         </View>
       </View>
       <CountStepper

@@ -23,6 +23,8 @@ import { DelayedTouchView } from '../doubleTap';
 import { createInstantSighting, getAccuratePosition } from '../instantSighting';
 
 const THUMBNAIL_SIZE = 48;
+/** A shorter distance is GPS noise. */
+const MIN_DISPLAYED_DISTANCE_M = 10;
 
 interface SeenAgainRowProps {
   item: SeenAgainItem;
@@ -49,13 +51,15 @@ export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRow
     onSaved,
   });
 
-  const userPosition = getAccuratePosition(fix);
-  const subtitle = userPosition
-    ? t('quickRecord.seenAgain.distanceAndDate', {
-        distance: formatDistance(getDistanceM(userPosition, item.position)),
-        date: formatDayInline(item.lastObservedAt),
-      })
-    : formatDay(item.lastObservedAt);
+  function formatSubtitle(): string {
+    const userPosition = getAccuratePosition(fix);
+    if (!userPosition) return formatDay(item.lastObservedAt);
+    const distanceM = getDistanceM(userPosition, item.position);
+    const date = formatDayInline(item.lastObservedAt);
+    return distanceM < MIN_DISPLAYED_DISTANCE_M
+      ? t('quickRecord.seenAgain.hereAndDate', { date })
+      : t('quickRecord.seenAgain.distanceAndDate', { distance: formatDistance(distanceM), date });
+  }
 
   function recordSighting(): void {
     const position = getAccuratePosition(getFreshFix());
@@ -75,7 +79,7 @@ export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRow
           {name.text}
         </AppText>
         <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
-          {subtitle}
+          {formatSubtitle()}
         </AppText>
       </View>
       {/* This button appears where the one that opens the sheet was. */}

@@ -43,11 +43,27 @@ test('a photo without a position does not connect two distant photos', () => {
   ]);
 });
 
-test('items without a date come last, apart from dated photos', () => {
-  expect(groupIndexes({ exif: null }, buildPhoto(0), { exif: null })).toEqual([[1], [0, 2]]);
+test('among dated photos, each item without a date is a group of its own', () => {
+  expect(groupIndexes(buildPhoto(0), { exif: null }, { exif: null })).toEqual([[0], [1], [2]]);
 });
 
-test('items without a date are separated by distance', () => {
+test('an item without a date follows the group of the item selected before it', () => {
+  expect(groupIndexes(buildPhoto(0), { exif: null }, buildPhoto(1), buildPhoto(30))).toEqual([
+    [0, 2],
+    [1],
+    [3],
+  ]);
+});
+
+test('an item without a date that was selected first comes last', () => {
+  expect(groupIndexes({ exif: null }, buildPhoto(0), buildPhoto(30))).toEqual([[1], [2], [0]]);
+});
+
+test('a selection without any metadata forms one group', () => {
+  expect(groupIndexes({ exif: null }, { exif: null })).toEqual([[0, 1]]);
+});
+
+test('a selection without any date is separated by distance', () => {
   expect(groupIndexes(buildPhoto(null, 0), buildPhoto(null, 300))).toEqual([[0], [1]]);
 });
 

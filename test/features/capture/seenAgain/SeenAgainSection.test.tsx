@@ -93,6 +93,23 @@ test('Undo removes the sighting', async () => {
   expect(await readFoxSightings()).toHaveLength(1);
 });
 
+test('reopening the sheet removes the Undo that would cover a row', async () => {
+  await recordFox();
+  await screen.findByRole('button', { name: 'Undo' });
+
+  await openCaptureSheet(app.user);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
+test('a row shows no distance at the position of its sighting', async () => {
+  await openCaptureSheet(app.user);
+
+  await emitFix(40);
+
+  expect(await screen.findByText('Here · yesterday')).toBeOnTheScreen();
+});
+
 test('a double tap saves once', async () => {
   await openCaptureSheet(app.user);
   const button = await screen.findByRole('button', { name: NEARBY_FOX });
