@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { createPins, DEFAULT_STATE } from './support/mapPageHost';
-import { BERN, BERN_MARKER, test, THUN } from './support/mapTest';
+import { BERN, BERN_MARKER, getLoadedTiles, test, THUN } from './support/mapTest';
 
 const PICK_CONFIG = { ...DEFAULT_STATE.config, mode: 'pick' } as const;
+const STATIC_CONFIG = { ...DEFAULT_STATE.config, mode: 'static' } as const;
 
 test.describe('pins', () => {
   test('a tap on a pin selects it', async ({ page, openMap }) => {
@@ -12,6 +13,16 @@ test.describe('pins', () => {
     await page.getByRole('button', { name: 'Sightings: 1' }).click();
 
     await expect.poll(() => map.getLastEvent('pinsSelected')?.pinIds).toEqual([2]);
+  });
+
+  test('a tap between two adjacent pins selects the nearer one', async ({ page, openMap }) => {
+    // At zoom 16, the second pin is 30 px below the first.
+    const map = await openMap({ pins: createPins([BERN, { ...BERN, lat: BERN.lat - 0.00044 }]) });
+    await map.sendCommand({ type: 'setViewport', viewport: { center: BERN, zoom: 16 } });
+
+    await page.mouse.click(196, 426 + 12);
+
+    await expect.poll(() => map.getLastEvent('pinsSelected')?.pinIds).toEqual([0]);
   });
 
   test('a tap on coincident pins selects all of them', async ({ page, openMap }) => {
@@ -82,6 +93,32 @@ test.describe('pins', () => {
     await map.updateState({ pins: createPins([THUN], 'other') });
 
     await expect(page.getByRole('button', { name: 'Sightings: 1' })).toBeInViewport();
+  });
+});
+
+test.describe('mini map', () => {
+  const CENTERED_MARKER_BOX = { x: 156, y: 24, width: 48, height: 48 };
+
+  test.use({ viewport: { width: 360, height: 96 } });
+
+  test('centres a position that arrived before the page had a size', async ({ page, openMap }) => {
+    await page.setViewportSize({ width: 1, height: 1 });
+    await openMap({ config: STATIC_CONFIG, position: BERN_MARKER });
+
+    await page.setViewportSize({ width: 360, height: 96 });
+
+    await expect
+      .poll(() => page.locator('.marker.position').boundingBox())
+      .toEqual(CENTERED_MARKER_BOX);
+  });
+
+  test('centres a changed position', async ({ page, openMap }) => {
+    const map = await openMap({ config: STATIC_CONFIG, position: BERN_MARKER });
+    await expect(getLoadedTiles(page).first()).toBeVisible();
+
+    await map.updateState({ position: { ...BERN_MARKER, ...THUN, accuracyM: 150 } });
+
+    expect(await page.locator('.marker.position').boundingBox()).toEqual(CENTERED_MARKER_BOX);
   });
 });
 

@@ -52,11 +52,20 @@ export function containsPosition(
   return position.lat >= south && position.lat <= north && lon >= west && lon <= east;
 }
 
-export function containsBounds(bounds: Bounds, { south, west, north, east }: Bounds): boolean {
-  return (
-    containsPosition(bounds, { lat: south, lon: west }) &&
-    containsPosition(bounds, { lat: north, lon: east })
-  );
+/** Both bounds must be on the same copy of the repeating map. */
+export function containsBounds(outer: Bounds, { south, west, north, east }: Bounds): boolean {
+  return south >= outer.south && west >= outer.west && north <= outer.north && east <= outer.east;
+}
+
+/** Ray casting: a ray to the east of an interior position crosses an odd number of edges. */
+export function isInPolygon({ lat, lon }: Position, vertices: readonly Position[]): boolean {
+  const crossedEdges = vertices.filter((start, index) => {
+    const end = vertices[(index + 1) % vertices.length] ?? start;
+    const spansLat = lat >= Math.min(start.lat, end.lat) && lat < Math.max(start.lat, end.lat);
+    const fraction = (lat - start.lat) / (end.lat - start.lat);
+    return spansLat && lon < start.lon + fraction * (end.lon - start.lon);
+  });
+  return crossedEdges.length % 2 === 1;
 }
 
 /** The map repeats every 360°. Returns the copy of `lon` that is nearest to `centerLon`. */

@@ -61,9 +61,11 @@ function setPins(pinsJson: string, fitKey: string): void {
   // The user cannot pan a static map to a pin that was added outside the view.
   const shouldFit = config.mode === 'static' || fitKey !== lastFitKey;
   const bounds = shouldFit ? getEnclosingBounds(pins) : null;
-  if (!bounds) return;
-  lastFitKey = fitKey;
-  camera.fitBounds(bounds);
+  if (bounds) {
+    lastFitKey = fitKey;
+    camera.fitBounds(bounds);
+  }
+  pinLayer.renderMarkers();
 }
 
 function pickPosition(latLng: L.LatLng): void {
@@ -112,7 +114,10 @@ function handleCommand(command: MapCommand): void {
 }
 
 L.control.scale({ imperial: false }).addTo(map);
-map.on('click', ({ latlng }) => pickPosition(latlng));
+map.on('click', ({ containerPoint, latlng }) => {
+  const isMarkerTap = pinLayer.activateNearestMarker(containerPoint);
+  if (!isMarkerTap) pickPosition(latlng);
+});
 map.on('moveend', () => {
   const viewport = { center: convertToPosition(map.getCenter()), zoom: map.getZoom() };
   postEvent({ type: 'viewportChanged', viewport });

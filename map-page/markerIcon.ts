@@ -1,6 +1,6 @@
 import * as L from 'leaflet';
 
-const TOUCH_TARGET_SIZE = 48;
+export const TOUCH_TARGET_SIZE = 48;
 
 interface MarkerIconOptions {
   className: string;

@@ -6,14 +6,18 @@ import type { MapConfig, Pin } from '@/features/map/page/protocol';
 import { postEvent } from './bridge';
 import type { Camera } from './camera';
 import { type Bounds, getEnclosingBounds, unwrapLongitude } from './geometry';
-import { createMarkerIcon, getMarkerDiameter } from './markerIcon';
+import { createMarkerIcon, getMarkerDiameter, TOUCH_TARGET_SIZE } from './markerIcon';
 import { type Cluster, createPinIndex, type PinIndex } from './pinIndex';
 
 /** The margin around the view in which markers exist, as a fraction of the view's size. */
 const OVERSCAN_RATIO = 0.25;
 
 interface PinLayer {
+  /** The pins appear after the next move of the map or call of `renderMarkers`. */
   setPins: (pins: readonly Pin[]) => void;
+  renderMarkers: () => void;
+  /** Returns false when no marker's touch target contains `tapPoint`. */
+  activateNearestMarker: (tapPoint: L.Point) => boolean;
 }
 
 function getRenderBounds(map: L.Map): Bounds {
@@ -72,12 +76,12 @@ export function createPinLayer(map: L.Map, camera: Camera, getConfig: () => MapC
   }
 
   function renderMarkers(): void {
+    if (!index) return;
     const numberFormat = new Intl.NumberFormat(getConfig().locale);
     const centerLon = map.getCenter().lng;
     const staleMarkers = markers;
     markers = new Map();
-    for (const cluster of index?.getClusters(getRenderBounds(map), Math.floor(map.getZoom())) ??
-      []) {
+    for (const cluster of index.getClusters(getRenderBounds(map), map.getZoom())) {
       const latLng = L.latLng(cluster.lat, unwrapLongitude(cluster.lon, centerLon));
       const key = `${latLng.lat},${latLng.lng},${cluster.pinCount}`;
       markers.set(key, staleMarkers.get(key) ?? addMarker(cluster, latLng, numberFormat));
@@ -86,9 +90,23 @@ export function createPinLayer(map: L.Map, camera: Camera, getConfig: () => MapC
     staleMarkers.forEach((marker) => marker.remove());
   }
 
+  function activateNearestMarker(tapPoint: L.Point): boolean {
+    const [nearest] = [...markers.values()]
+      .map((marker) => ({
+        marker,
+        distance: map.latLngToContainerPoint(marker.getLatLng()).distanceTo(tapPoint),
+      }))
+      .filter(({ distance }) => distance <= TOUCH_TARGET_SIZE / 2)
+      .sort((first, second) => first.distance - second.distance);
+    nearest?.marker.fire('click');
+    return nearest !== undefined;
+  }
+
   map.on('moveend', renderMarkers);
 
   return {
+    renderMarkers,
+    activateNearestMarker,
     setPins: (pins) => {
       // The largest possible marker decides at which distance two markers can overlap.
       clusterRadius = getMarkerDiameter(pins.length);
@@ -96,7 +114,6 @@ export function createPinLayer(map: L.Map, camera: Camera, getConfig: () => MapC
       // A retained marker would report the ids of the previous pins.
       markers.forEach((marker) => marker.remove());
       markers.clear();
-      renderMarkers();
     },
   };
 }

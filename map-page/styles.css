@@ -69,6 +69,15 @@ body,
   font-weight: 700;
 }
 
+/* The touch targets of adjacent pins overlap, so pinLayer.ts resolves a tap outside the dots. */
+#map .pin {
+  pointer-events: none;
+}
+
+.pin .marker-dot {
+  pointer-events: auto;
+}
+
 .marker:active .marker-dot {
   transform: scale(1.15);
 }

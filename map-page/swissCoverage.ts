@@ -1,5 +1,8 @@
 import * as L from 'leaflet';
 
+import { convertToPosition } from './geometry';
+import { isNearSwitzerland } from './swissOutline';
+
 export const SWITZERLAND_BOUNDS = L.latLngBounds([45.8, 5.93], [47.83, 10.52]);
 
 /** swisstopo answers 400 for a tile outside this grid. */
@@ -11,8 +14,14 @@ const TOP_TILE_EDGE_LAT = 48.92;
 /** Below this zoom, the grid fills only part of a phone's screen. */
 const MIN_ZOOM = 6.5;
 
+/** Above this zoom, the map's sheets end near the border, and the tiles beyond them are white. */
+const MAX_ZOOM_ABROAD = 12;
+
 export function isInSwissCoverage(map: L.Map): boolean {
-  return map.getZoom() >= MIN_ZOOM && SWITZERLAND_BOUNDS.contains(map.getCenter());
+  const center = map.getCenter();
+  const zoom = map.getZoom();
+  if (zoom < MIN_ZOOM || !SWITZERLAND_BOUNDS.contains(center)) return false;
+  return zoom <= MAX_ZOOM_ABROAD || isNearSwitzerland(convertToPosition(center));
 }
 
 /** The grid ends nearer to the northern border, so a view centred on the country can overshoot it. */

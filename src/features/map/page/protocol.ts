@@ -64,9 +64,14 @@ const eventSchema = v.variant('type', [
   v.object({ type: v.literal('pinsSelected'), pinIds: v.array(index) }),
 ]);
 
+// `v.array` would allocate a result object for each element.
+const integerArray = v.custom<number[]>(
+  (input) => Array.isArray(input) && input.every(Number.isInteger),
+);
+
 /** Parallel arrays, with coordinates in millionths of a degree. See `getPinsJson`. */
 const pinsSchema = v.pipe(
-  v.object({ ids: v.array(v.number()), latsE6: v.array(v.number()), lonsE6: v.array(v.number()) }),
+  v.object({ ids: integerArray, latsE6: integerArray, lonsE6: integerArray }),
   v.check(
     ({ ids, latsE6, lonsE6 }) => latsE6.length === ids.length && lonsE6.length === ids.length,
   ),
@@ -107,8 +112,9 @@ export function parseMapEvent(data: unknown): MapEvent | null {
 
 export function parsePins(pinsJson: string): Pin[] {
   const columns = parseJson(pinsSchema, pinsJson);
-  if (!columns)
-    throw new Error('pinsJson must hold the arrays ids, latsE6 and lonsE6, of equal length.');
+  if (!columns) {
+    throw new Error('pinsJson must contain the arrays ids, latsE6 and lonsE6, of equal length.');
+  }
   return columns.ids.map((id, pinIndex) => ({
     id,
     lat: (columns.latsE6[pinIndex] ?? 0) / 1e6,
