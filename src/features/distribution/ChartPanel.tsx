@@ -17,7 +17,7 @@ import { useChartSummary } from './useChartSummary';
 
 const ALL_YEARS = 'all';
 
-/** In a lower window, the large chart would not fit or would crowd out the map. */
+/** Below this window height, the large chart would leave too little height for the map. */
 const MIN_HEIGHT_FOR_LARGE_CHART = 700;
 
 interface ChartPanelProps {

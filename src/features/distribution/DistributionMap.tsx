@@ -15,7 +15,7 @@ import { useUserLocator } from './useUserLocator';
 
 interface DistributionMapProps {
   filter: ObservationFilter;
-  period: Period;
+  period?: Period;
 }
 
 export function DistributionMap({ filter, period }: DistributionMapProps): ReactNode {

@@ -8,26 +8,17 @@ import { QueryContent } from '@/components/QueryContent';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
-import { listMonthCounts, type MonthCount } from '@/db/distribution/monthCounts';
+import type { MonthCount } from '@/db/distribution/monthCounts';
 import { ALL_TIME } from '@/db/distribution/pinQueries';
-import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
+import { useMonthCounts } from '@/features/map/chart/useMonthCounts';
 import type { ObservationFilter } from '@/types/observation';
 
 import { ChartPanel } from './ChartPanel';
 import { DistributionMap } from './DistributionMap';
 
-interface DistributionViewProps {
-  filter: ObservationFilter;
-  showChart?: boolean;
-}
-
-export function DistributionView({ filter, showChart = true }: DistributionViewProps): ReactNode {
+export function DistributionView({ filter }: { filter: ObservationFilter }): ReactNode {
   const { t } = useTranslation();
-  const countsQuery = useDatabaseQuery(
-    ['monthCountsByYear', filter],
-    (database) => listMonthCounts(database, filter),
-    { keepsPreviousData: true },
-  );
+  const countsQuery = useMonthCounts(filter);
 
   function renderContent(monthCounts: MonthCount[]): ReactNode {
     if (monthCounts.length === 0) {
@@ -39,7 +30,6 @@ export function DistributionView({ filter, showChart = true }: DistributionViewP
         />
       );
     }
-    if (!showChart) return <DistributionMap filter={filter} period={ALL_TIME} />;
     return <MapWithChart filter={filter} monthCounts={monthCounts} />;
   }
 

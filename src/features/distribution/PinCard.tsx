@@ -1,6 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { BackHandler, FlatList, Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -32,7 +33,19 @@ export function PinCard({ pinCount, observations, onClose }: PinCardProps): Reac
   const [linkTarget, setLinkTarget] = useState<PinnedObservation | null>(null);
   const { query, loadNextPage } = observations;
   const title = t('distribution.sightingsHere', { count: pinCount });
+  const isFocused = useIsFocused();
+  // Subscribing again for a new `onClose` would put the card ahead of a sheet that covers it.
+  const closeCard = useEffectEvent(onClose);
   useAnnouncement(title);
+
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      closeCard();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
 
   if (query.isPending) return null;
 

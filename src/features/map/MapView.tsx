@@ -8,6 +8,7 @@ import type { Position } from '@/types/position';
 
 import { MapAttribution } from './controls/MapAttribution';
 import { type Locator, MapControls } from './controls/MapControls';
+import { MiniMapNotice } from './controls/MiniMapNotice';
 import { MapPage, type MapPageHandle } from './page/MapPage';
 import type { MapEvent, TileFailure } from './page/protocol';
 import { type MapContent, useMapState } from './page/useMapState';
@@ -42,6 +43,7 @@ export function MapView({
   const shouldRetryTiles = tileFailure !== null && isFocused && isForeground;
   const isStatic = content.mode === 'static';
   const displayedBaseMap = hasSwissCoverage ? state.baseMap : 'osm';
+  const tileNotice = tileFailure ?? (displayedBaseMap === state.baseMap ? null : 'fallback');
 
   useEffect(() => {
     if (!shouldRetryTiles) return undefined;
@@ -73,12 +75,13 @@ export function MapView({
       <View aria-hidden={isStatic} style={[StyleSheet.absoluteFill, isStatic && styles.staticPage]}>
         <MapPage ref={pageRef} state={state} onEvent={handleEvent} />
       </View>
+      {isStatic && tileNotice && <MiniMapNotice kind={tileNotice} />}
       {!isStatic && (
         <MapControls
           locator={locator}
           userPosition={content.userPosition ?? null}
           onCommand={(command) => pageRef.current?.sendCommand(command)}
-          tileNotice={tileFailure ?? (displayedBaseMap === state.baseMap ? null : 'fallback')}
+          tileNotice={tileNotice}
         />
       )}
       {children}

@@ -15,23 +15,19 @@ import type { MapContent } from './page/useMapState';
 import { PositionMapOverlay } from './PositionMapOverlay';
 import { usePins } from './usePins';
 
-interface CommonProps {
-  /** Replaces the default action, which opens the map full screen. */
-  onPress?: () => void;
-  style?: StyleProp<ViewStyle>;
-}
-
-interface PositionProps extends CommonProps {
+interface PositionProps {
   position: Position;
   accuracyM?: number | null;
 }
 
-interface FilterProps extends CommonProps {
+interface FilterProps {
   filter: ObservationFilter;
 }
 
+type MiniMapProps = (PositionProps | FilterProps) & { style?: StyleProp<ViewStyle> };
+
 /** One position, or the pins of a filter. It takes only taps, so the page around it still scrolls. */
-export function MiniMap(props: PositionProps | FilterProps): ReactNode {
+export function MiniMap(props: MiniMapProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.frame, props.style]}>
@@ -40,12 +36,12 @@ export function MiniMap(props: PositionProps | FilterProps): ReactNode {
   );
 }
 
-function PositionMiniMap({ position, accuracyM = null, onPress }: PositionProps): ReactNode {
+function PositionMiniMap({ position, accuracyM = null }: PositionProps): ReactNode {
   const [isFullScreen, setIsFullScreen] = useState(false);
   const point = { ...position, accuracyM };
   return (
     <>
-      <StaticMap position={point} onPress={onPress ?? (() => setIsFullScreen(true))} />
+      <StaticMap position={point} onPress={() => setIsFullScreen(true)} />
       <PositionMapOverlay
         point={point}
         visible={isFullScreen}
@@ -55,7 +51,7 @@ function PositionMiniMap({ position, accuracyM = null, onPress }: PositionProps)
   );
 }
 
-function FilterMiniMap({ filter, onPress }: FilterProps): ReactNode {
+function FilterMiniMap({ filter }: FilterProps): ReactNode {
   const pinsQuery = usePins(filter);
 
   function openDistribution(): void {
@@ -64,7 +60,7 @@ function FilterMiniMap({ filter, onPress }: FilterProps): ReactNode {
 
   return (
     <QueryContent query={pinsQuery}>
-      {(pins) => <StaticMap pins={pins} onPress={onPress ?? openDistribution} />}
+      {(pins) => <StaticMap pins={pins} onPress={openDistribution} />}
     </QueryContent>
   );
 }
@@ -79,7 +75,7 @@ function StaticMap({
     <MapView {...content} mode="static" style={StyleSheet.absoluteFill}>
       <Touchable
         accessibilityLabel={t('map.open')}
-        onPress={() => onPress()}
+        onPress={onPress}
         pressedStyle={styles.pressed}
         style={StyleSheet.absoluteFill}
       />

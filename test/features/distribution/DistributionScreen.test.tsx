@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { selectOption } from '@test/components/form/selectOption';
 import { createFakeServices } from '@test/fakes/createFakeServices';
@@ -73,14 +74,20 @@ describe('chart', () => {
   test('shows every pin again after "All months"', async () => {
     const { services, user } = await renderDistribution();
     await user.press(screen.getByRole('button', { name: 'May, 1 sighting' }));
+    await waitForMapPins(services, 1);
     await user.press(screen.getByRole('button', { name: 'All months' }));
     await waitForMapPins(services, 3);
   });
 
-  test('filters the pins and the bars by year', async () => {
+  test('filters the pins by year', async () => {
     const { services } = await renderDistribution();
     await selectOption('Year', '2026');
     await waitForMapPins(services, 2);
+  });
+
+  test('filters the bars by year', async () => {
+    await renderDistribution();
+    await selectOption('Year', '2026');
     expect(await screen.findByRole('button', { name: 'March, 1 sighting' })).toBeVisible();
   });
 });
@@ -103,10 +110,8 @@ describe('pin card', () => {
   test('marks the selected sighting with its accuracy', async () => {
     const { selectPins, services } = await renderDistribution();
     await selectPins(SINGLE_PIN_LAT);
-    expect(getMapMarker(services, 'selection')).toMatchObject({
-      lat: SINGLE_PIN_LAT,
-      accuracyM: 40,
-    });
+    const expectedMarker = { lat: SINGLE_PIN_LAT, accuracyM: 40 };
+    await waitFor(() => expect(getMapMarker(services, 'selection')).toMatchObject(expectedMarker));
   });
 
   test('closes on a tap on the map', async () => {
@@ -115,6 +120,19 @@ describe('pin card', () => {
     await tapMap(services, { lat: 47, lon: 8 });
     expect(screen.queryByText('1 sighting here')).toBeNull();
   });
+
+  if (Platform.OS === 'android') {
+    test('closes on the back action', async () => {
+      const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+      const { selectPins } = await renderDistribution();
+      await selectPins(SINGLE_PIN_LAT);
+      const handleBack = addBackListener.mock.lastCall?.[1];
+
+      await act(async () => handleBack?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+      expect(screen.queryByText('1 sighting here')).toBeNull();
+    });
+  }
 
   test('closes when a filter changes the pins', async () => {
     const { selectPins, services, user } = await renderDistribution();
@@ -131,11 +149,18 @@ describe('own position', () => {
     expect(services.location.getWatchCount()).toBe(0);
   });
 
-  test('centres the map after the button is pressed', async () => {
+  test('is marked after the button is pressed', async () => {
     const { services, user } = await renderDistribution();
     await user.press(screen.getByRole('button', { name: 'Show my position' }));
     await waitFor(() => expect(getMapMarker(services, 'user')).toMatchObject({ lat: 46.948 }));
-    expect(listMapCommands(services, 'centerOn')).toMatchObject([{ point: { lat: 46.948 } }]);
+  });
+
+  test('centres the map after the button is pressed', async () => {
+    const { services, user } = await renderDistribution();
+    await user.press(screen.getByRole('button', { name: 'Show my position' }));
+    await waitFor(() =>
+      expect(listMapCommands(services, 'centerOn')).toMatchObject([{ point: { lat: 46.948 } }]),
+    );
   });
 
   test('offers the system settings when the permission is denied', async () => {

@@ -88,9 +88,43 @@ test('restores the marker and the viewport in a new page after the process has e
   expect(listMapCommands(services, 'setViewport')).toMatchObject([{ viewport }]);
 });
 
-test('a mini map opens its position full screen', async () => {
-  const { services, user } = await renderInApp(<MiniMap position={BERN} accuracyM={25} />);
-  await user.press(screen.getByRole('button', { name: 'Open map' }));
-  expect(listMapCommands(services, 'configure')).toMatchObject([{ config: { mode: 'browse' } }]);
-  expect(getMapMarker(services)).toMatchObject({ ...BERN, accuracyM: 25 });
+describe('mini map', () => {
+  function renderMiniMap(options?: Parameters<typeof renderInApp>[1]) {
+    return renderInApp(<MiniMap position={BERN} accuracyM={25} />, options);
+  }
+
+  test('opens its position full screen', async () => {
+    const { services, user } = await renderMiniMap();
+    await user.press(screen.getByRole('button', { name: 'Open map' }));
+    expect(listMapCommands(services, 'configure')).toMatchObject([{ config: { mode: 'browse' } }]);
+    expect(getMapMarker(services)).toMatchObject({ ...BERN, accuracyM: 25 });
+  });
+
+  test('says that OpenStreetMap replaces the Swiss map', async () => {
+    const { services } = await renderMiniMap();
+    await postMapEvent(services, { type: 'coverageChanged', hasSwissCoverage: false });
+    expect(screen.getByText('OpenStreetMap instead of the Swiss map')).toBeVisible();
+  });
+
+  test('has no fallback notice when OpenStreetMap is the chosen base map', async () => {
+    const { services } = await renderMiniMap({ settings: { baseMap: 'osm' } });
+    await postMapEvent(services, { type: 'coverageChanged', hasSwissCoverage: false });
+    expect(screen.queryByText('OpenStreetMap instead of the Swiss map')).toBeNull();
+  });
+
+  test('says that it is offline', async () => {
+    const { services } = await renderMiniMap();
+    await postMapEvent(services, { type: 'tileFailureChanged', failure: 'offline' });
+    expect(screen.getByText('Offline')).toBeVisible();
+  });
+
+  test('restores no stale viewport after the process has ended', async () => {
+    const { services } = await renderMiniMap();
+    const viewport = { center: { lat: 47, lon: 8 }, zoom: 12 };
+    await postMapEvent(services, { type: 'viewportChanged', viewport });
+
+    await act(async () => getMapPage(services).terminateProcess());
+
+    expect(listMapCommands(services, 'setViewport')).toEqual([]);
+  });
 });

@@ -18,6 +18,11 @@ export const map = defineMessages({
       unavailable: 'The map is not loading. Try the other base map.',
       fallback: 'No Swiss map for this view. Showing OpenStreetMap.',
     },
+    shortNotice: {
+      offline: 'Offline',
+      unavailable: 'Map not loading',
+      fallback: 'OpenStreetMap instead of the Swiss map',
+    },
     openIn: {
       title: 'Open in…',
       appleMaps: 'Apple Maps',
@@ -45,9 +50,14 @@ export const map = defineMessages({
     baseMap: { label: 'Grundkarte', swiss: 'Schweiz', osm: 'OpenStreetMap' },
     notice: {
       locating: 'Deine Position wird gesucht…',
-      offline: 'Offline. Deine Punkte bleiben sichtbar.',
+      offline: 'Offline. Deine Punkte bleiben.',
       unavailable: 'Die Karte lädt nicht. Versuche die andere Grundkarte.',
       fallback: 'Keine Landeskarte für diesen Ausschnitt. Du siehst OpenStreetMap.',
+    },
+    shortNotice: {
+      offline: 'Offline',
+      unavailable: 'Karte lädt nicht',
+      fallback: 'OpenStreetMap statt Landeskarte',
     },
     openIn: {
       title: 'Öffnen in…',
@@ -79,6 +89,11 @@ export const map = defineMessages({
       unavailable: 'La carte ne se charge pas. Essayez l’autre fond de carte.',
       fallback: 'Pas de carte nationale pour cette vue. OpenStreetMap est affiché.',
     },
+    shortNotice: {
+      offline: 'Hors ligne',
+      unavailable: 'Carte indisponible',
+      fallback: 'OpenStreetMap remplace la carte suisse',
+    },
     openIn: {
       title: 'Ouvrir dans…',
       appleMaps: 'Plans',
@@ -108,6 +123,11 @@ export const map = defineMessages({
       offline: 'Offline. I tuoi punti restano al loro posto.',
       unavailable: 'La mappa non si carica. Prova l’altra mappa di base.',
       fallback: 'Nessuna carta nazionale per questa vista. Stai vedendo OpenStreetMap.',
+    },
+    shortNotice: {
+      offline: 'Offline',
+      unavailable: 'Mappa non disponibile',
+      fallback: 'OpenStreetMap anziché la carta svizzera',
     },
     openIn: {
       title: 'Apri in…',

@@ -1,7 +1,10 @@
 import type { MonthCount } from '@/db/distribution/monthCounts';
 
-/** Twelve totals, January first, for one year or (with null) for all years. */
-export function sumByMonth(monthCounts: readonly MonthCount[], year: string | null): number[] {
+/** Twelve totals, January first, for `year` or for all years. */
+export function sumByMonth(
+  monthCounts: readonly MonthCount[],
+  year: string | null = null,
+): number[] {
   return Array.from({ length: 12 }, (_, index) =>
     monthCounts
       .filter((entry) => entry.month === index + 1 && (year === null || entry.year === year))

@@ -9,10 +9,10 @@ import { spacing } from '@/core/theme/tokens';
 
 import { BaseMapToggle } from './BaseMapToggle';
 import { LocateButton } from './LocateButton';
-import { MapNotice, type MapNoticeKind } from './MapNotice';
+import { MapNotice, type TileNoticeKind } from './MapNotice';
 import type { MapCommand, MapPoint } from '../page/protocol';
 
-/** A lower map, such as one above the keyboard, has no room for the zoom buttons. */
+/** Below this height, as above the keyboard, the zoom buttons would overlap the top row. */
 const MIN_HEIGHT_WITH_ZOOM_BUTTONS = 208;
 
 export interface Locator {
@@ -23,7 +23,7 @@ export interface Locator {
 interface MapControlsProps {
   locator: Locator | undefined;
   userPosition: MapPoint | null;
-  tileNotice: MapNoticeKind | null;
+  tileNotice: TileNoticeKind | null;
   onCommand: (command: MapCommand) => void;
 }
 

@@ -12,11 +12,14 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, spacing } from '@/core/theme/tokens';
 
+import type { TileFailure } from '../page/protocol';
+
 const ICONS = { locating: Locate, offline: WifiOff, unavailable: CloudOff, fallback: Globe };
 
-export type MapNoticeKind = keyof typeof ICONS;
+/** `fallback`: OpenStreetMap is displayed although the setting is the Swiss map. */
+export type TileNoticeKind = TileFailure | 'fallback';
 
-export function MapNotice({ kind }: { kind: MapNoticeKind }): ReactNode {
+export function MapNotice({ kind }: { kind: TileNoticeKind | 'locating' }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const message = t(`map.notice.${kind}`);

@@ -29,7 +29,7 @@ function postCommand(webView: WebViewHandle | null, command: MapCommand): void {
   webView?.postMessage(JSON.stringify(command));
 }
 
-/** Keeps the Leaflet page in step with `state`, and restores it after its process has ended. */
+/** Synchronizes the Leaflet page with `state`, and restores it after its process has ended. */
 export function MapPage({ ref, state, onEvent }: MapPageProps): ReactNode {
   const { webView } = useServices();
   const tileCache = useTileCache();
@@ -65,7 +65,10 @@ export function MapPage({ ref, state, onEvent }: MapPageProps): ReactNode {
     const tileResponder = createTileResponder(tileCache, sendCommand);
     connectionRef.current = { sentState: state, tileResponder };
     listStateCommands(state, null).forEach(sendCommand);
-    if (viewportRef.current) sendCommand({ type: 'setViewport', viewport: viewportRef.current });
+    // A static map derives its viewport from its content, which may have changed meanwhile.
+    if (viewportRef.current && state.config.mode !== 'static') {
+      sendCommand({ type: 'setViewport', viewport: viewportRef.current });
+    }
   }
 
   function handleMessage(data: string): void {

@@ -4,7 +4,7 @@ import { QueryContent } from '@/components/QueryContent';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
 import { countResults, type ResultCounts } from '@/db/search/resultCounts';
-import { DistributionView } from '@/features/distribution/DistributionView';
+import { DistributionMap } from '@/features/distribution/DistributionMap';
 import { ObservationGrid } from '@/features/observation/list/ObservationGrid';
 import type { ObservationFilter } from '@/types/observation';
 
@@ -43,7 +43,7 @@ export function ObservationResults({
     return (
       <>
         {summary}
-        <DistributionView filter={filter} showChart={false} />
+        <DistributionMap filter={filter} />
       </>
     );
   }
