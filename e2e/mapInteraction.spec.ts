@@ -41,6 +41,15 @@ test.describe('pins', () => {
     await expect(page.getByRole('button', { name: 'Sightings: 1' })).toHaveCount(2);
   });
 
+  test('pins that do not overlap stay separate at a half zoom', async ({ page, openMap }) => {
+    // At zoom 15.5, the second pin is 30 px below the first.
+    const map = await openMap({ pins: createPins([BERN, { ...BERN, lat: BERN.lat - 0.00062 }]) });
+
+    await map.sendCommand({ type: 'setViewport', viewport: { center: BERN, zoom: 15.5 } });
+
+    await expect(page.getByRole('button', { name: 'Sightings: 1' })).toHaveCount(2);
+  });
+
   test('pins appear after a long pan at a high zoom', async ({ page, openMap }) => {
     const map = await openMap({ pins: createPins([BERN, THUN, THUN]) });
 
