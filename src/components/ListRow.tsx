@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -51,6 +52,7 @@ export function ListRow({
   role,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
+  const { hasLargeFont } = useBreakpoint();
   const hasTrailing = Boolean(trailing);
   const bodyStyle = [
     styles.body,
@@ -65,9 +67,10 @@ export function ListRow({
       <View style={styles.textColumn}>
         <AppText color={destructive ? 'error' : 'onSurface'}>{title}</AppText>
         <SupportingText>{subtitle}</SupportingText>
+        {hasLargeFont && <SupportingText>{value}</SupportingText>}
         {children}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeFont && (
         <AppText variant="secondary" color="onSurfaceVariant" align="right" style={styles.value}>
           {value}
         </AppText>

@@ -6,6 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { motion, radius, sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import { type Toast, useToastStore } from '@/stores/toastStore';
 
 import { AppText } from '../AppText';
@@ -24,6 +25,7 @@ interface ToastViewProps {
 export function ToastView({ toast }: ToastViewProps): ReactNode {
   const { message, tone = 'success', action } = toast;
   const styles = useStyles();
+  const { hasLargeFont } = useBreakpoint();
   const dismissToast = useToastStore((state) => state.dismissToast);
   const durationMs = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
   useAnnouncement(message);
@@ -36,14 +38,14 @@ export function ToastView({ toast }: ToastViewProps): ReactNode {
   return (
     <Animated.View
       entering={FadeInDown.duration(motion.shortMs)}
-      style={[styles.toast, !action && styles.passive]}
+      style={[styles.toast, !hasLargeFont && styles.row, !action && styles.passive]}
     >
-      <Icon icon={TONE_ICONS[tone]} color="onInverseSurface" />
+      {!hasLargeFont && <Icon icon={TONE_ICONS[tone]} color="onInverseSurface" />}
       <AppText
         variant="secondary"
         color="onInverseSurface"
         accessibilityRole="alert"
-        style={styles.message}
+        style={[styles.message, !hasLargeFont && styles.rowMessage]}
       >
         {message}
       </AppText>
@@ -54,7 +56,7 @@ export function ToastView({ toast }: ToastViewProps): ReactNode {
             dismissToast();
             action.onPress();
           }}
-          style={styles.action}
+          style={hasLargeFont ? styles.stackedAction : styles.rowAction}
         >
           <AppText variant="label" color="onInverseSurface">
             {action.label}
@@ -67,9 +69,7 @@ export function ToastView({ toast }: ToastViewProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     width: '100%',
     maxWidth: 480,
     minHeight: sizes.primaryAction,
@@ -77,7 +77,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.inverseSurface,
     borderRadius: radius.control,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.sm },
-  action: { alignSelf: 'stretch', justifyContent: 'center', maxWidth: '45%' },
+  message: { paddingVertical: spacing.sm },
+  rowMessage: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-end', paddingBottom: spacing.md },
+  rowAction: { alignSelf: 'stretch', justifyContent: 'center', maxWidth: '45%' },
 }));

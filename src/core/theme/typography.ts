@@ -32,7 +32,7 @@ export type TextVariant = keyof typeof typography;
 
 /** iOS scales linearly up to 357%. The layouts hold up to 200%, and large headings need less. */
 export function getMaxFontScale(variant: TextVariant): number {
-  return variant === 'title' || variant === 'headline' ? 1.5 : 2;
+  return variant === 'title' || variant === 'headline' ? 1.4 : 2;
 }
 
 /** The serif italic has a lower x-height than Inter, so it is 1 dp larger beside Inter text. */
