@@ -1,4 +1,4 @@
-import { MAX_ROW_COUNT } from '@/features/import/limits';
+import { MAX_ROW_COUNT, MAX_ROW_LENGTH } from '@/features/import/limits';
 import { parseSightingCsv } from '@/features/import/parseSightingCsv';
 import { parseLines } from '@test/support/csvSteps';
 
@@ -49,6 +49,14 @@ describe('files as people save them', () => {
 });
 
 describe('skipped rows', () => {
+  it('skips a row that is longer than MAX_ROW_LENGTH', () => {
+    const row = `Parus major,2024-05-01,46.9,7.4,1,${'a'.repeat(MAX_ROW_LENGTH)}`;
+
+    expect(parseLines([`${HEADER},Notes`, row]).skippedRows).toMatchObject([
+      { line: 2, reason: 'rowTooLong' },
+    ]);
+  });
+
   it.each([
     ['Parus major,,46.9,7.4,', 'missingDate'],
     ['Parus major,45429,46.9,7.4,', 'serialDate'],

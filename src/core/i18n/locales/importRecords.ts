@@ -129,6 +129,7 @@ export const importRecords = defineMessages({
       absence: 'Recorded as absent',
       strayQuote: 'Unmatched quotation mark',
       extraCells: 'More cells than column names',
+      rowTooLong: 'More than a million characters',
     },
     result: {
       title: {
@@ -275,6 +276,7 @@ export const importRecords = defineMessages({
       absence: 'Als nicht gefunden erfasst',
       strayQuote: 'Einzelnes Anführungszeichen',
       extraCells: 'Mehr Zellen als Spaltennamen',
+      rowTooLong: 'Mehr als eine Million Zeichen',
     },
     result: {
       title: {
@@ -420,6 +422,7 @@ export const importRecords = defineMessages({
       absence: 'Donnée d’absence',
       strayQuote: 'Guillemet isolé',
       extraCells: 'Plus de cellules que de colonnes',
+      rowTooLong: 'Plus d’un million de caractères',
     },
     result: {
       title: {
@@ -565,6 +568,7 @@ export const importRecords = defineMessages({
       absence: 'Registrato come assente',
       strayQuote: 'Virgolette non chiuse',
       extraCells: 'Più celle che colonne',
+      rowTooLong: 'Più di un milione di caratteri',
     },
     result: {
       title: {

@@ -10,6 +10,7 @@ import {
 import { createIdentificationReader } from './readIdentification';
 import { isPositionObscured } from './readPosition';
 import { readNote, readSighting, type RowContent } from './readSighting';
+import { MAX_ROW_LENGTH } from '../limits';
 import type { Notation } from '../table/fields';
 import { createFieldReader, type Layout } from '../table/layout';
 import { hasContent, type Row } from '../table/readRows';
@@ -26,6 +27,8 @@ export function createRowParser(
     if (hasStrayQuote) return { reason: 'strayQuote' };
     // An unquoted delimiter shifts the cells after it: `46,95,7,44` would be read as 46° N, 95° E.
     if (cells.slice(layout.columnNames.length).some(hasContent)) return { reason: 'extraCells' };
+    const rowLength = cells.reduce((sum, cell) => sum + cell.length, 0);
+    if (rowLength > MAX_ROW_LENGTH) return { reason: 'rowTooLong' };
 
     const readField = createFieldReader(layout, cells);
     const content = { layout, cells, readField };

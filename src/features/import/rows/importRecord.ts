@@ -35,7 +35,8 @@ export type SkipReason =
   | 'positionOutOfRange'
   | 'absence'
   | 'strayQuote'
-  | 'extraCells';
+  | 'extraCells'
+  | 'rowTooLong';
 
 export interface RowProblem {
   reason: SkipReason;

@@ -1,10 +1,11 @@
 import { parse, type ParseError } from 'papaparse';
 
+import { MAX_ROW_LENGTH } from '../limits';
+
 /** The text is parsed in chunks, so that the cells of a large file are never in memory at once. */
 const CHUNK_LENGTH = 16 * 1024;
 /** A stray quote wastes the rest of its chunk, and the next line can have one too. */
 const RECOVERY_CHUNK_LENGTH = 64;
-const MAX_ROW_LENGTH = 1024 * 1024;
 const BYTE_ORDER_MARK = '\uFEFF';
 const CELL_CONTENT = /[^\s,;|]/;
 
