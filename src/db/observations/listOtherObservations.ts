@@ -43,7 +43,8 @@ export async function listOtherObservations(
       .limit(limit);
   }
 
-  const isInFirstGroup = cursor === null || (await isMatch(database, cursor.id, hasSameTaxon));
+  const isInFirstGroup =
+    cursor === null || (await matchesCondition(database, cursor.id, hasSameTaxon));
   const sameTaxonItems = isInFirstGroup ? await listGroup(hasSameTaxon, cursor, PAGE_SIZE) : [];
   const otherItems = await listGroup(
     not(hasSameTaxon),
@@ -53,7 +54,7 @@ export async function listOtherObservations(
   return createPage([...sameTaxonItems, ...otherItems], (item) => item.lastObservedAt);
 }
 
-async function isMatch(
+async function matchesCondition(
   database: Database,
   observationId: string,
   condition: SQL,

@@ -36,7 +36,7 @@ export const quickRecord = defineMessages({
     seenAgain: {
       title: 'Wieder gesehen',
       record: 'Wieder gesehen: %{name}',
-      distanceAndDate: '%{distance} entfernt · %{date}',
+      distanceAndDate: '%{distance} · %{date}',
       hereAndDate: 'Hier · %{date}',
       showNearest: 'In der Nähe',
       findAnother: 'Weitere suchen…',

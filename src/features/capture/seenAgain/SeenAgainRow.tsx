@@ -12,6 +12,7 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { SeenAgainItem } from '@/db/observations/listSeenAgain';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 import { useSaveSighting } from '@/features/sighting/useSaveSighting';
@@ -23,6 +24,7 @@ import { DelayedTouchView } from '../doubleTap';
 import { createInstantSighting, getAccuratePosition } from '../instantSighting';
 
 const THUMBNAIL_SIZE = 48;
+const NARROW_THUMBNAIL_SIZE = 40;
 /** A shorter distance is GPS noise. */
 const MIN_DISPLAYED_DISTANCE_M = 10;
 
@@ -32,10 +34,15 @@ interface SeenAgainRowProps {
   onPositionRequired: () => void;
 }
 
-/** Its text never wraps, because a change of height would move the buttons of the other rows. */
+/**
+ * A fix must not change its height, which would move the buttons of the other rows. So its text
+ * wraps only with a large font, and then omits the distance.
+ */
 export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { hasLargeFont, isNarrow } = useBreakpoint();
+  const maxLineCount = hasLargeFont ? undefined : 1;
   const { formatDay, formatDayInline } = useDateFormatter();
   const { formatDistance } = usePositionFormatter();
   const getObservationName = useObservationName();
@@ -53,12 +60,16 @@ export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRow
 
   function formatSubtitle(): string {
     const userPosition = getAccuratePosition(fix);
-    if (!userPosition) return formatDay(item.lastObservedAt);
+    if (!userPosition || hasLargeFont) return formatDay(item.lastObservedAt);
     const distanceM = getDistanceM(userPosition, item.position);
     const date = formatDayInline(item.lastObservedAt);
-    return distanceM < MIN_DISPLAYED_DISTANCE_M
-      ? t('quickRecord.seenAgain.hereAndDate', { date })
-      : t('quickRecord.seenAgain.distanceAndDate', { distance: formatDistance(distanceM), date });
+    if (distanceM < MIN_DISPLAYED_DISTANCE_M) {
+      return t('quickRecord.seenAgain.hereAndDate', { date });
+    }
+    const distance = formatDistance(distanceM);
+    return isNarrow
+      ? `${distance} · ${date}`
+      : t('quickRecord.seenAgain.distanceAndDate', { distance, date });
   }
 
   function recordSighting(): void {
@@ -68,17 +79,19 @@ export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRow
   }
 
   return (
-    <View style={styles.row}>
-      <Thumbnail
-        uri={thumbnailUri}
-        size={THUMBNAIL_SIZE}
-        fallbackIcon={getGroupIcon(taxonPath.map((taxon) => taxon.name))}
-      />
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
+      {!hasLargeFont && (
+        <Thumbnail
+          uri={thumbnailUri}
+          size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+          fallbackIcon={getGroupIcon(taxonPath.map((taxon) => taxon.name))}
+        />
+      )}
       <View accessible style={styles.textColumn}>
-        <AppText scientific={name.isItalic} numberOfLines={1}>
+        <AppText scientific={name.isItalic} numberOfLines={maxLineCount}>
           {name.text}
         </AppText>
-        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+        <AppText variant="secondary" color="onSurfaceVariant" numberOfLines={maxLineCount}>
           {formatSubtitle()}
         </AppText>
       </View>
@@ -119,6 +132,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: sizes.listRowInset,
     paddingVertical: 6,
   },
+  narrowRow: { gap: spacing.sm },
   textColumn: { flex: 1 },
   placeholder: { backgroundColor: colors.surfaceVariant, borderRadius: radius.chip },
   thumbnailPlaceholder: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE },
