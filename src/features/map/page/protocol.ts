@@ -64,14 +64,9 @@ const eventSchema = v.variant('type', [
   v.object({ type: v.literal('pinsSelected'), pinIds: v.array(index) }),
 ]);
 
-// `v.array` would allocate a result object for each element.
-const integerArray = v.custom<number[]>(
-  (input) => Array.isArray(input) && input.every(Number.isInteger),
-);
-
 /** Parallel arrays, with coordinates in millionths of a degree. See `getPinsJson`. */
 const pinsSchema = v.pipe(
-  v.object({ ids: integerArray, latsE6: integerArray, lonsE6: integerArray }),
+  v.object({ ids: v.array(v.number()), latsE6: v.array(v.number()), lonsE6: v.array(v.number()) }),
   v.check(
     ({ ids, latsE6, lonsE6 }) => latsE6.length === ids.length && lonsE6.length === ids.length,
   ),
