@@ -1,5 +1,6 @@
 // Precomputes the starter tree's ids and search keys, which take half a second without a JIT.
 import { writeFileSync } from 'node:fs';
+import { deflateRawSync } from 'node:zlib';
 
 import { createStarterTaxa } from '@/db/starter/createStarterTaxa';
 import { createTaxonKeys } from '@/db/taxa/insertTaxa';
@@ -17,9 +18,6 @@ const rows = taxa.map((taxon) => [
   taxon.commonNames,
 ]);
 
-// Hermes stores a string with two bytes per character unless all of it is ASCII.
-const rowsJson = JSON.stringify(rows).replace(
-  /[^ -~]/g,
-  (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-);
-writeFileSync('src/db/starter/starterRows.generated.json', JSON.stringify({ rowsJson }));
+// Compression saves about 400 KB of the phone bundle.
+const deflatedBase64 = deflateRawSync(JSON.stringify(rows)).toString('base64');
+writeFileSync('src/db/starter/starterRows.generated.json', JSON.stringify({ deflatedBase64 }));

@@ -1,3 +1,5 @@
+import { inflateSync, strFromU8, strToU8 } from 'fflate';
+
 import type { Database } from '../database';
 import starterRows from './starterRows.generated.json';
 
@@ -17,6 +19,11 @@ export async function insertStarterRows(database: Database): Promise<void> {
       child.id, parent.id, child.value ->> 2, lower(child.value ->> 2), child.value ->> 3,
       child.value ->> 4, child.value ->> 5, TRUE, ?, ?
     FROM starter_rows AS child LEFT JOIN starter_rows AS parent ON parent.key = child.value ->> 1`,
-    [starterRows.rowsJson, epoch, epoch],
+    [readRowsJson(), epoch, epoch],
   );
+}
+
+function readRowsJson(): string {
+  const isLatin1 = true;
+  return strFromU8(inflateSync(strToU8(atob(starterRows.deflatedBase64), isLatin1)));
 }
