@@ -48,7 +48,8 @@ function createScreenProject(platform, preset) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test of a file transforms the whole app.
+  testTimeout: 300_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
     { ...commonConfig, displayName: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'] },

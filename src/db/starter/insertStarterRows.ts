@@ -1,5 +1,7 @@
 import { inflateSync, strFromU8, strToU8 } from 'fflate';
 
+import { EPOCH_TIMESTAMP } from '@/core/datetime/timestamp';
+
 import type { Database } from '../database';
 import starterRows from './starterRows.generated.json';
 
@@ -8,7 +10,6 @@ import starterRows from './starterRows.generated.json';
  * JSON parameter, because expo-sqlite converts and binds each parameter separately.
  */
 export async function insertStarterRows(database: Database): Promise<void> {
-  const epoch = new Date(0).toISOString();
   await database.execute(
     `WITH starter_rows AS MATERIALIZED (SELECT key, value, value ->> 0 AS id FROM json_each(?))
     INSERT INTO taxa (
@@ -19,7 +20,7 @@ export async function insertStarterRows(database: Database): Promise<void> {
       child.id, parent.id, child.value ->> 2, lower(child.value ->> 2), child.value ->> 3,
       child.value ->> 4, child.value ->> 5, TRUE, ?, ?
     FROM starter_rows AS child LEFT JOIN starter_rows AS parent ON parent.key = child.value ->> 1`,
-    [readRowsJson(), epoch, epoch],
+    [readRowsJson(), EPOCH_TIMESTAMP, EPOCH_TIMESTAMP],
   );
 }
 

@@ -1,4 +1,4 @@
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { type ResolverResult, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import type { TaxonFields } from '@/db/taxa/treeEdits';
@@ -15,7 +15,7 @@ export function useTaxonForm({ name, rank, commonNames }: TaxonFields): TaxonFor
 
   return useForm<TaxonFields>({
     defaultValues: { name, rank, commonNames: { ...EMPTY_NAMES, ...commonNames } },
-    resolver: (fields) => {
+    resolver: (fields): ResolverResult<TaxonFields> => {
       const values = normalizeFields(fields);
       if (values.name !== '') return { values, errors: {} };
       return {
