@@ -10,16 +10,9 @@ function isExternalUrl(url: string, previewUrl: string) {
 }
 
 /** An uncaught error, or a request outside the preview's origin, fails the test. */
-export const test = base.extend<Pick<ScenePlayer, 'playScene'>, { previewUrl: string }>({
-  previewUrl: [
-    async ({}, provideFixture) => {
-      const { url, stopServer } = await startPreviewServer();
-      await provideFixture(url);
-      stopServer();
-    },
-    { scope: 'worker' },
-  ],
-  playScene: async ({ browser, previewUrl }, provideFixture) => {
+export const test = base.extend<Pick<ScenePlayer, 'playScene'>>({
+  playScene: async ({ browser }, provideFixture) => {
+    const { url: previewUrl, stopServer } = await startPreviewServer();
     const { context, playScene } = await createScenePlayer(browser, {
       previewUrl,
       device: 'phone',
@@ -33,6 +26,7 @@ export const test = base.extend<Pick<ScenePlayer, 'playScene'>, { previewUrl: st
     await provideFixture(playScene);
 
     await context.close();
+    stopServer();
     expect(pageErrors).toEqual([]);
     expect(requestUrls.filter((url) => isExternalUrl(url, previewUrl))).toEqual([]);
   },

@@ -1,3 +1,4 @@
+import { waitUntilIdle } from '../../support/waitUntilIdle';
 import type { Scene } from '../scene';
 import { GOOD_ACCURACY, OPEN_CAPTURE, WAIT_FOR_FIX } from '../sharedSteps';
 import { pressButton } from '../steps';
@@ -7,6 +8,7 @@ const OPEN_VIDEO_CAMERA = [OPEN_CAPTURE, pressButton('capture.video')];
 export const TAKE_PHOTO = [
   ...OPEN_CAMERA,
   WAIT_FOR_FIX,
+  waitUntilIdle,
   pressButton('capture.camera.shutter.photo'),
 ];
 

@@ -1,7 +1,15 @@
 import { createExifPhoto } from '../../support/exifPhoto';
 import type { Scene, Step } from '../scene';
 import { OPEN_CAPTURE, WAIT_FOR_FIX } from '../sharedSteps';
-import { chooseFiles, fillSearchField, getTaxonLabel, pressButton, scrollToButton } from '../steps';
+import {
+  advanceClock,
+  chooseFiles,
+  fillSearchField,
+  getTaxonLabel,
+  pressButton,
+  scrollToButton,
+  waitForText,
+} from '../steps';
 
 const MEADOW = { lat: 46.6551, lon: 7.9082 };
 const RIDGE = { lat: 46.6612, lon: 7.9143 };
@@ -13,10 +21,14 @@ const EXCURSION_PHOTOS = [
   createExifPhoto('cypripedium-calceolus', '2026:06:13 14:05:00', null),
 ];
 
+/** Seen again and the quick list ignore presses just after they appear. */
+const SKIP_PRESS_GUARD = advanceClock(1);
 const OPEN_QUICK_LIST = [
   OPEN_CAPTURE,
   WAIT_FOR_FIX,
   pressButton('quickRecord.seenAgain.findAnother'),
+  waitForText('quickRecord.list.emptyTitle'),
+  SKIP_PRESS_GUARD,
 ];
 const OPEN_BATCH_IMPORT = [OPEN_CAPTURE, chooseFiles('capture.library', EXCURSION_PHOTOS)];
 
@@ -36,7 +48,13 @@ export const FIELD_SCENES: Scene[] = [
   },
   {
     name: 'seen-again-saved',
-    steps: [OPEN_CAPTURE, WAIT_FOR_FIX, pressButton('quickRecord.seenAgain.record')],
+    steps: [
+      OPEN_CAPTURE,
+      WAIT_FOR_FIX,
+      waitForText('quickRecord.seenAgain.distanceAndDate'),
+      SKIP_PRESS_GUARD,
+      pressButton('quickRecord.seenAgain.record'),
+    ],
     expectedText: 'common.undo',
     writesData: true,
   },

@@ -1,3 +1,4 @@
+import { waitUntilIdle } from '../../support/waitUntilIdle';
 import type { Scene } from '../scene';
 import { OPEN_BLANK_EDITOR } from '../sharedSteps';
 import { advanceClock, fillField, pressButton, selectRadio, waitForText } from '../steps';
@@ -33,6 +34,8 @@ export const POSITION_SCENES: Scene[] = [
       ...OPEN_BLANK_EDITOR,
       waitForText('position.enterManually'),
       waitForText(/180\sm/),
+      // Advancing the clock would time out the map's pending tiles.
+      waitUntilIdle,
       advanceClock(FIX_TIMEOUT_SECONDS),
     ],
     expectedText: 'position.notices.poorFix.title',
@@ -63,11 +66,7 @@ export const POSITION_SCENES: Scene[] = [
   },
   {
     name: 'position-manual-invalid',
-    steps: [
-      ...OPEN_MANUAL_ENTRY,
-      fillField('position.manual.latitude', '123'),
-      pressButton('position.manual.submit'),
-    ],
+    steps: [...OPEN_MANUAL_ENTRY, fillField('position.manual.latitude', '123')],
     expectedText: 'position.errors.latitudeRange',
   },
 ];
