@@ -5,7 +5,9 @@ import type { SqlDriver, SqlValue } from '../sqlDriver';
 const DATABASE_FILE_NAME = 'notebook.db';
 
 export async function openDeviceSqlDriver(): Promise<SqlDriver> {
-  const connection = await openDatabaseAsync(DATABASE_FILE_NAME);
+  // This runs again when Android recreates the activity. By default both calls share one native
+  // connection, which Android destroys as soon as the first `connection` is garbage-collected.
+  const connection = await openDatabaseAsync(DATABASE_FILE_NAME, { useNewConnection: true });
   return {
     execute: async (source, params = []) => {
       const statement = await connection.prepareAsync(source);

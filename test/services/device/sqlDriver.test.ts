@@ -13,6 +13,12 @@ async function openDriver(getAllAsync: () => Promise<unknown[][]>) {
   return { driver: await openDeviceSqlDriver(), statement };
 }
 
+test('a driver does not share its native connection', async () => {
+  await openDriver(async () => []);
+
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('notebook.db', { useNewConnection: true });
+});
+
 test('parameters are bound by position', async () => {
   const { driver, statement } = await openDriver(async () => []);
 
