@@ -1,4 +1,4 @@
-import { Asset, getPermissionsAsync, requestPermissionsAsync } from 'expo-media-library';
+import type * as MediaLibrary from 'expo-media-library';
 import { Platform } from 'react-native';
 
 import type { Permission } from '../permission';
@@ -11,9 +11,15 @@ export function createDevicePhotoLibrary(): PhotoLibrary {
   return {
     permission: createWritePermission(),
     saveFile: async (uri) => {
+      const { Asset } = await importMediaLibrary();
       await Asset.create(uri);
     },
   };
+}
+
+/** A static import would crash at start-up: Expo Go on Android can lack the native module. */
+function importMediaLibrary(): Promise<typeof MediaLibrary> {
+  return import('expo-media-library');
 }
 
 function createWritePermission(): Permission {
@@ -22,7 +28,13 @@ function createWritePermission(): Permission {
     return { getStatus: async () => 'granted', requestAccess: async () => 'granted' };
   }
   return {
-    getStatus: async () => (await getPermissionsAsync(IS_WRITE_ONLY)).status,
-    requestAccess: async () => (await requestPermissionsAsync(IS_WRITE_ONLY)).status,
+    getStatus: async () => {
+      const { getPermissionsAsync } = await importMediaLibrary();
+      return (await getPermissionsAsync(IS_WRITE_ONLY)).status;
+    },
+    requestAccess: async () => {
+      const { requestPermissionsAsync } = await importMediaLibrary();
+      return (await requestPermissionsAsync(IS_WRITE_ONLY)).status;
+    },
   };
 }
