@@ -80,6 +80,7 @@ function NavigationTab({ item, isActive, onSelect, style }: NavigationTabProps):
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.3}
+        style={styles.label}
       >
         {item.label}
       </AppText>
@@ -91,4 +92,7 @@ const useStyles = createThemedStyles((colors) => ({
   tab: { alignItems: 'center', gap: 2, paddingTop: spacing.sm },
   indicator: { paddingHorizontal: spacing.lg, paddingVertical: 3, borderRadius: 10 },
   activeIndicator: { backgroundColor: colors.primaryContainer },
+  // `adjustsFontSizeToFit` does not scale `lineHeight`. When pixel rounding makes the frame shorter
+  // than that, no font size fits and iOS falls back to 4 pt.
+  label: { lineHeight: undefined },
 }));
