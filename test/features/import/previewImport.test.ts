@@ -3,6 +3,7 @@ import { listObservations } from '@/db/observations/observationQueries';
 import { sightings } from '@/db/schema';
 import { countSightings } from '@/db/sightings/sightingQueries';
 import { getTaxonPath, listTaxa } from '@/db/taxa/taxonQueries';
+import { addTaxon } from '@/db/taxa/treeEdits';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { importLines } from '@test/support/csvSteps';
 import { insertObservation } from '@test/support/factories';
@@ -31,14 +32,14 @@ async function getImportedPath(lines: string[]) {
 }
 
 describe('observations', () => {
-  it('groups the rows of one species, subspecies included', async () => {
+  test('groups the rows of one species, subspecies included', async () => {
     await importLines(database, createSheet(['Vulpes vulpes', 'Vulpes vulpes crucigera']));
     expect(await listAllObservations()).toMatchObject([
       { taxon: { name: 'Vulpes vulpes' }, sightingCount: 2, lastObservedAt: '2024-05-02' },
     ]);
   });
 
-  it('keeps rows above species rank separate', async () => {
+  test('keeps rows above species rank separate', async () => {
     await importLines(database, createSheet(['Vulpes sp.', 'Vulpes']));
     expect((await listAllObservations()).map(({ taxon }) => taxon?.name)).toEqual([
       'Vulpes',
@@ -46,12 +47,12 @@ describe('observations', () => {
     ]);
   });
 
-  it('makes each nameless row an unidentified observation', async () => {
+  test('makes each nameless row an unidentified observation', async () => {
     await importLines(database, createSheet(['', '']));
     expect(await listAllObservations()).toMatchObject([{ taxon: null }, { taxon: null }]);
   });
 
-  it.each([
+  test.each([
     ['Vulpes vulpes crucigera', 'Vulpes vulpes crucigera'],
     ['Vulpes vulpes (Linnaeus, 1758)', null],
   ])('gives a sighting of %s the note %j', async (name, note) => {
@@ -59,7 +60,7 @@ describe('observations', () => {
     expect(await database.select().from(sightings)).toMatchObject([{ note }]);
   });
 
-  it('adds later rows to the observation of an earlier import', async () => {
+  test('adds later rows to the observation of an earlier import', async () => {
     await importLines(database, createSheet(['Vulpes vulpes']));
     await importLines(database, createSheet(['Vulpes vulpes', 'Vulpes vulpes']));
     expect(await listAllObservations()).toMatchObject([
@@ -67,7 +68,7 @@ describe('observations', () => {
     ]);
   });
 
-  it('leaves an observation that the user recorded unchanged', async () => {
+  test('leaves an observation that the user recorded unchanged', async () => {
     await insertObservation(database, { taxonName: 'Vulpes vulpes' });
     await importLines(database, createSheet(['Vulpes vulpes']));
     expect(await listAllObservations()).toMatchObject([{ sightingCount: 1 }, { sightingCount: 1 }]);
@@ -75,44 +76,44 @@ describe('observations', () => {
 });
 
 describe('taxa', () => {
-  it('adds a species to the genus that the tree has', async () => {
+  test('adds a species to the genus that the tree has', async () => {
     expect(await getImportedPath(createSheet(['Vulpes lagopus']))).toMatch(
       /^Animalia .* Canidae > Vulpes > Vulpes lagopus$/,
     );
   });
 
-  it('takes the lineage from the file', async () => {
+  test('takes the lineage from the file', async () => {
     const lines = createSheet(['Puma concolor;Felidae'], 'Scientific name;Family');
     expect(await getImportedPath(lines)).toMatch(/^Animalia .* Felidae > Puma > Puma concolor$/);
   });
 
-  it('puts a name without a lineage under Unplaced', async () => {
+  test('puts a name without a lineage under Unplaced', async () => {
     expect(await getImportedPath(createSheet(['Puma concolor']))).toBe(
       'Unplaced > Puma > Puma concolor',
     );
   });
 
-  it('does not add a name with a kingdom to an unplaced genus', async () => {
+  test('does not add a name with a kingdom to an unplaced genus', async () => {
     await importLines(database, createSheet(['Morus bassanus']));
     const lines = createSheet(['Morus rubra;Plantae'], 'Scientific name;Kingdom');
     expect(await getImportedPath(lines)).toMatch(/^Plantae/);
   });
 
-  it('does not choose between a bird genus and a plant genus of the same name', async () => {
+  test('does not choose between a bird genus and a plant genus of the same name', async () => {
     expect(await getImportedPath(createSheet(['Prunella rubida']))).toMatch(/^Unplaced/);
   });
 
-  it('finds a species by its common name in any language', async () => {
+  test('finds a species by its common name in any language', async () => {
     expect(await getImportedPath(createSheet(['rotfuchs'], 'Art'))).toMatch(/Vulpes vulpes$/);
   });
 
-  it('keeps a common name in the scientific name column whole', async () => {
+  test('keeps a common name in the scientific name column whole', async () => {
     expect(await getImportedPath(createSheet(['Kleiner Testfalter']))).toBe(
       'Unplaced > Kleiner Testfalter',
     );
   });
 
-  it('keeps an unknown common name whole', async () => {
+  test('keeps an unknown common name whole', async () => {
     expect(await getImportedPath(createSheet(['Klein geaderd witje'], 'Species'))).toBe(
       'Unplaced > Klein geaderd witje',
     );
@@ -126,12 +127,12 @@ describe('repeated rows', () => {
     'Puma concolor,2024-05-01,46.9,7.4',
   ];
 
-  it('keeps two identical rows as two sightings', async () => {
+  test('keeps two identical rows as two sightings', async () => {
     await importLines(database, lines);
     expect(await countSightings(database, {})).toBe(2);
   });
 
-  it('adds nothing in a second import', async () => {
+  test('adds nothing in a second import', async () => {
     await importLines(database, lines);
     expect(await importLines(database, lines)).toMatchObject({
       duplicateCount: 2,
@@ -140,7 +141,7 @@ describe('repeated rows', () => {
   });
 });
 
-it('changes nothing when the write is cancelled at its last step', async () => {
+test('changes nothing when the write is cancelled at its last step', async () => {
   const taxonCount = (await listTaxa(database)).length;
   const result = importLines(database, createSheet(['Puma concolor']), async (progress) => {
     if (progress === 1) throw new Error('Cancelled.');
@@ -148,4 +149,19 @@ it('changes nothing when the write is cancelled at its last step', async () => {
   await expect(result).rejects.toThrow('Cancelled.');
   expect(await listAllObservations()).toEqual([]);
   expect(await listTaxa(database)).toHaveLength(taxonCount);
+});
+
+describe('the species count', () => {
+  test('counts a subspecies for its species', async () => {
+    const species = (await listTaxa(database)).find(({ name }) => name === 'Vulpes vulpes')!;
+    await addTaxon(database, species.id, {
+      name: 'Vulpes vulpes crucigera',
+      rank: 'other',
+      commonNames: { en: 'European fox' },
+    });
+
+    const plan = await importLines(database, createSheet(['European fox'], 'Common name'));
+
+    expect(plan).toMatchObject({ speciesCount: 1, rows: { taxa: [] } });
+  });
 });

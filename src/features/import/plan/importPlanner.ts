@@ -41,7 +41,7 @@ export function createImportPlanner(notebook: NotebookSnapshot, timestamp: strin
   );
   const createSightingId = createIdSequence();
   const sightings: Sighting[] = [];
-  const species = new Set<Taxon>();
+  const speciesIds = new Set<string>();
   const unplacedTaxa = new Set<Taxon | null>();
   let duplicateCount = 0;
   let obscuredCount = 0;
@@ -51,12 +51,12 @@ export function createImportPlanner(notebook: NotebookSnapshot, timestamp: strin
       duplicateCount++;
       return;
     }
-    const { taxon, isUnplaced } = resolveTaxon(record);
+    const { taxon, speciesId, isUnplaced } = resolveTaxon(record);
     const observationId = resolveObservationId(record, taxon);
     const id = record.origin?.sightingId ?? createSightingId();
     sightings.push(buildSighting(record, { id, observationId, taxon, timestamp }));
 
-    if (taxon?.rank === 'species') species.add(taxon);
+    if (speciesId !== null) speciesIds.add(speciesId);
     if (isUnplaced) unplacedTaxa.add(taxon);
     if (record.isObscured) obscuredCount++;
   }
@@ -65,7 +65,7 @@ export function createImportPlanner(notebook: NotebookSnapshot, timestamp: strin
     return {
       rows: { taxa: createdTaxa, observations: createdObservations, sightings },
       duplicateCount,
-      speciesCount: species.size,
+      speciesCount: speciesIds.size,
       unplacedNameCount: unplacedTaxa.size,
       unidentifiedCount: createdObservations.filter(({ taxonId }) => taxonId === null).length,
       obscuredCount,

@@ -1,6 +1,7 @@
 import { groupByKey } from '@/core/collections/groupByKey';
 import { resolveLineage } from '@/core/taxonomy/resolveLineage';
 import { createTaxonIndex, type TaxonIndex } from '@/core/taxonomy/taxonIndex';
+import { isRanked } from '@/core/taxonomy/treeRules';
 import { HYPHENS, transliterateText } from '@/core/text/foldText';
 import type { LocalizedNames, Taxon } from '@/types/taxon';
 
@@ -16,6 +17,8 @@ const UNPLACED_COMMON_NAMES: LocalizedNames = {
 
 export interface Placement {
   taxon: Taxon | null;
+  /** The species that `taxon` counts for: itself or, for a subspecies, the species above it. */
+  speciesId: string | null;
   isUnplaced: boolean;
 }
 
@@ -66,11 +69,19 @@ export function createTaxonResolver(taxa: readonly Taxon[]): TaxonResolver {
     return resolved.taxon;
   }
 
+  function createPlacement(taxon: Taxon | null): Placement {
+    const rankedTaxon = index.getPath(taxon?.id ?? null).findLast(isRanked);
+    return {
+      taxon,
+      speciesId: rankedTaxon?.rank === 'species' ? rankedTaxon.id : null,
+      isUnplaced: taxon !== null && isUnplaced(taxon),
+    };
+  }
+
   function resolveTaxon(identification: Identification): Placement {
     let placement = placements.get(identification.lineage);
     if (!placement) {
-      const taxon = findOrCreateTaxon(identification);
-      placement = { taxon, isUnplaced: taxon !== null && isUnplaced(taxon) };
+      placement = createPlacement(findOrCreateTaxon(identification));
       placements.set(identification.lineage, placement);
     }
     return placement;
