@@ -1,6 +1,5 @@
-import { useRef } from 'react';
-
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
 import { addSighting, deleteSighting, updateSighting } from '@/db/sightings/sightingWrites';
@@ -28,8 +27,6 @@ export function useSaveSighting({
 }: SaveSightingOptions): SaveSighting {
   const { t } = useTranslation();
   const { showSaved, showSaveError } = useSaveFeedback();
-  // `isPending` changes only with the next render, which a second tap can precede.
-  const isSubmittedRef = useRef(false);
 
   const undoMutation = useDatabaseMutation(deleteSighting, { onError: showSaveError });
   const saveMutation = useDatabaseMutation(
@@ -46,18 +43,10 @@ export function useSaveSighting({
         );
         onSaved();
       },
-      onError: (error) => {
-        isSubmittedRef.current = false;
-        showSaveError(error);
-      },
+      onError: showSaveError,
     },
   );
-
-  function saveSighting(input: SightingInput): void {
-    if (isSubmittedRef.current) return;
-    isSubmittedRef.current = true;
-    saveMutation.mutate(input);
-  }
+  const saveSighting = useSubmitGuard(saveMutation);
 
   return { saveSighting, isSaving: saveMutation.isPending };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { useObservationName } from '@/core/observation/useObservationName';
@@ -31,6 +32,7 @@ export function MergeDialog({ pair, onMerged, onClose }: MergeDialogProps): Reac
     },
     onError: showSaveError,
   });
+  const submitMerge = useSubmitGuard(merge);
 
   if (!plan.data) {
     return (
@@ -60,7 +62,7 @@ export function MergeDialog({ pair, onMerged, onClose }: MergeDialogProps): Reac
         {
           label: t('repair.merge.confirm'),
           loading: merge.isPending,
-          onPress: () => merge.mutate(pair),
+          onPress: () => submitMerge(pair),
         },
       ]}
       onClose={onClose}

@@ -26,7 +26,7 @@ export function MoveSightingFlow({
   onClose,
 }: MoveSightingFlowProps): ReactNode {
   const { t } = useTranslation();
-  const { moveToExisting, moveToNew } = useMoveSighting(source, sightingId);
+  const { moveToObservation, moveToNewObservation } = useMoveSighting(source, sightingId);
 
   if (source.sightingCount === 1) {
     return (
@@ -51,14 +51,14 @@ export function MoveSightingFlow({
             subtitle={t('repair.move.newObservationHint')}
             onPress={() => {
               onClose();
-              moveToNew();
+              moveToNewObservation();
             }}
           />
         </Card>
       }
       onSelect={(target) => {
         onClose();
-        moveToExisting(target);
+        moveToObservation(target);
       }}
       onClose={onClose}
     />

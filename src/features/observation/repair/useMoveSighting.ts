@@ -1,4 +1,5 @@
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
@@ -9,8 +10,8 @@ import type { Observation, ObservationSummary } from '@/types/observation';
 import { useObservationSelection } from '../list/observationSelection';
 
 interface SightingMoves {
-  moveToExisting: (target: ObservationSummary) => void;
-  moveToNew: () => void;
+  moveToObservation: (target: ObservationSummary) => void;
+  moveToNewObservation: () => void;
 }
 
 export function useMoveSighting(source: Observation, sightingId: string): SightingMoves {
@@ -25,7 +26,7 @@ export function useMoveSighting(source: Observation, sightingId: string): Sighti
     { onError: showSaveError },
   );
 
-  const { mutate: moveToExisting } = useDatabaseMutation(
+  const moveMutation = useDatabaseMutation(
     (database, target: ObservationSummary) => moveSighting(database, sightingId, target.id),
     {
       onSuccess: (_result, target) =>
@@ -34,7 +35,7 @@ export function useMoveSighting(source: Observation, sightingId: string): Sighti
     },
   );
 
-  const { mutate: moveToNew } = useDatabaseMutation(
+  const splitMutation = useDatabaseMutation(
     (database) => moveSightingToNewObservation(database, sightingId, source.taxonId),
     {
       onSuccess: (observationId) =>
@@ -47,5 +48,8 @@ export function useMoveSighting(source: Observation, sightingId: string): Sighti
     },
   );
 
-  return { moveToExisting, moveToNew };
+  return {
+    moveToObservation: useSubmitGuard(moveMutation),
+    moveToNewObservation: useSubmitGuard(splitMutation),
+  };
 }

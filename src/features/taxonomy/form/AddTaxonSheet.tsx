@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { TreeRuleError } from '@/core/taxonomy/treeRules';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
@@ -9,11 +10,11 @@ import { addTaxonWithGenus } from '@/db/taxa/lineages';
 import { addTaxon, type TaxonFields } from '@/db/taxa/treeEdits';
 import type { Rank, Taxon } from '@/types/taxon';
 
-import { describeViolation } from '../describeViolation';
 import { ParentField } from './ParentField';
 import { TaxonFormSheet } from './TaxonFormSheet';
 import { useParentSelection } from './useParentSelection';
 import { useTaxonForm } from './useTaxonForm';
+import { describeViolation } from '../describeViolation';
 
 interface AddTaxonSheetProps {
   initialName?: string;
@@ -55,9 +56,10 @@ export function AddTaxonSheet({
       },
     },
   );
+  const saveTaxon = useSubmitGuard(mutation);
 
   function submitFields(fields: TaxonFields): void {
-    if (!isParentMissing) mutation.mutate(fields);
+    if (!isParentMissing) saveTaxon(fields);
   }
 
   return (

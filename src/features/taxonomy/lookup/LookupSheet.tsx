@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { LoadingState } from '@/components/LoadingState';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
 import { addLineage } from '@/db/taxa/lineages';
@@ -39,6 +40,7 @@ export function LookupSheet({
     onSuccess: (taxon) => onAdded(taxon),
     onError: showSaveError,
   });
+  const saveLineage = useSubmitGuard(mutation);
   const result = lookup.isFetching ? null : (lookup.data ?? QUERY_FAILURE);
   const canRetry = result?.kind === 'offline' || result?.kind === 'unavailable';
   const isManualAddPrimary = result?.kind === 'offline' || result?.kind === 'noMatch';
@@ -53,7 +55,7 @@ export function LookupSheet({
               : t('taxonomy.picker.choose', { name: result.plan.taxon.name })
           }
           loading={mutation.isPending}
-          onPress={() => mutation.mutate(result.plan.lineage)}
+          onPress={() => saveLineage(result.plan.lineage)}
         />
       )}
       {canRetry && (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { TreeRuleError, type TreeViolation } from '@/core/taxonomy/treeRules';
 import type { Database } from '@/db/database';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
@@ -31,34 +32,30 @@ export interface NodeEditProps {
 
 export function useTreeEdit(onEdited: (taxonId: string | null) => void): TreeEditState {
   const { showSaved, showSaveError } = useSaveFeedback();
-  // A mutation publishes its state in a later task, too late to block a double tap.
-  const [isPending, setIsPending] = useState(false);
   const [violation, setViolation] = useState<TreeViolation | null>(null);
   const mutation = useDatabaseMutation(
     (database, { applyEdit, shouldMerge }: TreeEdit) => applyEdit(database, { shouldMerge }),
     {
       onSuccess: (taxon, { successMessage }) => {
-        setIsPending(false);
         showSaved(successMessage);
         onEdited(taxon ? taxon.id : null);
       },
       onError: (error) => {
-        setIsPending(false);
         if (error instanceof TreeRuleError) setViolation(error.violation);
         else showSaveError(error);
       },
     },
   );
+  const submitEdit = useSubmitGuard(mutation);
 
   function runEdit(edit: TreeEdit): void {
-    setIsPending(true);
     setViolation(null);
-    mutation.mutate(edit);
+    submitEdit(edit);
   }
 
   return {
     runEdit,
-    isPending,
+    isPending: mutation.isPending,
     violation,
     retryWithMerge: () => {
       if (mutation.variables) runEdit({ ...mutation.variables, shouldMerge: true });

@@ -1,18 +1,23 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 import { getObservation } from '@/db/observations/observationQueries';
 import { writeDraft } from '@/features/observation/draft/draftStorage';
 import { createEditDraft } from '@/features/observation/draft/editDraft';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import {
   chooseObservationAction,
   chooseSightingAction,
   renderDetail,
 } from '@test/support/detailSteps';
-import { buildMedia, insertObservation } from '@test/support/factories';
-
-type Overrides = Parameters<typeof insertObservation>[1];
+import {
+  buildMedia,
+  buildMediaList,
+  insertObservation,
+  type ObservationOverrides,
+} from '@test/support/factories';
+import { advanceTime } from '@test/support/renderApp';
 
 let database: Database;
 
@@ -20,7 +25,7 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
-function insertNamed(name: string, overrides: Overrides = {}) {
+function insertNamedObservation(name: string, overrides: ObservationOverrides = {}) {
   return insertObservation(database, {
     taxonName: 'Vulpes vulpes',
     commonNames: [name],
@@ -40,16 +45,24 @@ async function openMovePicker(sourceId: string) {
   return app;
 }
 
-function findButton(name: string | RegExp) {
-  return screen.findByRole('button', { name });
+async function pressTwice(name: string | RegExp) {
+  const button = await findButton(name);
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(500);
 }
 
 describe('the observation picker', () => {
   test('lists the same taxon before newer observations', async () => {
-    await insertNamed('Robin', { taxonName: 'Aves', sightings: [{ observedAt: '2026-06-01' }] });
-    await insertNamed('Vixen');
+    await insertNamedObservation('Robin', {
+      taxonName: 'Aves',
+      sightings: [{ observedAt: '2026-06-01' }],
+    });
+    await insertNamedObservation('Vixen');
 
-    await openMergePicker(await insertNamed('Fox'));
+    await openMergePicker(await insertNamedObservation('Fox'));
 
     const rows = await screen.findAllByRole('button', { name: /1 sighting/ });
     expect(rows).toHaveLength(2);
@@ -57,9 +70,9 @@ describe('the observation picker', () => {
   });
 
   test('filters by the typed name', async () => {
-    await insertNamed('Cub');
-    await insertNamed('Vixen');
-    const { user } = await openMergePicker(await insertNamed('Fox'));
+    await insertNamedObservation('Cub');
+    await insertNamedObservation('Vixen');
+    const { user } = await openMergePicker(await insertNamedObservation('Fox'));
 
     await user.paste(await screen.findByPlaceholderText('Search your observations'), 'vix');
 
@@ -68,8 +81,8 @@ describe('the observation picker', () => {
     );
   });
 
-  test('says when there is no other observation', async () => {
-    await openMergePicker(await insertNamed('Fox'));
+  test('reports when there is no other observation', async () => {
+    await openMergePicker(await insertNamedObservation('Fox'));
 
     expect(await screen.findByText('No other observations')).toBeOnTheScreen();
   });
@@ -77,23 +90,33 @@ describe('the observation picker', () => {
 
 describe('merging', () => {
   test('shows the target with the sightings of both', async () => {
-    const targetId = await insertNamed('Vixen');
-    const { user, view } = await openMergePicker(await insertNamed('Fox'));
+    const targetId = await insertNamedObservation('Vixen');
+    const { user, view } = await openMergePicker(await insertNamedObservation('Fox'));
 
-    await user.press(await findButton(/^Vixen/));
-    await user.press(await findButton('Merge'));
+    await pressButton(user, /^Vixen/);
+    await pressButton(user, 'Merge');
 
     expect(await screen.findByLabelText('Sightings: 2')).toBeOnTheScreen();
     expect(view.getPathname()).toBe(`/observation/${targetId}`);
   });
 
+  test('reports success after a double tap', async () => {
+    await insertNamedObservation('Vixen');
+    const { user } = await openMergePicker(await insertNamedObservation('Fox'));
+    await pressButton(user, /^Vixen/);
+
+    await pressTwice('Merge');
+
+    expect(screen.getByText('Observations merged')).toBeOnTheScreen();
+  });
+
   test('first lists what is kept', async () => {
-    await insertNamed('Vixen', { media: [buildMedia()] });
+    await insertNamedObservation('Vixen', { media: [buildMedia()] });
     const { user } = await openMergePicker(
-      await insertNamed('Fox', { media: [buildMedia()], notesMd: 'Den.' }),
+      await insertNamedObservation('Fox', { media: [buildMedia()], notesMd: 'Den.' }),
     );
 
-    await user.press(await findButton(/^Vixen/));
+    await pressButton(user, /^Vixen/);
 
     for (const text of [
       'Merge “Fox” into “Vixen”?',
@@ -107,10 +130,10 @@ describe('merging', () => {
   });
 
   test('warns that the taxon changes', async () => {
-    await insertNamed('Robin', { taxonName: 'Aves' });
-    const { user } = await openMergePicker(await insertNamed('Fox'));
+    await insertNamedObservation('Robin', { taxonName: 'Aves' });
+    const { user } = await openMergePicker(await insertNamedObservation('Fox'));
 
-    await user.press(await findButton(/^Robin/));
+    await pressButton(user, /^Robin/);
 
     expect(
       await screen.findByText(/identified as “Birds”, no longer as “Red fox”/),
@@ -118,10 +141,12 @@ describe('merging', () => {
   });
 
   test('is refused with the reason past 20 media', async () => {
-    await insertNamed('Vixen', { media: Array.from({ length: 20 }, () => buildMedia()) });
-    const { user } = await openMergePicker(await insertNamed('Fox', { media: [buildMedia()] }));
+    await insertNamedObservation('Vixen', { media: buildMediaList(20) });
+    const { user } = await openMergePicker(
+      await insertNamedObservation('Fox', { media: [buildMedia()] }),
+    );
 
-    await user.press(await findButton(/^Vixen/));
+    await pressButton(user, /^Vixen/);
 
     expect(
       await screen.findByText(/Together they have 21.*20 at most\. Remove 1 first/),
@@ -130,14 +155,14 @@ describe('merging', () => {
   });
 
   test("offers to open the source's edit draft instead", async () => {
-    await insertNamed('Vixen');
-    const sourceId = await insertNamed('Fox');
+    await insertNamedObservation('Vixen');
+    const sourceId = await insertNamedObservation('Fox');
     const draft = createEditDraft((await getObservation(database, sourceId))!);
     await writeDraft(database, { ...draft, notesMd: 'Unsaved' });
     const { user } = await openMergePicker(sourceId);
 
-    await user.press(await findButton(/^Vixen/));
-    await user.press(await findButton('Open draft'));
+    await pressButton(user, /^Vixen/);
+    await pressButton(user, 'Open draft');
 
     expect(await screen.findByDisplayValue('Unsaved')).toBeOnTheScreen();
   });
@@ -147,42 +172,51 @@ describe('moving a sighting', () => {
   const TWO_SIGHTINGS = { sightings: [{}, { observedAt: '2026-06-02', note: 'Another animal' }] };
 
   test('adds it to the chosen observation', async () => {
-    const targetId = await insertNamed('Vixen');
-    const { user } = await openMovePicker(await insertNamed('Fox', TWO_SIGHTINGS));
+    const targetId = await insertNamedObservation('Vixen');
+    const { user } = await openMovePicker(await insertNamedObservation('Fox', TWO_SIGHTINGS));
 
-    await user.press(await findButton(/^Vixen/));
+    await pressButton(user, /^Vixen/);
 
     expect(await screen.findByLabelText('Sightings: 1')).toBeOnTheScreen();
     expect(await getObservation(database, targetId)).toMatchObject({ sightingCount: 2 });
   });
 
+  test('offers Undo after a double tap on the target', async () => {
+    await insertNamedObservation('Vixen');
+    await openMovePicker(await insertNamedObservation('Fox', TWO_SIGHTINGS));
+
+    await pressTwice(/^Vixen/);
+
+    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  });
+
   test('can be undone', async () => {
-    await insertNamed('Vixen');
-    const { user } = await openMovePicker(await insertNamed('Fox', TWO_SIGHTINGS));
-    await user.press(await findButton(/^Vixen/));
+    await insertNamedObservation('Vixen');
+    const { user } = await openMovePicker(await insertNamedObservation('Fox', TWO_SIGHTINGS));
+    await pressButton(user, /^Vixen/);
     await screen.findByLabelText('Sightings: 1');
 
-    await user.press(await findButton('Undo'));
+    await pressButton(user, 'Undo');
 
     expect(await screen.findByLabelText('Sightings: 2')).toBeOnTheScreen();
   });
 
   test('can create an observation of the same taxon', async () => {
-    const { user } = await openMovePicker(await insertNamed('Fox', TWO_SIGHTINGS));
+    const { user } = await openMovePicker(await insertNamedObservation('Fox', TWO_SIGHTINGS));
 
-    await user.press(await findButton(/^New observation/));
-    await user.press(await findButton('Open'));
+    await pressButton(user, /^New observation/);
+    await pressButton(user, 'Open');
 
     expect(await screen.findByRole('header', { name: 'Red fox' })).toBeOnTheScreen();
     expect(await screen.findByText('Another animal')).toBeOnTheScreen();
   });
 
   test('offers the merge for an only sighting', async () => {
-    await insertNamed('Vixen');
-    const { user } = await openMovePicker(await insertNamed('Fox'));
+    await insertNamedObservation('Vixen');
+    const { user } = await openMovePicker(await insertNamedObservation('Fox'));
 
     await screen.findByText(/^This is the only sighting/);
-    await user.press(await findButton(/^Vixen/));
+    await pressButton(user, /^Vixen/);
 
     expect(await screen.findByText('Merge “Fox” into “Vixen”?')).toBeOnTheScreen();
   });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
@@ -38,6 +39,7 @@ export function DeleteObservationDialog({
       onError: showSaveError,
     },
   );
+  const submitDeletion = useSubmitGuard(deletion);
 
   return (
     <ConfirmDialog
@@ -49,7 +51,7 @@ export function DeleteObservationDialog({
           label: t('common.delete'),
           variant: 'destructive',
           loading: deletion.isPending,
-          onPress: () => deletion.mutate(),
+          onPress: () => submitDeletion(),
         },
       ]}
       onClose={onClose}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
@@ -31,6 +32,7 @@ export function DeleteSightingDialog({
     },
     onError: showSaveError,
   });
+  const submitDeletion = useSubmitGuard(deletion);
 
   if (isOnlySighting) {
     return (
@@ -60,7 +62,7 @@ export function DeleteSightingDialog({
           label: t('common.delete'),
           variant: 'destructive',
           loading: deletion.isPending,
-          onPress: () => deletion.mutate(sighting.id),
+          onPress: () => submitDeletion(sighting.id),
         },
       ]}
       onClose={onClose}
