@@ -1,20 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestDatabase } from '@test/support/createTestDatabase';
+import { pressButton } from '@test/support/commonSteps';
 import { findSightingRows } from '@test/support/detailSteps';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 
 async function addSightingFromGallery() {
-  const database = await createTestDatabase();
-  await insertObservation(database, {
-    taxonName: 'Vulpes vulpes',
-    sightings: [{ observedAt: '2026-05-01T09:00:00' }],
-  });
+  const database = await createNotebook([
+    {
+      taxonName: 'Vulpes vulpes',
+      sightings: [{ observedAt: '2026-05-01T09:00:00' }],
+    },
+  ]);
   const { user } = await renderApp({ database });
 
-  await user.press(await screen.findByRole('button', { name: /^Red fox, 1 May/ }));
-  await user.press(await screen.findByRole('button', { name: 'Add sighting' }));
+  await pressButton(user, /^Red fox, 1 May/);
+  await pressButton(user, 'Add sighting');
   await screen.findByText('46.94800, 7.44740');
   await user.press(screen.getByRole('button', { name: 'Save sighting' }));
   await advanceTime(500);

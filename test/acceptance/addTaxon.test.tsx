@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, saveObservation } from '@test/support/captureSteps';
+import { saveObservation } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { renderApp } from '@test/support/renderApp';
 import { openEditorTaxonPicker, pickTaxon, startManualAdd } from '@test/support/taxonSteps';
 
@@ -14,7 +15,7 @@ const GROUPS_TO_VULPES = [
 ];
 
 describe('a new name that is added under a chosen genus', () => {
-  it('appears as a species in the Album under that genus', async () => {
+  test('appears as a species in the Album under that genus', async () => {
     const { user } = await renderApp();
     await openEditorTaxonPicker(user);
 

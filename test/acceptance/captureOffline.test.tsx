@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { openEditorWithPhotos, saveObservation } from '@test/support/captureSteps';
-import { readObservations } from '@test/support/draftFixture';
+import { readObservations } from '@test/support/notebookReads';
 import { renderApp } from '@test/support/renderApp';
 import { chooseTaxon } from '@test/support/taxonSteps';
 

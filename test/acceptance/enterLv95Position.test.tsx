@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveObservation, startCapture } from '@test/support/captureSteps';
-import { readObservations } from '@test/support/draftFixture';
-import { enterPosition, openManualEntry } from '@test/support/positionSteps';
+import { pressButton } from '@test/support/commonSteps';
+import { readObservations } from '@test/support/notebookReads';
+import { openManualEntry } from '@test/support/positionSteps';
 import { renderApp } from '@test/support/renderApp';
 
 test('a position that is entered in LV95 is stored in WGS84', async () => {
@@ -12,7 +13,9 @@ test('a position that is entered in LV95 is stored in WGS84', async () => {
 
   await startCapture(user, 'Position only');
   await openManualEntry(user);
-  await enterPosition(user, { easting: '2600000', northing: '1200000' });
+  await user.paste(await screen.findByLabelText('East (E)'), '2600000');
+  await user.paste(screen.getByLabelText('North (N)'), '1200000');
+  await pressButton(user, 'Use this position');
   await saveObservation(user);
 
   expect(await readObservations(database)).toMatchObject([

@@ -1,5 +1,5 @@
 import { saveObservation, startCapture } from '@test/support/captureSteps';
-import { readObservations } from '@test/support/draftFixture';
+import { readObservations } from '@test/support/notebookReads';
 import { renderApp } from '@test/support/renderApp';
 
 test('an imported photo gives the sighting its stored position and time', async () => {

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { palettes } from '@/core/theme/colors';
-import { selectOption } from '@test/components/form/selectOption';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { insertObservation } from '@test/support/factories';
+import { pressButton } from '@test/support/commonSteps';
+import { createNotebook } from '@test/support/factories';
 import { renderApp } from '@test/support/renderApp';
+import { selectOption } from '@test/support/selectOption';
 
 type Element = ReturnType<typeof screen.getByText>;
 
@@ -16,9 +16,14 @@ function findBackgroundColor(element: Element | null): string | undefined {
   );
 }
 
-async function switchToItalianAndDark() {
-  const database = await createTestDatabase();
-  await insertObservation(database, { taxonName: 'Vulpes vulpes' });
+async function expectDarkHeading(name: string) {
+  const heading = await screen.findByRole('header', { name });
+  expect(heading).toHaveStyle({ color: palettes.dark.onSurface });
+  expect(findBackgroundColor(heading)).toBe(palettes.dark.background);
+}
+
+async function selectItalianDarkTheme() {
+  const database = await createNotebook([{ taxonName: 'Vulpes vulpes' }]);
   const { user } = await renderApp({ database, url: '/settings' });
   await selectOption('Language', 'Italiano');
   await user.press(await screen.findByRole('radio', { name: 'Scuro' }));
@@ -52,13 +57,25 @@ test.each([
 ])(
   '$screenName is Italian and dark after both settings are changed',
   async ({ tab, buttons, heading }) => {
-    const user = await switchToItalianAndDark();
+    const user = await selectItalianDarkTheme();
 
     await user.press(screen.getByRole('tab', { name: tab }));
-    for (const name of buttons) await user.press(await screen.findByRole('button', { name }));
+    for (const name of buttons) await pressButton(user, name);
 
-    const headingElement = await screen.findByRole('header', { name: heading });
-    expect(headingElement).toHaveStyle({ color: palettes.dark.onSurface });
-    expect(findBackgroundColor(headingElement)).toBe(palettes.dark.background);
+    await expectDarkHeading(heading);
   },
 );
+
+test.each([
+  ['/tree', 'Modifica l’albero'],
+  ['/quick-list', 'Lista rapida'],
+  ['/backup', 'Backup e ripristino'],
+  ['/export', 'Esporta'],
+  ['/import', 'Importa dati'],
+  ['/storage', 'Spazio occupato'],
+  ['/about', 'Informazioni su Dryas'],
+])('%s is Italian and dark with both settings stored', async (url, heading) => {
+  await renderApp({ url, settings: { language: 'it', theme: 'dark' } });
+
+  await expectDarkHeading(heading);
+});

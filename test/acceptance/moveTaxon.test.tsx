@@ -4,7 +4,7 @@ import { pickTaxon, startTreeEdit } from '@test/support/taxonSteps';
 import { getParentName } from '@test/support/taxonTree';
 
 describe('moving a family under its own genus', () => {
-  it('is rejected with a message', async () => {
+  test('is rejected with a message', async () => {
     const { user, database } = await startTreeEdit('Canidae', 'Move to…');
 
     await pickTaxon(user, 'Vulpes');

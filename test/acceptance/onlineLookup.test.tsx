@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { renderApp } from '@test/support/renderApp';
 import { lookUpOnline, openEditorTaxonPicker } from '@test/support/taxonSteps';
 import { getParentName, getPathByName } from '@test/support/taxonTree';
 
 describe('looking up a name', () => {
-  it('creates the missing lineage and stores the external key after confirmation', async () => {
+  test('creates the missing lineage and stores the external key after confirmation', async () => {
     const { user, database } = await renderApp();
     await openEditorTaxonPicker(user);
 
@@ -20,7 +20,7 @@ describe('looking up a name', () => {
     ]);
   });
 
-  it('shows "Needs internet" offline and still allows a manual add', async () => {
+  test('shows "Needs internet" offline and still allows a manual add', async () => {
     const { user, database, services } = await renderApp();
     services.speciesLookup.setBehavior({ isOffline: true });
     await openEditorTaxonPicker(user);

@@ -8,11 +8,10 @@ import { Thumbnail } from '@/components/Thumbnail';
 import { palettes } from '@/core/theme/colors';
 import { ThemeProvider } from '@/core/theme/ThemeProvider';
 import { fontFamilies, typography } from '@/core/theme/typography';
-
-import { renderComponent } from './renderComponent';
+import { renderComponent } from '@test/support/renderComponent';
 
 describe('AppText', () => {
-  it('gives a nested scientific name the size of the outer text', () => {
+  test('gives a nested scientific name the size of the outer text', () => {
     renderComponent(
       <AppText variant="title">
         Genus <AppText scientific>Vulpes</AppText>
@@ -25,7 +24,7 @@ describe('AppText', () => {
     });
   });
 
-  it('takes its colour from the nearest ThemeProvider', () => {
+  test('takes its colour from the nearest ThemeProvider', () => {
     renderComponent(
       <ThemeProvider colorScheme="light">
         <ThemeProvider colorScheme="dark">
@@ -39,7 +38,7 @@ describe('AppText', () => {
 });
 
 describe('Button', () => {
-  it('calls onPress without the press event', () => {
+  test('calls onPress without the press event', () => {
     const onPress = jest.fn();
     renderComponent(<Button label="Save" onPress={onPress} />);
 
@@ -48,7 +47,7 @@ describe('Button', () => {
     expect(onPress).toHaveBeenCalledWith();
   });
 
-  it('is disabled while loading', () => {
+  test('is disabled while loading', () => {
     renderComponent(<Button label="Save" onPress={jest.fn()} loading />);
 
     expect(screen.getByRole('button', { name: 'Save', busy: true })).toBeDisabled();
@@ -56,7 +55,7 @@ describe('Button', () => {
 });
 
 describe('Chip', () => {
-  it('has a separate remove button', () => {
+  test('has a separate remove button', () => {
     const onPress = jest.fn();
     const onRemove = jest.fn();
     renderComponent(<Chip label="Mammals" onPress={onPress} onRemove={onRemove} />);
@@ -69,7 +68,7 @@ describe('Chip', () => {
 });
 
 describe('ProgressBar', () => {
-  it.each([
+  test.each([
     [0.25, 25],
     [1.5, 100],
     [NaN, 0],
@@ -81,18 +80,18 @@ describe('ProgressBar', () => {
 });
 
 describe('Thumbnail', () => {
-  function renderMissingFile(): void {
+  function renderMissingFile() {
     renderComponent(<Thumbnail uri="file:///missing.jpg" />);
     fireEvent(screen.getByTestId('thumbnail-image'), 'error', { nativeEvent: { error: 'ENOENT' } });
   }
 
-  it('removes the image when its file is missing', () => {
+  test('removes the image when its file is missing', () => {
     renderMissingFile();
 
     expect(screen.queryByTestId('thumbnail-image')).toBeNull();
   });
 
-  it('loads the next uri when a failed cell is recycled', () => {
+  test('loads the next uri when a failed cell is recycled', () => {
     renderMissingFile();
 
     screen.rerender(<Thumbnail uri="file:///fox.jpg" />);

@@ -3,9 +3,8 @@ import { ScrollView } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
+import { renderComponent } from '@test/support/renderComponent';
 import { setWindowSize } from '@test/support/setWindowSize';
-
-import { renderComponent } from './renderComponent';
 
 test('body text scales up to 200%', () => {
   renderComponent(<AppText>Red fox</AppText>);

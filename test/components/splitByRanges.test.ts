@@ -1,4 +1,5 @@
-import { splitByRanges, type TextRange } from '@/components/splitByRanges';
+import { splitByRanges } from '@/components/splitByRanges';
+import type { TextRange } from '@/core/text/findMatchRanges';
 
 function bracketRanges(text: string, ranges: TextRange[]): string {
   return splitByRanges(text, ranges)
@@ -7,15 +8,15 @@ function bracketRanges(text: string, ranges: TextRange[]): string {
 }
 
 describe('splitByRanges', () => {
-  it('returns the whole text without ranges', () => {
+  test('returns the whole text without ranges', () => {
     expect(bracketRanges('Red fox', [])).toBe('Red fox');
   });
 
-  it('treats the end of a range as exclusive', () => {
+  test('treats the end of a range as exclusive', () => {
     expect(bracketRanges('Spring gentian', [{ start: 7, end: 11 }])).toBe('Spring [gent]ian');
   });
 
-  it('accepts unordered ranges', () => {
+  test('accepts unordered ranges', () => {
     const ranges = [
       { start: 9, end: 12 },
       { start: 0, end: 3 },
@@ -23,7 +24,7 @@ describe('splitByRanges', () => {
     expect(bracketRanges('Gentiana verna', ranges)).toBe('[Gen]tiana [ver]na');
   });
 
-  it('repeats no character of overlapping ranges', () => {
+  test('repeats no character of overlapping ranges', () => {
     const ranges = [
       { start: 0, end: 4 },
       { start: 1, end: 2 },

@@ -1,16 +1,17 @@
 import { isStorageFullError } from '@/core/isStorageFullError';
+import type { Database } from '@/db/database';
 import { insertRows } from '@/db/insertRows';
 import { getMetadata, setMetadata } from '@/db/metadata';
 import { lookupCache } from '@/db/schema';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 
-let database;
+let database: Database;
 
 beforeEach(async () => {
   database = await createTestDatabase({ hasStarterTree: false });
 });
 
-async function runFailingTransaction(writeData) {
+async function runFailingTransaction(writeData: (transaction: Database) => Promise<void>) {
   const result = database.transaction(async (transaction) => {
     await writeData(transaction);
     throw new Error('Injected failure.');

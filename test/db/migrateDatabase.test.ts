@@ -9,7 +9,7 @@ const FIRST_MIGRATION = [
   'INSERT INTO child VALUES (1)',
 ];
 
-let driver;
+let driver: ReturnType<typeof createNodeSqlDriver>;
 
 beforeEach(async () => {
   driver = createNodeSqlDriver();

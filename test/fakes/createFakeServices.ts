@@ -8,6 +8,7 @@ import { createFakeKeyValueStorage } from './keyValueStorage';
 import { createFakeLocation } from './location';
 import { createFakeMediaPicker } from './mediaPicker';
 import { createFakePhotoLibrary } from './photoLibrary';
+import { createFakeSharing } from './sharing';
 import { createFakeSpeciesLookup } from './speciesLookup';
 import { createNodeSqlDriver } from './sqlDriver';
 import { createFakeTileSource } from './tileSource';
@@ -40,7 +41,7 @@ export function createFakeServices(fileSystem = createFakeFileSystem()) {
     location: createFakeLocation(),
     mediaPicker: createFakeMediaPicker(fileSystem),
     photoLibrary: createFakePhotoLibrary(),
-    sharing: { shareFile: createAsyncSpy(), shareText: createAsyncSpy() },
+    sharing: createFakeSharing(),
     speciesLookup: createFakeSpeciesLookup(),
     tileSource: createFakeTileSource(),
     videoPlayer: createFakeVideoPlayer(),

@@ -25,7 +25,7 @@ export function createFakeFileSystem(rootUri = 'file:///app/'): FakeFileSystem {
     return file.bytes;
   }
 
-  function writeFile(uri: string, bytes: Uint8Array, addedByteCount = bytes.length): void {
+  function writeFile(uri: string, bytes: Uint8Array, addedByteCount = bytes.length) {
     const hasDirectory = [...directories].some((directory) =>
       directory.startsWith(getParentUri(uri)),
     );
@@ -36,7 +36,7 @@ export function createFakeFileSystem(rootUri = 'file:///app/'): FakeFileSystem {
     files.set(uri, { bytes: new Uint8Array(bytes), modifiedAt: Date.now() });
   }
 
-  function assertAbsent(uri: string): void {
+  function assertAbsent(uri: string) {
     if (files.has(uri)) throw new Error(`EEXIST: ${uri} already exists.`);
   }
 

@@ -1,5 +1,6 @@
 import type { FileSystem } from '@/services/fileSystem';
 import type { DecodedImage } from '@/services/imageProcessor';
+import { readText } from '@test/support/readText';
 
 /**
  * Every file decodes as 4000 × 3000, unless its content is "corrupt". The content of a saved JPEG
@@ -10,7 +11,7 @@ export function createFakeImageProcessor(fileSystem: FileSystem) {
   const stats = { openImageCount: 0, maxOpenImageCount: 0 };
 
   async function decodeFile(uri: string): Promise<DecodedImage> {
-    const content = Buffer.from(await fileSystem.readBytes(uri)).toString();
+    const content = readText(fileSystem, uri);
     if (content === 'corrupt') throw new Error(`${uri} cannot be decoded.`);
     stats.openImageCount += 1;
     stats.maxOpenImageCount = Math.max(stats.maxOpenImageCount, stats.openImageCount);

@@ -3,12 +3,12 @@ import type { MediaSelection, PickedMedia } from '@/services/mediaPicker';
 
 import { createFakePermission } from './permission';
 
-type PickedFile = Partial<PickedMedia> & { content?: string };
+export type FakeMediaFile = Partial<PickedMedia> & { content?: string };
 
 export function createFakeMediaPicker(fileSystem: FileSystem) {
   let fileCount = 0;
 
-  async function writeItem({ content, ...overrides }: PickedFile): Promise<PickedMedia> {
+  async function writeItem({ content, ...overrides }: FakeMediaFile): Promise<PickedMedia> {
     fileCount += 1;
     const item: PickedMedia = {
       uri: `${fileSystem.cacheDirectory}picked-${fileCount}`,
@@ -24,7 +24,7 @@ export function createFakeMediaPicker(fileSystem: FileSystem) {
   }
 
   /** Copies `files` into the cache directory, as the system picker does. */
-  async function createSelection(files: PickedFile[]): Promise<MediaSelection> {
+  async function createSelection(files: FakeMediaFile[]): Promise<MediaSelection> {
     const items = await Promise.all(files.map(writeItem));
     return { items, unsupportedFileNames: [], isPositionRedacted: false };
   }
@@ -36,7 +36,7 @@ export function createFakeMediaPicker(fileSystem: FileSystem) {
     getPendingSelection: jest.fn(async (): Promise<MediaSelection | null> => null),
     createSelection,
     /** Sets the result of the next `pickMedia` call. Without one, the user cancels. */
-    setNextSelection: (files: PickedFile[]) => {
+    setNextSelection: (files: FakeMediaFile[]) => {
       pickMedia.mockImplementationOnce(() => createSelection(files));
     },
   };

@@ -1,6 +1,6 @@
 import type { LookupRequest } from '@/services/speciesLookup';
 
-// Hand-written in the format of GBIF's match endpoint. The keys are not GBIF's own.
+// Synthetic responses in the format of GBIF's match endpoint. The keys are not GBIF's own.
 
 const EXACT_SPECIES = { matchType: 'EXACT', confidence: 98, status: 'ACCEPTED', rank: 'SPECIES' };
 const EXACT_GENUS = { ...EXACT_SPECIES, rank: 'GENUS' };

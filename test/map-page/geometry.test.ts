@@ -5,7 +5,7 @@ test.each([
   ['the prime meridian', [7, -84, 2], { west: -84, east: 7 }],
   ['the antimeridian', [178, -179, 174], { west: 174, east: 181 }],
   ['the Pacific', [140, -122, -157], { west: 140, east: 238 }],
-])('finds the narrowest bounds across %s', (_, lons, expectedBounds) => {
+])('finds the narrowest bounds across %s', (_description, lons, expectedBounds) => {
   expect(getEnclosingBounds(lons.map((lon) => ({ lat: 0, lon })))).toMatchObject(expectedBounds);
 });
 

@@ -12,7 +12,7 @@ test.each([
   ['Chiasso', 45.818, 9.017],
   ['Dufourspitze', 45.937, 7.867],
   ['the Great St Bernard Pass', 45.869, 7.171],
-])('includes %s', (_, lat, lon) => {
+])('includes %s', (_description, lat, lon) => {
   expect(isNearSwitzerland({ lat, lon })).toBe(true);
 });
 
@@ -21,6 +21,6 @@ test.each([
   ['Besançon', 47.24, 6.02],
   ['Kempten', 47.73, 10.31],
   ['Clusone', 45.89, 9.95],
-])('excludes %s', (_, lat, lon) => {
+])('excludes %s', (_description, lat, lon) => {
   expect(isNearSwitzerland({ lat, lon })).toBe(false);
 });

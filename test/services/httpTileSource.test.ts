@@ -21,10 +21,16 @@ test('returns the bytes of the tile', async () => {
   expect((await fetchTile()).bytes).toEqual(createGreyTileResponse().bytes);
 });
 
-test('identifies the app by its User-Agent, without a Referer', async () => {
+test('identifies the app by its User-Agent', async () => {
   await fetchTile();
+
   expect(server.requests[0]?.headers['user-agent']).toBe(TEST_USER_AGENT);
-  expect(server.requests[0]?.headers.referer).toBeUndefined();
+});
+
+test('sends no Referer', async () => {
+  await fetchTile();
+
+  expect(server.requests[0]?.headers).not.toHaveProperty('referer');
 });
 
 test('resolves with status 304 for a matching validator', async () => {

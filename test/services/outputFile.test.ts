@@ -1,13 +1,14 @@
 import { type AppendBytes, writeOutputFile } from '@/services/outputFile';
 import { createFakeDocumentPicker } from '@test/fakes/documentPicker';
 import { createFakeFileSystem } from '@test/fakes/fileSystem';
+import { createFakeSharing } from '@test/fakes/sharing';
 
 const SAVED_FILE = { destination: 'directory', fileName: 'a.csv', mimeType: 'text/csv' } as const;
 const SHARED_FILE = { ...SAVED_FILE, destination: 'shareSheet' } as const;
 
 function createServices() {
   const fileSystem = createFakeFileSystem();
-  const sharing = { shareFile: jest.fn(), shareText: jest.fn() };
+  const sharing = createFakeSharing();
   return { fileSystem, sharing, documentPicker: createFakeDocumentPicker(fileSystem) };
 }
 
@@ -16,7 +17,7 @@ async function writeTwoChunks(appendBytes: AppendBytes) {
   await appendBytes(Uint8Array.of(3));
 }
 
-it('writes the chunks in order into the picked directory', async () => {
+test('writes the chunks in order into the picked directory', async () => {
   const services = createServices();
   await writeOutputFile(services, SAVED_FILE, writeTwoChunks);
   expect(await services.fileSystem.readBytes('content://picked/a.csv')).toEqual(
@@ -24,7 +25,7 @@ it('writes the chunks in order into the picked directory', async () => {
   );
 });
 
-it('returns null when the directory picker is dismissed', async () => {
+test('returns null when the directory picker is dismissed', async () => {
   const services = createServices();
   const documentPicker = { ...services.documentPicker, pickDirectory: async () => null };
   expect(
@@ -32,7 +33,7 @@ it('returns null when the directory picker is dismissed', async () => {
   ).toBeNull();
 });
 
-it('passes the finished file to the share sheet', async () => {
+test('passes the finished file to the share sheet', async () => {
   const services = createServices();
   await writeOutputFile(services, SHARED_FILE, writeTwoChunks);
   expect(services.sharing.shareFile).toHaveBeenCalledWith(
@@ -41,14 +42,14 @@ it('passes the finished file to the share sheet', async () => {
   );
 });
 
-it('keeps only the latest shared file', async () => {
+test('keeps only the latest shared file', async () => {
   const services = createServices();
   await writeOutputFile(services, SHARED_FILE, writeTwoChunks);
   await writeOutputFile(services, { ...SHARED_FILE, fileName: 'b.csv' }, writeTwoChunks);
   expect([...services.fileSystem.files.keys()]).toEqual(['file:///app/cache/output/b.csv']);
 });
 
-it.each([SAVED_FILE, SHARED_FILE])('deletes a partial file for $destination', async (options) => {
+test.each([SAVED_FILE, SHARED_FILE])('deletes a partial file for $destination', async (options) => {
   const services = createServices();
   const result = writeOutputFile(services, options, async (appendBytes) => {
     await writeTwoChunks(appendBytes);
@@ -58,7 +59,7 @@ it.each([SAVED_FILE, SHARED_FILE])('deletes a partial file for $destination', as
   expect(services.fileSystem.files.size).toBe(0);
 });
 
-it('rejects when the destination overwrites instead of appending', async () => {
+test('rejects when the destination overwrites instead of appending', async () => {
   const services = createServices();
   services.fileSystem.appendBytes = services.fileSystem.writeBytes;
   await expect(writeOutputFile(services, SAVED_FILE, writeTwoChunks)).rejects.toThrow(

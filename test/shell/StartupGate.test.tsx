@@ -1,11 +1,12 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import type { Services } from '@/services/services';
 import { StartupGate } from '@/shell/StartupGate';
 import { createFakeServices } from '@test/fakes/createFakeServices';
 import { createNodeSqlDriver } from '@test/fakes/sqlDriver';
 
-function renderGate(openSqlDriver) {
+function renderGate(openSqlDriver: Services['openSqlDriver']) {
   const services = { ...createFakeServices(), openSqlDriver };
   render(
     <StartupGate createServices={() => services}>
@@ -33,7 +34,7 @@ test('Retry opens the database again', async () => {
   expect(await screen.findByText('Notebook')).toBeOnTheScreen();
 });
 
-test('a database from a newer version asks for an update', async () => {
+test('a database from a newer version prompts for an update', async () => {
   const driver = createNodeSqlDriver();
   await driver.execute('PRAGMA user_version = 999');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '@test/support/renderApp';
 
-test('an unknown link offers a way to the gallery', async () => {
+test('an unknown link links to the gallery', async () => {
   const { user, view } = await renderApp({ url: '/unknown' });
 
   await user.press(screen.getByRole('button', { name: 'Go to the gallery' }));

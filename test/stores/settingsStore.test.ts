@@ -1,5 +1,6 @@
 import { createSettingsStore } from '@/stores/settingsStore';
 import { createFakeKeyValueStorage } from '@test/fakes/keyValueStorage';
+import { loadStoredSettings } from '@test/support/loadStoredSettings';
 
 const DEFAULTS = {
   coordFormat: 'wgs84',
@@ -9,14 +10,8 @@ const DEFAULTS = {
   saveToLibrary: false,
 };
 
-async function loadSettings(storage) {
-  const store = createSettingsStore(storage);
-  await store.getState().loadSettings();
-  return store.getState().settings;
-}
-
 test('a fresh install has the default settings', async () => {
-  expect(await loadSettings(createFakeKeyValueStorage())).toEqual(DEFAULTS);
+  expect(await loadStoredSettings(createFakeKeyValueStorage())).toEqual(DEFAULTS);
 });
 
 test('a change is loaded on the next start', async () => {
@@ -24,17 +19,19 @@ test('a change is loaded on the next start', async () => {
 
   await createSettingsStore(storage).getState().updateSettings({ coordFormat: 'lv95' });
 
-  expect((await loadSettings(storage)).coordFormat).toBe('lv95');
+  expect((await loadStoredSettings(storage)).coordFormat).toBe('lv95');
 });
 
-test('a damaged value falls back to its default and leaves the others', async () => {
+test('an invalid value falls back to its default and leaves the others', async () => {
   const storage = createFakeKeyValueStorage({ settings: '{"theme":"sepia","language":"it"}' });
 
-  expect(await loadSettings(storage)).toEqual({ ...DEFAULTS, language: 'it' });
+  expect(await loadStoredSettings(storage)).toEqual({ ...DEFAULTS, language: 'it' });
 });
 
 test('unparsable storage gives the default settings', async () => {
-  expect(await loadSettings(createFakeKeyValueStorage({ settings: '{"the' }))).toEqual(DEFAULTS);
+  expect(await loadStoredSettings(createFakeKeyValueStorage({ settings: '{"the' }))).toEqual(
+    DEFAULTS,
+  );
 });
 
 test('a change that cannot be stored is reverted', async () => {

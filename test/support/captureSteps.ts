@@ -1,14 +1,7 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from './renderApp';
-
-type User = ReturnType<typeof userEvent.setup>;
-
-/** Waits for an enabled button, presses it, and lets the writes that it starts finish. */
-export async function pressButton(user: User, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name, disabled: false }));
-  await advanceTime(0);
-}
+import { pressButton } from './commonSteps';
+import type { User } from './renderApp';
 
 /** Opens the Capture sheet from the gallery, empty or not, and makes `choice`. */
 export async function startCapture(

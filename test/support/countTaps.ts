@@ -1,10 +1,7 @@
-import type { userEvent } from '@testing-library/react-native';
+import type { User } from './renderApp';
 
 /** Returns the number of times that `user` presses something during `performSteps`. */
-export async function countTaps(
-  user: ReturnType<typeof userEvent.setup>,
-  performSteps: () => Promise<unknown>,
-) {
+export async function countTaps(user: User, performSteps: () => Promise<unknown>) {
   const press = jest.spyOn(user, 'press');
   try {
     await performSteps();

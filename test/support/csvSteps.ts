@@ -9,8 +9,10 @@ import { detectTable } from '@/features/import/table/detectTable';
 import type { ColumnMapping } from '@/features/import/table/fields';
 import { createFakeDocumentPicker } from '@test/fakes/documentPicker';
 import { createFakeFileSystem } from '@test/fakes/fileSystem';
+import { createFakeSharing } from '@test/fakes/sharing';
 
-const ignoreProgress: ReportProgress = async () => undefined;
+import { ignoreProgress } from './ignoreProgress';
+import { readText } from './readText';
 
 export function parseLines(lines: string[], mapping?: ColumnMapping) {
   const result = parseSightingCsv(lines.join('\n'), mapping);
@@ -22,7 +24,7 @@ export function parseLines(lines: string[], mapping?: ColumnMapping) {
 export async function importLines(
   database: Database,
   lines: string[],
-  reportWriteProgress = ignoreProgress,
+  reportWriteProgress: ReportProgress = ignoreProgress,
 ) {
   const table = detectTable(lines.join('\n'));
   const result = table && (await previewImport(database, table, {}, ignoreProgress));
@@ -40,7 +42,7 @@ export async function exportText(
 ) {
   const fileSystem = createFakeFileSystem();
   const documentPicker = createFakeDocumentPicker(fileSystem);
-  const sharing = { shareFile: jest.fn(), shareText: jest.fn() };
+  const sharing = createFakeSharing();
   await exportSightings(
     {
       database,
@@ -50,5 +52,9 @@ export async function exportText(
     { filter: {}, format: 'csv', precision: 'exact', destination: 'directory', ...overrides },
     ignoreProgress,
   );
-  return Buffer.from(await fileSystem.readBytes(documentPicker.createdUris[0]!)).toString();
+  return readText(fileSystem, documentPicker.createdUris[0]!);
+}
+
+export function parseDateCells(date: string, time = '') {
+  return parseLines(['Date;Time;Lat;Lon', `${date};${time};46.9;7.4`]);
 }

@@ -1,13 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderApp } from './renderApp';
+import { pressButton } from './commonSteps';
+import { renderApp, type RenderOptions, type User } from './renderApp';
 
-type User = Awaited<ReturnType<typeof renderApp>>['user'];
-
-export async function renderDetail(
-  observationId: string,
-  options: Parameters<typeof renderApp>[0],
-) {
+export async function renderDetail(observationId: string, options: RenderOptions) {
   const app = await renderApp({ ...options, url: `/observation/${observationId}` });
   await findSightingRows();
   return app;
@@ -19,11 +15,11 @@ export function findSightingRows() {
 
 export async function chooseObservationAction(user: User, name: string | RegExp) {
   await user.press(screen.getByRole('button', { name: 'More actions' }));
-  await user.press(await screen.findByRole('button', { name }));
+  await pressButton(user, name);
 }
 
 /** Chooses from the menu of the newest sighting. */
 export async function chooseSightingAction(user: User, name: string) {
   await user.press((await findSightingRows())[0]!);
-  await user.press(await screen.findByRole('button', { name }));
+  await pressButton(user, name);
 }

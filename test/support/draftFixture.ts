@@ -1,6 +1,3 @@
-import type { Database } from '@/db/database';
-import { getObservation, listObservations } from '@/db/observations/observationQueries';
-import { listSightings } from '@/db/sightings/sightingQueries';
 import { createDraft, type Draft } from '@/features/observation/draft/draft';
 import { createDraftRegistry } from '@/features/observation/draft/draftRegistry';
 import type { DraftSession } from '@/features/observation/draft/draftSession';
@@ -58,23 +55,4 @@ export async function createDraftFixture() {
 
 export function getDraft(session: DraftSession) {
   return session.store.getState().draft;
-}
-
-/** Makes statements such as `INSERT ON media` fail. Returns a function that removes the failure. */
-export async function injectFullDisk(database: Database, event: string) {
-  await database.execute(
-    `CREATE TRIGGER full_disk BEFORE ${event} BEGIN SELECT RAISE(ABORT, 'database or disk is full'); END`,
-  );
-  return () => database.execute('DROP TRIGGER full_disk');
-}
-
-/** Every observation with its media and sightings, newest first. */
-export async function readObservations(database: Database) {
-  const { items } = await listObservations(database, {});
-  return Promise.all(
-    items.map(async ({ id }) => ({
-      ...(await getObservation(database, id))!,
-      sightings: (await listSightings(database, id)).items,
-    })),
-  );
 }

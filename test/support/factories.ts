@@ -10,6 +10,8 @@ import { MEDIA_DIRECTORY, resolveMediaUri } from '@/services/mediaFiles';
 import type { MediaInput } from '@/types/media';
 import type { SightingInput } from '@/types/sighting';
 
+import { createTestDatabase } from './createTestDatabase';
+
 export function buildSighting(overrides: Partial<SightingInput> = {}): SightingInput {
   return {
     observedAt: '2026-05-01T09:00:00',
@@ -38,6 +40,10 @@ export function buildMedia(overrides: Partial<MediaInput> = {}): MediaInput {
   };
 }
 
+export function buildMediaList(length: number) {
+  return Array.from({ length }, () => buildMedia());
+}
+
 /** Like `buildMedia`, and writes both files. */
 export async function writeMedia(fileSystem: FileSystem, overrides: Partial<MediaInput> = {}) {
   const item = buildMedia(overrides);
@@ -54,7 +60,7 @@ export async function findTaxonId(database: Database, name: string) {
   return taxon.id;
 }
 
-interface ObservationOverrides extends Partial<ObservationContent> {
+export interface ObservationOverrides extends Partial<ObservationContent> {
   taxonName?: string;
   sightings?: Partial<SightingInput>[];
 }
@@ -74,4 +80,11 @@ export async function insertObservation(
     await addSighting(database, observationId, buildSighting(sighting));
   }
   return observationId;
+}
+
+/** A database with the starter tree and `observations`. */
+export async function createNotebook(observations: readonly ObservationOverrides[]) {
+  const database = await createTestDatabase();
+  for (const observation of observations) await insertObservation(database, observation);
+  return database;
 }

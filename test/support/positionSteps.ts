@@ -1,11 +1,12 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { PICKER_INPUT_LABEL } from '@test/fakes/dateTimePicker';
 
-type User = ReturnType<typeof userEvent.setup>;
+import { pressButton } from './commonSteps';
+import type { User } from './renderApp';
 
 export async function openManualEntry(user: User) {
-  await user.press(await screen.findByRole('button', { name: 'Enter manually' }));
+  await pressButton(user, 'Enter manually');
 }
 
 /** Manual entry must be open. */
@@ -32,6 +33,6 @@ export async function pickDateTime(user: User, observedAt: string) {
 }
 
 export async function changeDateTime(user: User, observedAt: string) {
-  await user.press(await screen.findByRole('button', { name: /^Date and time/ }));
+  await pressButton(user, /^Date and time/);
   await pickDateTime(user, observedAt);
 }

@@ -12,7 +12,10 @@ import { createFakeServices, type FakeServices } from '@test/fakes/createFakeSer
 
 import { createTestDatabase } from './createTestDatabase';
 
-interface RenderOptions {
+export type User = ReturnType<typeof userEvent.setup>;
+export type RenderedApp = Awaited<ReturnType<typeof renderRoutes>>;
+
+export interface RenderOptions {
   url?: string;
   database?: Database;
   services?: FakeServices;
@@ -51,5 +54,5 @@ export function renderApp(options: RenderOptions = {}) {
 
 /** Renders `element` as the only screen, inside all of the app's providers. */
 export function renderInApp(element: ReactElement, options: RenderOptions = {}) {
-  return renderRoutes({ _layout: RootLayout, index: () => element }, options);
+  return renderRoutes({ _layout: () => <RootLayout />, index: () => element }, options);
 }

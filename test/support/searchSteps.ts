@@ -1,15 +1,12 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createTestDatabase } from './createTestDatabase';
-import { insertObservation } from './factories';
+import { pressButton } from './commonSteps';
+import { createNotebook, type ObservationOverrides } from './factories';
 import { pickDateTime } from './positionSteps';
-import { advanceTime, renderApp } from './renderApp';
+import { advanceTime, renderApp, type User } from './renderApp';
 
-type User = ReturnType<typeof userEvent.setup>;
-
-export async function renderSearch(observations: Parameters<typeof insertObservation>[1][]) {
-  const database = await createTestDatabase();
-  for (const observation of observations) await insertObservation(database, observation);
+export async function renderSearch(observations: ObservationOverrides[]) {
+  const database = await createNotebook(observations);
   const app = await renderApp({ database, url: '/search' });
   await waitForResults();
   return app;
@@ -30,7 +27,7 @@ export async function searchText(user: User, text: string) {
 }
 
 export async function pressSearchButton(user: User, name: string | RegExp) {
-  await user.press(await screen.findByRole('button', { name }));
+  await pressButton(user, name);
   await waitForResults();
 }
 

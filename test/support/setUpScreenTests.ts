@@ -1,8 +1,7 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { configure } from '@testing-library/react-native';
 
 import { setWindowSize } from './setWindowSize';
+import { TEST_NOW } from './testClock';
 
 // expo-router's test library replaces Reanimated with this module, which lacks several exports.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
@@ -23,6 +22,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 configure({ asyncUtilTimeout: 3000 });
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date('2026-06-14T07:12:00+02:00') });
+  jest.useFakeTimers({ now: TEST_NOW });
   setWindowSize(393, 852);
 });

@@ -1,16 +1,15 @@
-import { screen, type userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Database } from '@/db/database';
 
-import { pressButton, startCapture } from './captureSteps';
+import { startCapture } from './captureSteps';
+import { pressButton } from './commonSteps';
 import { createTestDatabase } from './createTestDatabase';
 import { findTaxonId } from './factories';
-import { advanceTime, renderApp } from './renderApp';
-
-type User = ReturnType<typeof userEvent.setup>;
+import { advanceTime, renderApp, type User } from './renderApp';
 
 export async function openTaxonPicker(user: User) {
-  await user.press(await screen.findByRole('button', { name: 'Species or group' }));
+  await pressButton(user, 'Species or group');
 }
 
 export async function searchTaxon(user: User, query: string) {

@@ -1,18 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { CountStepper } from '@/components/form/CountStepper';
+import { renderComponent } from '@test/support/renderComponent';
 
-import { renderComponent } from '../renderComponent';
-
-function ControlledStepper({ initialValue }: { initialValue: number | null }): ReactNode {
+function ControlledStepper({ initialValue }: { initialValue: number | null }) {
   const [value, setValue] = useState(initialValue);
   return <CountStepper label="Count" value={value} onChange={setValue} max={5000} />;
 }
 
 describe('CountStepper', () => {
-  it('increases an empty count to 1', () => {
+  test('increases an empty count to 1', () => {
     renderComponent(<ControlledStepper initialValue={null} />);
 
     fireEvent.press(screen.getByRole('button', { name: 'Increase Count' }));
@@ -20,7 +19,7 @@ describe('CountStepper', () => {
     expect(screen.getByLabelText('Count')).toHaveDisplayValue('1');
   });
 
-  it('announces the count after a step', () => {
+  test('announces the count after a step', () => {
     renderComponent(<ControlledStepper initialValue={4} />);
 
     fireEvent.press(screen.getByRole('button', { name: 'Increase Count' }));
@@ -28,7 +27,7 @@ describe('CountStepper', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('5');
   });
 
-  it('decreases 1 to an empty count', () => {
+  test('decreases 1 to an empty count', () => {
     renderComponent(<ControlledStepper initialValue={1} />);
 
     fireEvent.press(screen.getByRole('button', { name: 'Decrease Count' }));
@@ -36,13 +35,13 @@ describe('CountStepper', () => {
     expect(screen.getByLabelText('Count')).toHaveDisplayValue('');
   });
 
-  it('disables Increase at max', () => {
+  test('disables Increase at max', () => {
     renderComponent(<ControlledStepper initialValue={5000} />);
 
     expect(screen.getByRole('button', { name: 'Increase Count' })).toBeDisabled();
   });
 
-  it.each([
+  test.each([
     ['250', '250'],
     ['1’200', '1200'],
     [' 12 ', '12'],
@@ -56,7 +55,7 @@ describe('CountStepper', () => {
     expect(screen.getByLabelText('Count')).toHaveDisplayValue(expectedText);
   });
 
-  it.each(['1.5', '-2', 'many', '5001'])('keeps the count for the invalid text %p', (text) => {
+  test.each(['1.5', '-2', 'many', '5001'])('keeps the count for the invalid text %p', (text) => {
     renderComponent(<ControlledStepper initialValue={3} />);
 
     fireEvent.changeText(screen.getByLabelText('Count'), text);

@@ -6,9 +6,8 @@ import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { SelectField } from '@/components/form/SelectField';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { TextField } from '@/components/form/TextField';
-
-import { renderComponent } from '../renderComponent';
-import { selectOption } from './selectOption';
+import { renderComponent } from '@test/support/renderComponent';
+import { selectOption } from '@test/support/selectOption';
 
 const RANK_OPTIONS = [
   { value: 'genus', label: 'Genus' },
@@ -16,7 +15,7 @@ const RANK_OPTIONS = [
 ];
 
 describe('TextField', () => {
-  it('announces its error', () => {
+  test('announces its error', () => {
     renderComponent(
       <TextField label="Name" value="" onChangeText={jest.fn()} error="Enter a name." />,
     );
@@ -26,7 +25,7 @@ describe('TextField', () => {
 });
 
 describe('SearchField', () => {
-  it('clears its text', () => {
+  test('clears its text', () => {
     const onChangeText = jest.fn();
     renderComponent(<SearchField placeholder="Search" value="gent" onChangeText={onChangeText} />);
 
@@ -37,7 +36,7 @@ describe('SearchField', () => {
 });
 
 describe('SegmentedControl', () => {
-  it.each([
+  test.each([
     { checked: false, expectedCalls: [['species']] },
     { checked: true, expectedCalls: [] },
   ])('reports only a changed value (checked: $checked)', ({ checked, expectedCalls }) => {
@@ -58,7 +57,7 @@ describe('SegmentedControl', () => {
 });
 
 describe('SwitchRow', () => {
-  it('toggles when the row is pressed', () => {
+  test('toggles when the row is pressed', () => {
     const onChange = jest.fn();
     renderComponent(<SwitchRow label="Save to library" value={false} onChange={onChange} />);
 
@@ -69,7 +68,7 @@ describe('SwitchRow', () => {
 });
 
 describe('SelectField', () => {
-  it('reports the option selected in the native picker', async () => {
+  test('reports the option selected in the native picker', async () => {
     const onChange = jest.fn();
     renderComponent(
       <SelectField label="Rank" options={RANK_OPTIONS} value="genus" onChange={onChange} />,

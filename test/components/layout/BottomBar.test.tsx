@@ -3,15 +3,14 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { BottomBar } from '@/components/layout/BottomBar';
+import { renderComponent } from '@test/support/renderComponent';
 import { setWindowSize } from '@test/support/setWindowSize';
-
-import { renderComponent } from '../renderComponent';
 
 async function emitKeyboardEvent(eventName: 'keyboardDidShow' | 'keyboardDidHide') {
   await act(async () => DeviceEventEmitter.emit(eventName, { endCoordinates: { screenY: 190 } }));
 }
 
-async function renderWithKeyboard() {
+async function renderBarWithKeyboard() {
   renderComponent(
     <BottomBar>
       <Button label="Save" onPress={jest.fn()} />
@@ -21,7 +20,7 @@ async function renderWithKeyboard() {
 }
 
 test('the bar stays above the keyboard on a phone in portrait', async () => {
-  await renderWithKeyboard();
+  await renderBarWithKeyboard();
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeVisible();
 });
@@ -30,13 +29,13 @@ describe('on a phone in landscape', () => {
   beforeEach(() => setWindowSize(852, 393));
 
   test('the bar is hidden while the keyboard is open', async () => {
-    await renderWithKeyboard();
+    await renderBarWithKeyboard();
 
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
   });
 
   test('the bar returns when the keyboard closes', async () => {
-    await renderWithKeyboard();
+    await renderBarWithKeyboard();
 
     await emitKeyboardEvent('keyboardDidHide');
 

@@ -1,14 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { Profiler, type ReactNode, useState } from 'react';
+import { Profiler, useState } from 'react';
 
 import { TextField } from '@/components/form/TextField';
 import { FullScreenOverlay } from '@/components/overlay/FullScreenOverlay';
+import { ComponentProviders, renderComponent } from '@test/support/renderComponent';
 
-import { ComponentProviders, renderComponent } from '../renderComponent';
-
-function OverlayOwner({ onCommit = jest.fn() }: { onCommit?: () => void }): ReactNode {
+function OverlayOwner({ onCommit = jest.fn() }: { onCommit?: () => void }) {
   const [name, setName] = useState('');
 
   return (
@@ -20,7 +19,7 @@ function OverlayOwner({ onCommit = jest.fn() }: { onCommit?: () => void }): Reac
   );
 }
 
-function renderCoveredScreen(): void {
+function renderCoveredScreen() {
   renderRouter({
     _layout: () => (
       <ComponentProviders>
@@ -34,7 +33,7 @@ function renderCoveredScreen(): void {
 }
 
 describe('Portal', () => {
-  it('never commits a stale value to an input that the owner controls', () => {
+  test('never commits a stale value to an input that the owner controls', () => {
     const onCommit = jest.fn();
     renderComponent(<OverlayOwner onCommit={onCommit} />);
     const input = screen.getByLabelText('Name');
@@ -49,13 +48,13 @@ describe('Portal', () => {
     expect([...committedValues]).toEqual(['Vulpes']);
   });
 
-  it('hides its content while the owning screen is unfocused', () => {
+  test('hides its content while the owning screen is unfocused', () => {
     renderCoveredScreen();
 
     expect(screen.getByLabelText('Name', { includeHiddenElements: true })).not.toBeVisible();
   });
 
-  it('shows its content again when the owning screen regains focus', () => {
+  test('shows its content again when the owning screen regains focus', () => {
     renderCoveredScreen();
 
     act(() => router.back());

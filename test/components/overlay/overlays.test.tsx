@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -8,10 +8,10 @@ import { TextField } from '@/components/form/TextField';
 import { ActionSheet } from '@/components/overlay/ActionSheet';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
+import { pressAndroidBack } from '@test/support/pressAndroidBack';
+import { advanceTimers, renderComponent } from '@test/support/renderComponent';
 
-import { advanceTimers, renderComponent } from '../renderComponent';
-
-function NoteForm(): ReactNode {
+function NoteForm() {
   const [note, setNote] = useState('');
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -29,7 +29,7 @@ function NoteForm(): ReactNode {
   );
 }
 
-function SheetOwner(): ReactNode {
+function SheetOwner() {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -42,16 +42,16 @@ function SheetOwner(): ReactNode {
   );
 }
 
-function pressButton(name: string): void {
+function firePressEvent(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 
-function renderOpenSheet(): void {
+function renderOpenSheet() {
   renderComponent(<SheetOwner />);
-  pressButton('Open');
+  firePressEvent('Open');
 }
 
-async function dragSheet(translationY: number): Promise<void> {
+async function dragSheet(translationY: number) {
   await act(async () => {
     fireGestureHandler(getByGestureTestId('sheet-drag'), [
       { translationY: 0 },
@@ -62,47 +62,44 @@ async function dragSheet(translationY: number): Promise<void> {
   });
 }
 
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+jest.spyOn(BackHandler, 'addEventListener');
 
 /** Android's back button, or VoiceOver's escape gesture. */
-function performBackAction(): void {
+function performBackAction() {
   if (Platform.OS === 'ios') {
     fireEvent(screen.getByRole('header'), 'accessibilityEscape');
-    return;
+  } else {
+    pressAndroidBack();
   }
-  const newestListener = addBackListener.mock.lastCall?.[1];
-  act(() => {
-    newestListener?.({ type: 'hardwareBackPress', timeStamp: 0 });
-  });
 }
 
 describe('BottomSheet', () => {
-  it('hides the screen beneath it from screen readers', () => {
+  test('hides the screen beneath it from screen readers', () => {
     renderOpenSheet();
 
     expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
   });
 
-  it('unmounts its children after the exit transition', () => {
+  test('unmounts its children after the exit transition', () => {
     renderOpenSheet();
 
-    pressButton('Close');
+    firePressEvent('Close');
     advanceTimers(200);
 
     expect(screen.queryByLabelText('Note', { includeHiddenElements: true })).toBeNull();
   });
 
-  it('resets its children when reopened during the exit transition', () => {
+  test('resets its children when reopened during the exit transition', () => {
     renderOpenSheet();
     fireEvent.changeText(screen.getByLabelText('Note'), 'Two cubs');
 
-    pressButton('Close');
-    pressButton('Open');
+    firePressEvent('Close');
+    firePressEvent('Open');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('');
   });
 
-  it('closes after a long drag', async () => {
+  test('closes after a long drag', async () => {
     renderOpenSheet();
 
     await dragSheet(200);
@@ -110,7 +107,7 @@ describe('BottomSheet', () => {
     expect(screen.queryByText('Sighting')).toBeNull();
   });
 
-  it('stays open after a short drag', async () => {
+  test('stays open after a short drag', async () => {
     renderOpenSheet();
 
     await dragSheet(40);
@@ -118,7 +115,7 @@ describe('BottomSheet', () => {
     expect(screen.getByText('Sighting')).toBeOnTheScreen();
   });
 
-  it('stays open while the owner keeps visible true', async () => {
+  test('stays open while the owner keeps visible true', async () => {
     const onClose = jest.fn();
     renderComponent(
       <BottomSheet visible onClose={onClose} title="Sighting">
@@ -135,36 +132,36 @@ describe('BottomSheet', () => {
 });
 
 describe('nested overlays', () => {
-  it('exposes only the topmost overlay to screen readers', () => {
+  test('exposes only the topmost overlay to screen readers', () => {
     renderOpenSheet();
 
-    pressButton('Delete');
+    firePressEvent('Delete');
 
     expect(screen.getByRole('header')).toHaveTextContent('Delete it?');
   });
 
-  it('closes only the topmost overlay on the back action', () => {
+  test('closes only the topmost overlay on the back action', () => {
     renderOpenSheet();
-    pressButton('Delete');
+    firePressEvent('Delete');
 
     performBackAction();
 
     expect(screen.getByRole('header')).toHaveTextContent('Sighting');
   });
 
-  it('keeps the typed text of the overlay beneath', () => {
+  test('keeps the typed text of the overlay beneath', () => {
     renderOpenSheet();
     fireEvent.changeText(screen.getByLabelText('Note'), 'Two cubs');
 
-    pressButton('Delete');
-    pressButton('Cancel');
+    firePressEvent('Delete');
+    firePressEvent('Cancel');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Two cubs');
   });
 });
 
 describe('ActionSheet', () => {
-  it('calls onClose before the action', () => {
+  test('calls onClose before the action', () => {
     const calls: string[] = [];
     const actions = [{ label: 'Rename', onPress: () => calls.push('onPress') }];
     renderComponent(
@@ -176,7 +173,7 @@ describe('ActionSheet', () => {
       />,
     );
 
-    pressButton('Rename');
+    firePressEvent('Rename');
 
     expect(calls).toEqual(['onClose', 'onPress']);
   });

@@ -2,8 +2,7 @@ import { act, fireEvent, renderHook, screen } from '@testing-library/react-nativ
 import { AccessibilityInfo } from 'react-native';
 
 import { useToast } from '@/stores/toastStore';
-
-import { advanceTimers, ComponentProviders } from '../renderComponent';
+import { advanceTimers, ComponentProviders } from '@test/support/renderComponent';
 
 function renderToastHost(): ReturnType<typeof useToast> {
   const { result } = renderHook(useToast, { wrapper: ComponentProviders });
@@ -11,7 +10,7 @@ function renderToastHost(): ReturnType<typeof useToast> {
 }
 
 describe('toast', () => {
-  it('is announced', () => {
+  test('is announced', () => {
     const { showToast } = renderToastHost();
 
     showToast({ message: 'Sighting saved' });
@@ -19,7 +18,7 @@ describe('toast', () => {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sighting saved');
   });
 
-  it('disappears after 4 seconds', () => {
+  test('disappears after 4 seconds', () => {
     const { showToast } = renderToastHost();
 
     showToast({ message: 'Saved' });
@@ -28,7 +27,7 @@ describe('toast', () => {
     expect(screen.queryByText('Saved')).toBeNull();
   });
 
-  it('restarts the timeout when it replaces another toast', () => {
+  test('restarts the timeout when it replaces another toast', () => {
     const { showToast } = renderToastHost();
     showToast({ message: 'Saved' });
     advanceTimers(3000);
@@ -39,7 +38,7 @@ describe('toast', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Copied');
   });
 
-  it('stays longer when it has an action', () => {
+  test('stays longer when it has an action', () => {
     const { showToast } = renderToastHost();
 
     showToast({ message: 'Saved', action: { label: 'Undo', onPress: jest.fn() } });
@@ -48,7 +47,7 @@ describe('toast', () => {
     expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
   });
 
-  it('keeps a toast that its action shows', () => {
+  test('keeps a toast that its action shows', () => {
     const { showToast } = renderToastHost();
     const action = { label: 'Undo', onPress: () => showToast({ message: 'Removed' }) };
     showToast({ message: 'Saved', action });

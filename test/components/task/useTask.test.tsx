@@ -33,20 +33,20 @@ async function startTwoStepTask() {
   return { ...app, ...callbacks, runTask };
 }
 
-it('shows the reported progress', async () => {
+test('shows the reported progress', async () => {
   await startTwoStepTask();
   await advanceTime(1.5 * STEP_MS);
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
 });
 
-it('ignores a second start', async () => {
+test('ignores a second start', async () => {
   const { user, runTask } = await startTwoStepTask();
   await user.press(screen.getByRole('button', { name: 'Start' }));
   await advanceTime(3 * STEP_MS);
   expect(runTask).toHaveBeenCalledTimes(1);
 });
 
-it('reports neither success nor an error after Cancel', async () => {
+test('reports neither success nor an error after Cancel', async () => {
   const { user, onSuccess, onError } = await startTwoStepTask();
   await user.press(screen.getByRole('button', { name: 'Cancel' }));
   await advanceTime(3 * STEP_MS);
@@ -55,7 +55,7 @@ it('reports neither success nor an error after Cancel', async () => {
   expect(onError).not.toHaveBeenCalled();
 });
 
-it('cancels when the screen unmounts', async () => {
+test('cancels when the screen unmounts', async () => {
   const { view, onSuccess } = await startTwoStepTask();
   view.unmount();
   await advanceTime(3 * STEP_MS);

@@ -1,9 +1,9 @@
 import { escapeFormula, unescapeFormula } from '@/core/csv/formulaEscape';
 
-it.each(['=1+1', '+41', '- item', '@home', '\tcell', ' =1+1'])('escapes %j', (text) => {
+test.each(['=1+1', '+41', '- item', '@home', '\tcell', ' =1+1'])('escapes %j', (text) => {
   expect(escapeFormula(text)).toBe(`'${text}`);
 });
 
-it.each(['=1+1', "'=1+1", "''-", "'tis", 'a=b'])('restores %j after escaping', (text) => {
+test.each(['=1+1', "'=1+1", "''-", "'tis", 'a=b'])('restores %j after escaping', (text) => {
   expect(unescapeFormula(escapeFormula(text))).toBe(text);
 });

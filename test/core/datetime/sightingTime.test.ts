@@ -1,7 +1,7 @@
 import { changeObservedAt, getSightingTime, isFutureTime } from '@/core/datetime/sightingTime';
+import { TEST_NOW } from '@test/support/testClock';
 
 // Jest runs in Europe/Zurich.
-const NOW_MS = Date.parse('2026-06-14T07:12:00+02:00');
 
 test('records the local wall-clock time with its offset', () => {
   expect(getSightingTime(new Date('2026-03-31T22:30:00Z'))).toEqual({
@@ -19,7 +19,7 @@ test.each([
   ['2026-06-15', null, false],
   ['2026-06-16', null, true],
 ])('%s with offset %s is in the future: %s', (observedAt, utcOffsetMinutes, expected) => {
-  expect(isFutureTime({ observedAt, utcOffsetMinutes }, NOW_MS)).toBe(expected);
+  expect(isFutureTime({ observedAt, utcOffsetMinutes }, TEST_NOW)).toBe(expected);
 });
 
 describe('changeObservedAt', () => {

@@ -1,8 +1,9 @@
 import { createTranslator } from '@/core/i18n/createTranslator';
 import { namespaces } from '@/core/i18n/messages';
 import { resolveLocale } from '@/core/i18n/resolveLocale';
+import type { Language } from '@/types/settings';
 
-function flattenMessages(tree, prefix) {
+function flattenMessages(tree: object, prefix: string): [key: string, message: string][] {
   return Object.entries(tree).flatMap(([key, value]) =>
     typeof value === 'string'
       ? [[`${prefix}.${key}`, value]]
@@ -10,13 +11,13 @@ function flattenMessages(tree, prefix) {
   );
 }
 
-function listMessages(language) {
+function listMessages(language: Language) {
   return Object.entries(namespaces).flatMap(([name, translations]) =>
     flattenMessages(translations[language], name),
   );
 }
 
-function getPlaceholdersByKey(language) {
+function getPlaceholdersByKey(language: Language) {
   return Object.fromEntries(
     listMessages(language).map(([key, message]) => {
       // A singular form may spell out its count.
@@ -27,7 +28,7 @@ function getPlaceholdersByKey(language) {
 }
 
 describe('messages', () => {
-  test.each(['de', 'fr', 'it'])('%s has the same placeholders as English', (language) => {
+  test.each(['de', 'fr', 'it'] as const)('%s has the same placeholders as English', (language) => {
     expect(getPlaceholdersByKey(language)).toEqual(getPlaceholdersByKey('en'));
   });
 
@@ -43,7 +44,7 @@ describe('createTranslator', () => {
     ['fr', 0, '0 relevé'],
     ['fr', 2, '2 relevés'],
     ['it', 0, '0 avvistamenti'],
-  ])('%s pluralizes %i as "%s"', (language, count, expected) => {
+  ] as const)('%s pluralizes %i as "%s"', (language, count, expected) => {
     const { t } = createTranslator({ language, locale: language });
 
     expect(t('common.sightingCount', { count })).toBe(expected);
@@ -72,7 +73,7 @@ describe('resolveLocale', () => {
     expect(resolveLocale('it', [german]).locale).toBe('it-CH');
   });
 
-  test('a region code that is not a BCP 47 subtag is left out of the locale', () => {
+  test('a region code that is not a BCP 47 subtag is omitted from the locale', () => {
     expect(resolveLocale('system', [{ languageCode: 'de', regionCode: 'EEA' }]).locale).toBe('de');
   });
 });

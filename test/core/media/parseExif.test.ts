@@ -24,11 +24,14 @@ describe('position', () => {
   test.each([
     ['unsigned (iOS)', 34.86, 56.15],
     ['signed (Android)', -34.86, -56.15],
-  ])('is negative in the south and west when the values are %s', (_, GPSLatitude, GPSLongitude) => {
-    const tags = { GPSLatitude, GPSLatitudeRef: 'S', GPSLongitude, GPSLongitudeRef: 'W' };
+  ])(
+    'is negative in the south and west when the values are %s',
+    (_description, GPSLatitude, GPSLongitude) => {
+      const tags = { GPSLatitude, GPSLatitudeRef: 'S', GPSLongitude, GPSLongitudeRef: 'W' };
 
-    expect(parseExif(tags).position).toEqual({ lat: -34.86, lon: -56.15 });
-  });
+      expect(parseExif(tags).position).toEqual({ lat: -34.86, lon: -56.15 });
+    },
+  );
 
   test('may have one zero coordinate', () => {
     const tags = { ...BERN_TAGS, GPSLongitude: 0, GPSLongitudeRef: 'W' };

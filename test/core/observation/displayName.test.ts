@@ -5,16 +5,16 @@ const taxon = {
   name: 'Vulpes vulpes',
   rank: 'species',
   commonNames: { de: 'Rotfuchs' },
-};
+} as const;
 
 test('the first common name of the observation comes first', () => {
-  expect(getObservationDisplayName({ commonNames: ['Vixen', 'Fox'], taxon }, 'de').text).toBe(
+  expect(getObservationDisplayName({ commonNames: ['Vixen', 'Fox'], taxon }, 'de')?.text).toBe(
     'Vixen',
   );
 });
 
 test('the common name of the taxon in the app language comes second', () => {
-  expect(getObservationDisplayName({ commonNames: [], taxon }, 'de').text).toBe('Rotfuchs');
+  expect(getObservationDisplayName({ commonNames: [], taxon }, 'de')?.text).toBe('Rotfuchs');
 });
 
 test('the scientific name comes last, in italics', () => {

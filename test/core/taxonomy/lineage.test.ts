@@ -1,7 +1,7 @@
 import { inferLineage, suggestRank } from '@/core/taxonomy/lineage';
 
 describe('inferLineage', () => {
-  it.each([
+  test.each([
     ['Vulpes vulpes', 'genus Vulpes, species Vulpes vulpes'],
     ['  Vulpes \u00a0vulpes ', 'genus Vulpes, species Vulpes vulpes'],
     ['Cirsium arvense (L.) Scop.', 'genus Cirsium, species Cirsium arvense'],
@@ -23,7 +23,7 @@ describe('inferLineage', () => {
 });
 
 describe('suggestRank', () => {
-  it.each([
+  test.each([
     ['Vulpes lagopus', 'species'],
     ['Ursidae', 'family'],
     ['Vulpes vulpes crucigera', 'other'],

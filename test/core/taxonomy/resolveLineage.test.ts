@@ -17,83 +17,90 @@ function createResolver(branches: string[]) {
 }
 
 describe('resolveLineage', () => {
-  it('creates only the entries below the deepest match, parents first', () => {
-    const resolve = createResolver(['Animalia:kingdom/Canidae:family']);
+  test('creates only the entries below the deepest match, parents first', () => {
+    const resolveBranch = createResolver(['Animalia:kingdom/Canidae:family']);
 
-    expect(resolve(ARCTIC_FOX).createdNames).toEqual(['Vulpes', 'Vulpes lagopus']);
+    expect(resolveBranch(ARCTIC_FOX).createdNames).toEqual(['Vulpes', 'Vulpes lagopus']);
   });
 
-  it('creates nothing for a lineage that it has resolved before', () => {
-    const resolve = createResolver([]);
-    resolve(ARCTIC_FOX);
+  test('creates nothing for a lineage that it has resolved before', () => {
+    const resolveBranch = createResolver([]);
+    resolveBranch(ARCTIC_FOX);
 
-    expect(resolve(ARCTIC_FOX).createdNames).toEqual([]);
+    expect(resolveBranch(ARCTIC_FOX).createdNames).toEqual([]);
   });
 
-  it.each(['Animalia:kingdom/Garden', 'Garden'])(
+  test.each(['Animalia:kingdom/Garden', 'Garden'])(
     'reuses a genus that was moved to %s',
     (parent) => {
-      const resolve = createResolver(['Animalia:kingdom/Canidae:family', `${parent}/Vulpes:genus`]);
+      const resolveBranch = createResolver([
+        'Animalia:kingdom/Canidae:family',
+        `${parent}/Vulpes:genus`,
+      ]);
 
-      expect(resolve(ARCTIC_FOX).path).toMatch(/Garden\/Vulpes\/Vulpes lagopus$/);
+      expect(resolveBranch(ARCTIC_FOX).path).toMatch(/Garden\/Vulpes\/Vulpes lagopus$/);
     },
   );
 
-  it('recognizes a renamed kingdom', () => {
-    const resolve = createResolver(['Tiere:kingdom/Chordata:phylum']);
+  test('recognizes a renamed kingdom', () => {
+    const resolveBranch = createResolver(['Tiere:kingdom/Chordata:phylum']);
 
-    expect(resolve(VULPES).path).toBe('Tiere/Chordata/Canidae/Vulpes');
+    expect(resolveBranch(VULPES).path).toBe('Tiere/Chordata/Canidae/Vulpes');
   });
 
-  it('ignores a taxon with the same name and another rank', () => {
-    const resolve = createResolver(['Animalia:kingdom/Vulpes:order']);
+  test('ignores a taxon with the same name and another rank', () => {
+    const resolveBranch = createResolver(['Animalia:kingdom/Vulpes:order']);
 
-    expect(resolve(VULPES).path).toBe('Animalia/Chordata/Canidae/Vulpes');
+    expect(resolveBranch(VULPES).path).toBe('Animalia/Chordata/Canidae/Vulpes');
   });
 
-  it.each([ACCENTORS, 'Aves:class/Prunella:genus'])('ignores the homonym %s', (branch) => {
-    const resolve = createResolver([branch]);
+  test.each([ACCENTORS, 'Aves:class/Prunella:genus'])('ignores the homonym %s', (branch) => {
+    const resolveBranch = createResolver([branch]);
 
-    expect(resolve(SELFHEALS).path).toBe('Plantae/Lamiaceae/Prunella');
+    expect(resolveBranch(SELFHEALS).path).toBe('Plantae/Lamiaceae/Prunella');
   });
 
-  it('distinguishes homonyms by any named ancestor', () => {
-    const resolve = createResolver([ACCENTORS, SELFHEALS]);
+  test('distinguishes homonyms by any named ancestor', () => {
+    const resolveBranch = createResolver([ACCENTORS, SELFHEALS]);
 
-    expect(resolve('Lamiaceae:family/Prunella:genus').path).toBe('Plantae/Lamiaceae/Prunella');
+    expect(resolveBranch('Lamiaceae:family/Prunella:genus').path).toBe(
+      'Plantae/Lamiaceae/Prunella',
+    );
   });
 
-  it('does not guess between homonyms', () => {
-    const resolve = createResolver([ACCENTORS, SELFHEALS]);
+  test('does not guess between homonyms', () => {
+    const resolveBranch = createResolver([ACCENTORS, SELFHEALS]);
 
-    expect(resolve('Prunella:genus/Prunella nova:species').path).toBe(
+    expect(resolveBranch('Prunella:genus/Prunella nova:species').path).toBe(
       'Unplaced/Prunella/Prunella nova',
     );
   });
 
-  it('places a binomial without a lineage under its genus', () => {
-    const resolve = createResolver([VULPES]);
+  test('places a binomial without a lineage under its genus', () => {
+    const resolveBranch = createResolver([VULPES]);
 
-    expect(resolve('Vulpes:genus/Vulpes zerda:species').createdNames).toEqual(['Vulpes zerda']);
+    expect(resolveBranch('Vulpes:genus/Vulpes zerda:species').createdNames).toEqual([
+      'Vulpes zerda',
+    ]);
   });
 
-  it('matches a name of unknown rank at any rank', () => {
+  test('matches a name of unknown rank at any rank', () => {
     expect(createResolver([VULPES])('canidae').path).toBe('Animalia/Chordata/Canidae');
   });
 
-  it('keeps unknown names under one root', () => {
-    const resolve = createResolver([VULPES]);
-    resolve('Puma:genus');
+  test('keeps unknown names under one root', () => {
+    const resolveBranch = createResolver([VULPES]);
+    resolveBranch('Puma:genus');
 
-    expect(resolve('Rosalia:genus')).toMatchObject({
+    expect(resolveBranch('Rosalia:genus')).toMatchObject({
       path: 'Unplaced/Rosalia',
       createdNames: ['Rosalia'],
     });
   });
 
-  it('gives the rank other to an entry that would outrank a reused parent', () => {
-    const resolve = createResolver(['Unplaced:species']);
+  test('gives the rank other to an entry that would outrank a reused parent', () => {
+    const resolveBranch = createResolver(['Unplaced:species']);
 
-    expect(resolve('Puma:genus').taxon.rank).toBe('other');
+    expect(resolveBranch('Puma:genus').taxon.rank).toBe('other');
   });
 });

@@ -8,7 +8,7 @@ const { taxa, getId, getTaxonAt } = buildTree([
 ]);
 
 describe('TaxonIndex', () => {
-  it.each([
+  test.each([
     ['cycle', { ...getTaxonAt('Canidae'), parentId: getId('Canidae/Vulpes') }],
     ['rankInversion', { ...getTaxonAt('Favourites'), parentId: getId('Canidae/Vulpes') }],
     ['duplicateName', { ...getTaxonAt('Canidae/Canis'), name: 'VULPES' }],
@@ -16,11 +16,11 @@ describe('TaxonIndex', () => {
     expect(createTaxonIndex(taxa).findViolation(taxon)?.kind).toBe(kind);
   });
 
-  it('reports no violation for an unchanged taxon', () => {
+  test('reports no violation for an unchanged taxon', () => {
     expect(createTaxonIndex(taxa).findViolation(getTaxonAt('Canidae/Vulpes'))).toBeNull();
   });
 
-  it('releases the previous name of a replaced taxon', () => {
+  test('releases the previous name of a replaced taxon', () => {
     const index = createTaxonIndex(taxa);
 
     index.putTaxon({ ...getTaxonAt('Canidae/Vulpes'), name: 'Alopex' });

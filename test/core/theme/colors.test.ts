@@ -37,13 +37,13 @@ function getContrastRatio(foreground: string, background: string): number {
 describe.each(['light', 'dark'] as const)('%s palette', (colorScheme) => {
   const colors = palettes[colorScheme];
 
-  it.each(TEXT_PAIRS)('meets WCAG AA for %s text on %s', (foreground, background) => {
+  test.each(TEXT_PAIRS)('meets WCAG AA for %s text on %s', (foreground, background) => {
     expect(getContrastRatio(colors[foreground], colors[background])).toBeGreaterThanOrEqual(
       WCAG_TEXT_RATIO,
     );
   });
 
-  it.each(['background', 'surface'] as const)(
+  test.each(['background', 'surface'] as const)(
     'meets WCAG AA for an input border on %s',
     (background) => {
       expect(getContrastRatio(colors.outline, colors[background])).toBeGreaterThanOrEqual(

@@ -14,7 +14,7 @@ async function createAlbum(recordedNames: (string | undefined)[]) {
 }
 
 describe('getAlbumNode', () => {
-  it('counts the observations in the subtree of each child', async () => {
+  test('counts the observations in the subtree of each child', async () => {
     const { database } = await createAlbum(['Red', 'Red', 'Arctic', 'Vulpes']);
 
     expect((await getAlbumNode(database, null, 'en'))?.children).toMatchObject([
@@ -23,7 +23,7 @@ describe('getAlbumNode', () => {
     ]);
   });
 
-  it('includes the own observations of an inner node in its total', async () => {
+  test('includes the own observations of an inner node in its total', async () => {
     const { database, getId } = await createAlbum(['Red', 'Vulpes', 'Animalia']);
 
     expect(await getAlbumNode(database, getId('Animalia/Vulpes'), 'en')).toMatchObject({
@@ -32,13 +32,13 @@ describe('getAlbumNode', () => {
     });
   });
 
-  it('counts unidentified observations at the top level', async () => {
+  test('counts unidentified observations at the top level', async () => {
     const { database } = await createAlbum(['Red', undefined, undefined]);
 
     expect(await getAlbumNode(database, null, 'en')).toMatchObject({ ownObservationCount: 2 });
   });
 
-  it('takes the cover from the latest observation that has media', async () => {
+  test('takes the cover from the latest observation that has media', async () => {
     const { database } = await createAlbum([]);
     const cover = buildMedia();
     for (const [taxonName, observedAt, media] of [
@@ -55,13 +55,13 @@ describe('getAlbumNode', () => {
     expect(node?.children[0]?.coverThumbUri).toBe(cover.thumbUri);
   });
 
-  it('returns null for a taxon that does not exist', async () => {
+  test('returns null for a taxon that does not exist', async () => {
     const { database } = await createAlbum([]);
 
     expect(await getAlbumNode(database, 'missing', 'en')).toBeNull();
   });
 
-  it('lists animals, plants and fungi before the other kingdoms', async () => {
+  test('lists animals, plants and fungi before the other kingdoms', async () => {
     const node = await getAlbumNode(await createTestDatabase(), null, 'de');
 
     expect(node?.children.map(({ name }) => name)).toEqual([

@@ -14,7 +14,7 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
-function insertOnDate(observedAt: string, taxon = {}) {
+function insertObservationAt(observedAt: string, taxon = {}) {
   return insertObservation(database, { ...taxon, sightings: [{ observedAt }] });
 }
 
@@ -30,26 +30,26 @@ async function listAllIds(sourceId: string, text = '') {
 }
 
 test('lists the same taxon first, then the rest by date', async () => {
-  const sourceId = await insertOnDate('2026-01-01', FOX);
-  const foxId = await insertOnDate('2026-02-01', FOX);
-  const unidentifiedId = await insertOnDate('2026-03-01');
-  const robinId = await insertOnDate('2026-04-01', ROBIN);
+  const sourceId = await insertObservationAt('2026-01-01', FOX);
+  const foxId = await insertObservationAt('2026-02-01', FOX);
+  const unidentifiedId = await insertObservationAt('2026-03-01');
+  const robinId = await insertObservationAt('2026-04-01', ROBIN);
 
   expect(await listAllIds(sourceId)).toEqual([foxId, robinId, unidentifiedId]);
 });
 
 test('orders by date alone for an unidentified source', async () => {
-  const sourceId = await insertOnDate('2026-01-01');
-  const unidentifiedId = await insertOnDate('2026-02-01');
-  const foxId = await insertOnDate('2026-03-01', FOX);
+  const sourceId = await insertObservationAt('2026-01-01');
+  const unidentifiedId = await insertObservationAt('2026-02-01');
+  const foxId = await insertObservationAt('2026-03-01', FOX);
 
   expect(await listAllIds(sourceId)).toEqual([foxId, unidentifiedId]);
 });
 
 test('lists only the observations that match the text', async () => {
-  const sourceId = await insertOnDate('2026-01-01', FOX);
-  await insertOnDate('2026-02-01', FOX);
-  const robinId = await insertOnDate('2026-03-01', ROBIN);
+  const sourceId = await insertObservationAt('2026-01-01', FOX);
+  await insertObservationAt('2026-02-01', FOX);
+  const robinId = await insertObservationAt('2026-03-01', ROBIN);
 
   expect(await listAllIds(sourceId, 'robin')).toEqual([robinId]);
 });
@@ -57,12 +57,12 @@ test('lists only the observations that match the text', async () => {
 test.each([PAGE_SIZE - 1, PAGE_SIZE, PAGE_SIZE + 1])(
   'pages through two groups of %i without a gap or a duplicate',
   async (groupSize) => {
-    const sourceId = await insertOnDate('2026-01-01', FOX);
+    const sourceId = await insertObservationAt('2026-01-01', FOX);
     const foxIds: string[] = [];
     const robinIds: string[] = [];
     for (let index = 0; index < groupSize; index += 1) {
-      foxIds.push(await insertOnDate(`${2025 - index}-01-01`, FOX));
-      robinIds.push(await insertOnDate(`${2025 - index}-02-01`, ROBIN));
+      foxIds.push(await insertObservationAt(`${2025 - index}-01-01`, FOX));
+      robinIds.push(await insertObservationAt(`${2025 - index}-02-01`, ROBIN));
     }
 
     expect(await listAllIds(sourceId)).toEqual([...foxIds, ...robinIds]);

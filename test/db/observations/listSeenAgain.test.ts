@@ -13,7 +13,7 @@ beforeEach(async () => {
   database = await createTestDatabase({ hasStarterTree: false });
 });
 
-function insertSeries(name: string, ...sightings: { distanceM: number; day: number }[]) {
+function insertObservationAt(name: string, ...sightings: { distanceM: number; day: number }[]) {
   return insertObservation(database, {
     commonNames: [name],
     sightings: sightings.map(({ distanceM, day }) => ({
@@ -28,36 +28,36 @@ async function listNames(origin: Position | null) {
 }
 
 test('without an origin, the most recent observation is first', async () => {
-  await insertSeries('older', { distanceM: 0, day: 10 });
-  await insertSeries('newer', { distanceM: 5000, day: 11 });
+  await insertObservationAt('older', { distanceM: 0, day: 10 });
+  await insertObservationAt('newer', { distanceM: 5000, day: 11 });
 
   expect(await listNames(null)).toEqual(['newer', 'older']);
 });
 
 test('lists the three nearest observations, then the most recent', async () => {
   for (const distanceM of [400, 100, 300, 200])
-    await insertSeries(`${distanceM} m`, { distanceM, day: 10 });
-  await insertSeries('recent', { distanceM: 5000, day: 20 });
+    await insertObservationAt(`${distanceM} m`, { distanceM, day: 10 });
+  await insertObservationAt('recent', { distanceM: 5000, day: 20 });
 
   expect(await listNames(ORIGIN)).toEqual(['100 m', '200 m', '300 m', 'recent']);
 });
 
 test('within 50 m, recency decides the order', async () => {
-  await insertSeries('older', { distanceM: 5, day: 10 });
-  await insertSeries('newer', { distanceM: 40, day: 11 });
+  await insertObservationAt('older', { distanceM: 5, day: 10 });
+  await insertObservationAt('newer', { distanceM: 40, day: 11 });
 
   expect(await listNames(ORIGIN)).toEqual(['newer', 'older']);
 });
 
 test('beyond 1 km, recency decides the order', async () => {
-  await insertSeries('older', { distanceM: 1100, day: 10 });
-  await insertSeries('newer', { distanceM: 9000, day: 11 });
+  await insertObservationAt('older', { distanceM: 1100, day: 10 });
+  await insertObservationAt('newer', { distanceM: 9000, day: 11 });
 
   expect(await listNames(ORIGIN)).toEqual(['newer', 'older']);
 });
 
 test('an observation has the position of its nearest sighting', async () => {
-  await insertSeries('fox', { distanceM: 100, day: 10 }, { distanceM: 5000, day: 11 });
+  await insertObservationAt('fox', { distanceM: 100, day: 10 }, { distanceM: 5000, day: 11 });
 
   const [item] = await listSeenAgain(database, ORIGIN);
 

@@ -4,9 +4,12 @@ import { mergeObservations } from '@/db/observations/mergeObservations';
 import { getObservation, listObservations } from '@/db/observations/observationQueries';
 import { listSightings } from '@/db/sightings/sightingQueries';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { buildMedia, insertObservation } from '@test/support/factories';
-
-type Overrides = Parameters<typeof insertObservation>[1];
+import {
+  buildMedia,
+  buildMediaList,
+  insertObservation,
+  type ObservationOverrides,
+} from '@test/support/factories';
 
 let database: Database;
 
@@ -16,21 +19,17 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-async function insertPair(source: Overrides = {}, target: Overrides = {}) {
+async function insertPair(source: ObservationOverrides = {}, target: ObservationOverrides = {}) {
   return {
     sourceId: await insertObservation(database, source),
     targetId: await insertObservation(database, target),
   };
 }
 
-async function mergePair(source: Overrides, target: Overrides) {
+async function mergePair(source: ObservationOverrides, target: ObservationOverrides) {
   const pair = await insertPair(source, target);
   await mergeObservations(database, pair);
   return (await getObservation(database, pair.targetId))!;
-}
-
-function buildMediaList(length: number) {
-  return Array.from({ length }, () => buildMedia());
 }
 
 test('keeps the sightings of both', async () => {

@@ -61,7 +61,7 @@ describe('moveSighting', () => {
   });
 
   test('keeps the sighting in its observation when the target does not exist', async () => {
-    await expect(moveSighting(database, sightingId, 'unknown')).rejects.toBeDefined();
+    await expect(moveSighting(database, sightingId, 'unknown')).rejects.toThrow();
 
     expect(await getSighting(database, sightingId)).toMatchObject({ observationId: sourceId });
   });

@@ -1,12 +1,13 @@
+import type { Database } from '@/db/database';
 import { countObservations, getObservation } from '@/db/observations/observationQueries';
 import { deleteObservation, updateObservation } from '@/db/observations/observationWrites';
 import { countSightings } from '@/db/sightings/sightingQueries';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { buildMedia, insertObservation } from '@test/support/factories';
+import { buildMedia, buildMediaList, insertObservation } from '@test/support/factories';
 
 const CONTENT = { taxonId: null, commonNames: [], notesMd: '' };
 
-let database;
+let database: Database;
 
 beforeEach(async () => {
   database = await createTestDatabase({ hasStarterTree: false });
@@ -15,7 +16,7 @@ beforeEach(async () => {
 test('an observation is created with its first sighting', async () => {
   const observationId = await insertObservation(database);
 
-  expect((await getObservation(database, observationId)).sightingCount).toBe(1);
+  expect((await getObservation(database, observationId))?.sightingCount).toBe(1);
 });
 
 test('an out-of-range position creates no observation', async () => {
@@ -25,7 +26,7 @@ test('an out-of-range position creates no observation', async () => {
 });
 
 test('more than 20 media items are refused', async () => {
-  const media = Array.from({ length: 21 }, () => buildMedia());
+  const media = buildMediaList(21);
 
   await expect(insertObservation(database, { media })).rejects.toThrow('the maximum is 20');
 });
@@ -36,7 +37,7 @@ test('reordering media changes the cover', async () => {
 
   await updateObservation(database, observationId, { ...CONTENT, media: [second, first] });
 
-  expect((await getObservation(database, observationId)).coverThumbUri).toBe(second.thumbUri);
+  expect((await getObservation(database, observationId))?.coverThumbUri).toBe(second.thumbUri);
 });
 
 test('an update returns the files of the removed media only', async () => {

@@ -1,10 +1,8 @@
 import { listRecordedGroups } from '@/db/search/recordedGroups';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 
 async function listGroupNames(taxonNames: (string | undefined)[]) {
-  const database = await createTestDatabase();
-  for (const taxonName of taxonNames) await insertObservation(database, { taxonName });
+  const database = await createNotebook(taxonNames.map((taxonName) => ({ taxonName })));
   return (await listRecordedGroups(database)).map(({ name }) => name);
 }
 

@@ -1,6 +1,5 @@
 import { countResults } from '@/db/search/resultCounts';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 
 test.each([
   [{}, 2, 3],
@@ -10,12 +9,13 @@ test.each([
 ])(
   'the filter %j counts %d observations and %d sightings',
   async (filter, observationCount, sightingCount) => {
-    const database = await createTestDatabase();
-    await insertObservation(database, {
-      taxonName: 'Vulpes vulpes',
-      sightings: [{ observedAt: '2026-01-01' }, { observedAt: '2026-02-01' }],
-    });
-    await insertObservation(database, { sightings: [{ observedAt: '2026-03-01' }] });
+    const database = await createNotebook([
+      {
+        taxonName: 'Vulpes vulpes',
+        sightings: [{ observedAt: '2026-01-01' }, { observedAt: '2026-02-01' }],
+      },
+      { sightings: [{ observedAt: '2026-03-01' }] },
+    ]);
 
     expect(await countResults(database, filter)).toEqual({ observationCount, sightingCount });
   },

@@ -1,3 +1,4 @@
+import type { Database } from '@/db/database';
 import { getObservation } from '@/db/observations/observationQueries';
 import { listSightings } from '@/db/sightings/sightingQueries';
 import {
@@ -13,20 +14,20 @@ const APRIL = '2026-04-01T08:00:00';
 const MAY = '2026-05-01T08:00:00';
 const JUNE = '2026-06-01T08:00:00';
 
-let database;
-let observationId;
+let database: Database;
+let observationId: string;
 
 beforeEach(async () => {
   database = await createTestDatabase({ hasStarterTree: false });
   observationId = await insertObservation(database, { sightings: [{ observedAt: MAY }] });
 });
 
-function addSightingAt(observedAt) {
+function addSightingAt(observedAt: string) {
   return addSighting(database, observationId, buildSighting({ observedAt }));
 }
 
 async function getLastObservedAt() {
-  return (await getObservation(database, observationId)).lastObservedAt;
+  return (await getObservation(database, observationId))?.lastObservedAt;
 }
 
 test('a newer sighting becomes the last sighting', async () => {
@@ -56,5 +57,5 @@ test('deleting the newest sighting restores the previous date', async () => {
 test('the only sighting cannot be deleted', async () => {
   const { items } = await listSightings(database, observationId);
 
-  await expect(deleteSighting(database, items[0].id)).rejects.toThrow(LastSightingError);
+  await expect(deleteSighting(database, items[0]!.id)).rejects.toThrow(LastSightingError);
 });

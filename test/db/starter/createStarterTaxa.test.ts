@@ -21,11 +21,11 @@ function findTaxa(name: string): Taxon[] {
 }
 
 describe('starter tree content', () => {
-  it('has at least 1,500 species', () => {
+  test('has at least 1,500 species', () => {
     expect(species.length).toBeGreaterThanOrEqual(1500);
   });
 
-  it.each([
+  test.each([
     [620, 'Plantae'],
     [110, 'Fungi'],
     [250, 'Aves'],
@@ -36,7 +36,7 @@ describe('starter tree content', () => {
     expect(descendants.length).toBeGreaterThanOrEqual(minimumCount);
   });
 
-  it.each([
+  test.each([
     ['Vulpes vulpes', 'Animalia Chordata Mammalia Carnivora Canidae Vulpes'],
     ['Dryas octopetala', 'Plantae Tracheophyta Magnoliopsida Rosales Rosaceae Dryas'],
     ['Amanita muscaria', 'Fungi Basidiomycota Agaricomycetes Agaricales Amanitaceae Amanita'],
@@ -44,57 +44,57 @@ describe('starter tree content', () => {
     expect(findTaxa(name).map(getLineage)).toEqual([[...ancestorNames.split(' '), name]]);
   });
 
-  it.each(['Squamata', 'Testudines'])('ranks %s as a class, as GBIF does', (name) => {
+  test.each(['Squamata', 'Testudines'])('ranks %s as a class, as GBIF does', (name) => {
     expect(findTaxa(name)).toMatchObject([{ rank: 'class' }]);
   });
 
-  it.each(['Prunella', 'Oenanthe'])('has the genus %s among both animals and plants', (name) => {
+  test.each(['Prunella', 'Oenanthe'])('has the genus %s among both animals and plants', (name) => {
     expect(findTaxa(name).map((taxon) => getLineage(taxon)[0])).toEqual(['Animalia', 'Plantae']);
   });
 });
 
 describe('starter tree common names', () => {
-  it.each(LANGUAGES)('cover at least 90%% of species in %s', (language) => {
+  test.each(LANGUAGES)('cover at least 90%% of species in %s', (language) => {
     const namedSpecies = species.filter((taxon) => taxon.commonNames[language]);
 
     expect(namedSpecies.length / species.length).toBeGreaterThanOrEqual(0.9);
   });
 
-  it.each(LANGUAGES)('cover every kingdom, phylum and class in %s', (language) => {
+  test.each(LANGUAGES)('cover every kingdom, phylum and class in %s', (language) => {
     const higherTaxa = taxa.filter((taxon) => ['kingdom', 'phylum', 'class'].includes(taxon.rank));
 
     expect(higherTaxa.filter((taxon) => !taxon.commonNames[language])).toEqual([]);
   });
 
-  it('use Swiss spelling, without ß', () => {
+  test('use Swiss spelling, without ß', () => {
     expect(commonNames.filter((name) => name.includes('ß'))).toEqual([]);
   });
 
-  it('use the typographic apostrophe', () => {
+  test('use the typographic apostrophe', () => {
     expect(commonNames.filter((name) => name.includes("'"))).toEqual([]);
   });
 
-  it('never start with a lower-case letter', () => {
+  test('never start with a lower-case letter', () => {
     expect(commonNames.filter((name) => /^\p{Ll}/u.test(name))).toEqual([]);
   });
 });
 
 describe('starter tree structure', () => {
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(taxa.filter((taxon) => taxaById.get(taxon.id) !== taxon)).toEqual([]);
   });
 
-  it('has unique names among siblings', () => {
+  test('has unique names among siblings', () => {
     const siblingKeys = taxa.map((taxon) => `${taxon.parentId}|${taxon.name.toLowerCase()}`);
 
     expect(new Set(siblingKeys).size).toBe(taxa.length);
   });
 
-  it('has only kingdoms as roots', () => {
+  test('has only kingdoms as roots', () => {
     expect(taxa.filter((taxon) => !getParent(taxon) && taxon.rank !== 'kingdom')).toEqual([]);
   });
 
-  it('lists parents before their children', () => {
+  test('lists parents before their children', () => {
     const misorderedTaxa = taxa.filter((taxon, index) => {
       const parent = getParent(taxon);
       return parent && taxa.indexOf(parent) > index;
@@ -103,7 +103,7 @@ describe('starter tree structure', () => {
     expect(misorderedTaxa).toEqual([]);
   });
 
-  it('never ranks a child above its parent', () => {
+  test('never ranks a child above its parent', () => {
     const invertedTaxa = taxa.filter((taxon) => {
       const parent = getParent(taxon);
       return parent && RANKS.indexOf(taxon.rank) < RANKS.indexOf(parent.rank);
@@ -112,7 +112,7 @@ describe('starter tree structure', () => {
     expect(invertedTaxa).toEqual([]);
   });
 
-  it('has each species under its own genus', () => {
+  test('has each species under its own genus', () => {
     const mismatchedSpecies = species.filter((taxon) => {
       const parent = getParent(taxon);
       return parent?.rank !== 'genus' || !taxon.name.startsWith(`${parent.name} `);
@@ -121,7 +121,7 @@ describe('starter tree structure', () => {
     expect(mismatchedSpecies).toEqual([]);
   });
 
-  it('has only species as leaves', () => {
+  test('has only species as leaves', () => {
     const parentIds = new Set(taxa.map((taxon) => taxon.parentId));
 
     expect(taxa.filter((taxon) => taxon.rank !== 'species' && !parentIds.has(taxon.id))).toEqual(
@@ -131,13 +131,13 @@ describe('starter tree structure', () => {
 });
 
 describe('a starter taxon', () => {
-  it('has the same id on every installation', () => {
+  test('has the same id on every installation', () => {
     expect(findTaxa('Vulpes vulpes')).toMatchObject([
       { id: 'bd5fbaf6-334f-5af7-af81-7d2ad3253b73' },
     ]);
   });
 
-  it('is marked as an unedited starter', () => {
+  test('is marked as an unedited starter', () => {
     expect(findTaxa('Vulpes vulpes')).toMatchObject([
       {
         isStarter: true,

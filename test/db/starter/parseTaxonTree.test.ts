@@ -1,7 +1,7 @@
 import { parseTaxonTree } from '@/db/starter/parseTaxonTree';
 
 describe('parseTaxonTree', () => {
-  it('reads the rank, the scientific name and four common names', () => {
+  test('reads the rank, the scientific name and four common names', () => {
     expect(parseTaxonTree('genus|Vulpes|Foxes|Füchse|Renards|Volpi')).toEqual([
       {
         rank: 'genus',
@@ -12,13 +12,13 @@ describe('parseTaxonTree', () => {
     ]);
   });
 
-  it('omits empty common names', () => {
+  test('omits empty common names', () => {
     const [node] = parseTaxonTree('genus|Vulpes||Füchse||');
 
     expect(node?.commonNames).toStrictEqual({ de: 'Füchse' });
   });
 
-  it('nests lines by indentation', () => {
+  test('nests lines by indentation', () => {
     const text = `
 family|Canidae||||
   genus|Vulpes||||
@@ -39,7 +39,7 @@ family|Felidae||||
     ]);
   });
 
-  it.each([
+  test.each([
     ['a missing field', 'genus|Vulpes|||', 'Expected 6 fields, found 5'],
     ['an extra field', 'genus|Vulpes|||||', 'Expected 6 fields, found 7'],
     ['an unknown rank', 'tribe|Vulpini||||', 'Unknown rank "tribe"'],

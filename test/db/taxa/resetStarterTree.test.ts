@@ -1,11 +1,11 @@
 import { canResetStarterTree, resetStarterTree } from '@/db/taxa/resetStarterTree';
 import { addTaxon, deleteTaxon } from '@/db/taxa/treeEdits';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { findTaxonId, insertObservation } from '@test/support/factories';
+import { createNotebook, findTaxonId } from '@test/support/factories';
 import { listPaths } from '@test/support/taxonTree';
 
 describe('resetStarterTree', () => {
-  it('reverts every edit', async () => {
+  test('reverts every edit', async () => {
     const database = await createTestDatabase();
     const starterPaths = await listPaths(database);
     await deleteTaxon(database, await findTaxonId(database, 'Canidae'));
@@ -16,16 +16,14 @@ describe('resetStarterTree', () => {
     expect(await listPaths(database)).toEqual(starterPaths);
   });
 
-  it('is rejected while the tree holds an observation', async () => {
-    const database = await createTestDatabase();
-    await insertObservation(database, { taxonName: 'Vulpes vulpes' });
+  test('is rejected while the tree holds an observation', async () => {
+    const database = await createNotebook([{ taxonName: 'Vulpes vulpes' }]);
 
     await expect(resetStarterTree(database)).rejects.toThrow('cannot be reset');
   });
 
-  it('is allowed with only unidentified observations', async () => {
-    const database = await createTestDatabase();
-    await insertObservation(database);
+  test('is allowed with only unidentified observations', async () => {
+    const database = await createNotebook([{}]);
 
     expect(await canResetStarterTree(database)).toBe(true);
   });

@@ -2,7 +2,12 @@ import type { Database } from '@/db/database';
 import { MAX_RESULT_COUNT, searchTaxa } from '@/db/taxa/searchTaxa';
 import { updateTaxon } from '@/db/taxa/treeEdits';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { buildMedia, findTaxonId, insertObservation } from '@test/support/factories';
+import {
+  buildMedia,
+  createNotebook,
+  findTaxonId,
+  insertObservation,
+} from '@test/support/factories';
 import { createTreeDatabase } from '@test/support/taxonTree';
 
 async function searchNames(database: Database, query: string) {
@@ -10,7 +15,7 @@ async function searchNames(database: Database, query: string) {
 }
 
 describe('searchTaxa', () => {
-  it.each([
+  test.each([
     ['red fox', 'Vulpes vulpes'],
     ['Rotfuchs', 'Vulpes vulpes'],
     ['renard roux', 'Vulpes vulpes'],
@@ -28,7 +33,7 @@ describe('searchTaxa', () => {
     expect(firstName).toBe(expected);
   });
 
-  it.each([
+  test.each([
     ['tanne', 'de', 'Abies alba'],
     ['buche', 'de', 'Fagus sylvatica'],
     ['vogel', 'de', 'Aves'],
@@ -40,30 +45,29 @@ describe('searchTaxa', () => {
     expect(firstResult?.name).toBe(expected);
   });
 
-  it.each(['', '  ', '%', '_', '*', '?', '[ab]'])('finds nothing for "%s"', async (query) => {
+  test.each(['', '  ', '%', '_', '*', '?', '[ab]'])('finds nothing for "%s"', async (query) => {
     expect(await searchNames(await createTestDatabase(), query)).toEqual([]);
   });
 
-  it('orders a word start before a word end before an inner match', async () => {
+  test('orders a word start before a word end before an inner match', async () => {
     const { database } = await createTreeDatabase(['Afoxa', 'Bfox', 'Foxc']);
 
     expect(await searchNames(database, 'fox')).toEqual(['Foxc', 'Bfox', 'Afoxa']);
   });
 
-  it('lists a recorded taxon first', async () => {
-    const database = await createTestDatabase();
-    await insertObservation(database, { taxonName: 'Vulpes vulpes' });
+  test('lists a recorded taxon first', async () => {
+    const database = await createNotebook([{ taxonName: 'Vulpes vulpes' }]);
 
     expect((await searchNames(database, 'r'))[0]).toBe('Vulpes vulpes');
   });
 
-  it('matches two letters only at the start of a word', async () => {
+  test('matches two letters only at the start of a word', async () => {
     const { database } = await createTreeDatabase(['Fox', 'Musk ox']);
 
     expect(await searchNames(database, 'ox')).toEqual(['Musk ox']);
   });
 
-  it('includes the exact name when recorded taxa fill the result limit', async () => {
+  test('includes the exact name when recorded taxa fill the result limit', async () => {
     const names = Array.from({ length: MAX_RESULT_COUNT }, (_, index) => `Carex ${index}`);
     const { database } = await createTreeDatabase([...names, 'Carex']);
     for (const taxonName of names) await insertObservation(database, { taxonName });
@@ -71,13 +75,13 @@ describe('searchTaxa', () => {
     expect(await searchNames(database, 'carex')).toContain('Carex');
   });
 
-  it('finds a name that contains GLOB metacharacters', async () => {
+  test('finds a name that contains GLOB metacharacters', async () => {
     const { database } = await createTreeDatabase(['Rubus [agg.]?']);
 
     expect(await searchNames(database, '[agg.]?')).toEqual(['Rubus [agg.]?']);
   });
 
-  it('counts the sightings of all observations of a taxon', async () => {
+  test('counts the sightings of all observations of a taxon', async () => {
     const { database } = await createTreeDatabase(['Fox']);
     await insertObservation(database, { taxonName: 'Fox', sightings: [{}, {}] });
     await insertObservation(database, { taxonName: 'Fox' });
@@ -85,7 +89,7 @@ describe('searchTaxa', () => {
     expect(await searchTaxa(database, 'fox', 'en')).toMatchObject([{ sightingCount: 3 }]);
   });
 
-  it('uses the first photo as the cover', async () => {
+  test('uses the first photo as the cover', async () => {
     const { database } = await createTreeDatabase(['Fox']);
     const cover = buildMedia();
     await insertObservation(database, { taxonName: 'Fox', media: [cover, buildMedia()] });
@@ -95,7 +99,7 @@ describe('searchTaxa', () => {
     ]);
   });
 
-  it('returns the path from the root', async () => {
+  test('returns the path from the root', async () => {
     const { database } = await createTreeDatabase(['A/B/Fox']);
 
     expect(await searchTaxa(database, 'fox', 'en')).toMatchObject([
@@ -103,7 +107,7 @@ describe('searchTaxa', () => {
     ]);
   });
 
-  it('finds an edited common name', async () => {
+  test('finds an edited common name', async () => {
     const database = await createTestDatabase();
     const taxonId = await findTaxonId(database, 'Vulpes vulpes');
 

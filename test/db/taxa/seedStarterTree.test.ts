@@ -17,7 +17,7 @@ test('the precomputed rows equal those that insertTaxa writes', async () => {
   expect(await database.select().from(taxa).orderBy(taxa.id)).toEqual(expectedRows);
 });
 
-test('a deleted starter taxon does not come back on the next start', async () => {
+test('a deleted starter taxon is not seeded again on the next start', async () => {
   const database = await createTestDatabase();
   const isFox = eq(taxa.name, 'Vulpes vulpes');
   await database.delete(taxa).where(isFox);

@@ -6,7 +6,7 @@ import { createSpeciesSections } from '@/features/search/species/speciesList';
 import { insertObservation } from '@test/support/factories';
 import { createTreeDatabase } from '@test/support/taxonTree';
 
-async function createNotebook(recordedNames: string[]) {
+async function createCrowNotebook(recordedNames: string[]) {
   const { database } = await createTreeDatabase([
     'Aves:class/Crows/Corvus corone:species/Subspecies/Variety',
     'Aves/Crows/Corvus corax:species',
@@ -33,13 +33,13 @@ describe.each([
   ['Album', countAlbumSpecies],
   ['species list', countListedSpecies],
 ])('the species count of the %s', (_screenName, countSpecies) => {
-  it.each([
+  test.each([
     [2, ['Corvus corone', 'Corvus corone', 'Corvus corax']],
     [1, ['Subspecies']],
     [1, ['Variety']],
     [1, ['Corvus corone', 'Subspecies', 'Variety']],
     [0, ['Aves', 'Crows']],
   ])('is %i for observations of %j', async (expectedCount, recordedNames) => {
-    expect(await countSpecies(await createNotebook(recordedNames))).toBe(expectedCount);
+    expect(await countSpecies(await createCrowNotebook(recordedNames))).toBe(expectedCount);
   });
 });

@@ -16,7 +16,7 @@ function getNames(taxa: { name: string }[]) {
 }
 
 describe('listChildTaxa', () => {
-  it('lists recorded taxa first, then the others alphabetically', async () => {
+  test('lists recorded taxa first, then the others alphabetically', async () => {
     const database = await createRecordedTree(['G']);
 
     expect(getNames(await listChildTaxa(database, null, 'en'))).toEqual(['G', 'A', 'É', 'F']);
@@ -24,13 +24,13 @@ describe('listChildTaxa', () => {
 });
 
 describe('listRecentTaxa', () => {
-  it('lists each taxon once, by its latest sighting', async () => {
+  test('lists each taxon once, by its latest sighting', async () => {
     const database = await createRecordedTree(['A', 'G', 'F', 'A']);
 
     expect(getNames(await listRecentTaxa(database, { limit: 8 }))).toEqual(['A', 'F', 'G']);
   });
 
-  it('filters by rank', async () => {
+  test('filters by rank', async () => {
     const database = await createRecordedTree(['A', 'G']);
 
     expect(getNames(await listRecentTaxa(database, { limit: 8, rank: 'species' }))).toEqual(['A']);

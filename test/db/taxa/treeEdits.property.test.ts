@@ -106,7 +106,7 @@ async function createObservedTree() {
 }
 
 describe('random tree edits', () => {
-  it('never produce a cycle, a rank inversion, a duplicate sibling or a lost observation', async () => {
+  test('never produce a cycle, a rank inversion, a duplicate sibling or a lost observation', async () => {
     const editsArbitrary = fc.array(editArbitrary, { minLength: 10, maxLength: 30 });
     const property = fc.asyncProperty(editsArbitrary, async (edits) => {
       const database = await createObservedTree();

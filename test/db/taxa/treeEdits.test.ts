@@ -19,7 +19,7 @@ function expectViolation(edit: Promise<unknown>, kind: string) {
 afterEach(() => jest.useRealTimers());
 
 describe('addTaxon', () => {
-  it.each<Rank>(['family', 'species', 'other'])(
+  test.each<Rank>(['family', 'species', 'other'])(
     'accepts the rank %s under a family',
     async (rank) => {
       const { database, getId } = await createTreeDatabase(['Canidae:family']);
@@ -30,7 +30,7 @@ describe('addTaxon', () => {
     },
   );
 
-  it('compares the rank with the nearest ranked ancestor', async () => {
+  test('compares the rank with the nearest ranked ancestor', async () => {
     const { database, getId } = await createTreeDatabase(['Vulpes:genus/Group']);
 
     const edit = addTaxon(database, getId('Vulpes/Group'), buildFields('Felidae', 'family'));
@@ -38,7 +38,7 @@ describe('addTaxon', () => {
     await expectViolation(edit, 'rankInversion');
   });
 
-  it.each(['ISOËTES', ' Isoëtes ', 'Isoe\u0308tes'])(
+  test.each(['ISOËTES', ' Isoëtes ', 'Isoe\u0308tes'])(
     'rejects "%s" beside Isoëtes',
     async (name) => {
       const { database } = await createTreeDatabase(['Isoëtes:genus']);
@@ -49,7 +49,7 @@ describe('addTaxon', () => {
 });
 
 describe('moveTaxon', () => {
-  it('moves the whole subtree', async () => {
+  test('moves the whole subtree', async () => {
     const { database, getId } = await createTreeDatabase(['A/B/C', 'D']);
 
     await moveTaxon(database, getId('A/B'), getId('D'));
@@ -57,25 +57,25 @@ describe('moveTaxon', () => {
     expect(await listPaths(database)).toEqual(['A', 'D', 'D/B', 'D/B/C']);
   });
 
-  it.each(['A', 'A/B/C'])('rejects moving A under %s', async (parentPath) => {
+  test.each(['A', 'A/B/C'])('rejects moving A under %s', async (parentPath) => {
     const { database, getId } = await createTreeDatabase(['A/B/C']);
 
     await expectViolation(moveTaxon(database, getId('A'), getId(parentPath)), 'cycle');
   });
 
-  it('checks the ranks below unranked taxa of the moved subtree', async () => {
+  test('checks the ranks below unranked taxa of the moved subtree', async () => {
     const { database, getId } = await createTreeDatabase(['A/B/Felidae:family', 'Vulpes:genus']);
 
     await expectViolation(moveTaxon(database, getId('A'), getId('Vulpes')), 'rankInversion');
   });
 
-  it('rejects a name collision by default', async () => {
+  test('rejects a name collision by default', async () => {
     const { database, getId } = await createTreeDatabase(['A/X', 'B/x']);
 
     await expectViolation(moveTaxon(database, getId('A/X'), getId('B')), 'duplicateName');
   });
 
-  it('merges colliding descendants recursively', async () => {
+  test('merges colliding descendants recursively', async () => {
     const { database, getId } = await createTreeDatabase(['A/X/Y/P', 'B/X/Y/Q']);
 
     await moveTaxon(database, getId('A/X'), getId('B'), MERGE);
@@ -83,7 +83,7 @@ describe('moveTaxon', () => {
     expect(await listPaths(database)).toEqual(['A', 'B', 'B/X', 'B/X/Y', 'B/X/Y/P', 'B/X/Y/Q']);
   });
 
-  it('gives the observations of a merged taxon to the remaining one', async () => {
+  test('gives the observations of a merged taxon to the remaining one', async () => {
     const { database, getId } = await createTreeDatabase(['A/X/Y', 'B/X/Y']);
     const observationId = await insertObservation(database, { taxonId: getId('A/X/Y') });
 
@@ -92,7 +92,7 @@ describe('moveTaxon', () => {
     expect(await getObservationPath(database, observationId)).toBe('B/X/Y');
   });
 
-  it('merges a taxon into its own parent', async () => {
+  test('merges a taxon into its own parent', async () => {
     const { database, getId } = await createTreeDatabase(['X/X/X']);
 
     await moveTaxon(database, getId('X/X'), null, MERGE);
@@ -100,7 +100,7 @@ describe('moveTaxon', () => {
     expect(await listPaths(database)).toEqual(['X', 'X/X']);
   });
 
-  it('rejects a merge that would invert ranks further down', async () => {
+  test('rejects a merge that would invert ranks further down', async () => {
     const { database, getId } = await createTreeDatabase(['A/X/Y/Z:family', 'B/X/Y:genus']);
 
     await expectViolation(moveTaxon(database, getId('A/X'), getId('B'), MERGE), 'rankInversion');
@@ -108,13 +108,13 @@ describe('moveTaxon', () => {
 });
 
 describe('updateTaxon', () => {
-  it.each<Rank>(['class', 'species'])('rejects %s between an order and a genus', async (rank) => {
+  test.each<Rank>(['class', 'species'])('rejects %s between an order and a genus', async (rank) => {
     const { database, getId } = await createTreeDatabase(['A:order/B:family/Group/C:genus']);
 
     await expectViolation(updateTaxon(database, getId('A/B'), { rank }), 'rankInversion');
   });
 
-  it('accepts a change of case', async () => {
+  test('accepts a change of case', async () => {
     const { database, getId } = await createTreeDatabase(['vulpes']);
 
     await updateTaxon(database, getId('vulpes'), { name: 'Vulpes' });
@@ -122,7 +122,7 @@ describe('updateTaxon', () => {
     expect(await listPaths(database)).toEqual(['Vulpes']);
   });
 
-  it('sets updatedAt', async () => {
+  test('sets updatedAt', async () => {
     const { database, getId } = await createTreeDatabase(['A']);
     jest.useFakeTimers({ now: new Date(EDIT_TIME) });
 
@@ -131,7 +131,7 @@ describe('updateTaxon', () => {
     expect(await getTaxon(database, getId('A'))).toMatchObject({ updatedAt: EDIT_TIME });
   });
 
-  it('fills only the empty fields of the remaining taxon in a merge', async () => {
+  test('fills only the empty fields of the remaining taxon in a merge', async () => {
     const { database, getId } = await createTreeDatabase(['A', 'B']);
     await updateTaxon(database, getId('B'), { commonNames: { en: 'Kept' } });
     const changes = { name: 'B', externalKey: '7', commonNames: { en: 'Other', de: 'Ergänzt' } };
@@ -146,7 +146,7 @@ describe('updateTaxon', () => {
 });
 
 describe('deleteTaxon', () => {
-  it('moves the children to the parent', async () => {
+  test('moves the children to the parent', async () => {
     const { database, getId } = await createTreeDatabase(['A/B/B', 'A/B/C/D']);
 
     await deleteTaxon(database, getId('A/B'));
@@ -154,7 +154,7 @@ describe('deleteTaxon', () => {
     expect(await listPaths(database)).toEqual(['A', 'A/B', 'A/C', 'A/C/D']);
   });
 
-  it('moves the observations to the parent as an edit of each', async () => {
+  test('moves the observations to the parent as an edit of each', async () => {
     const { database, getId } = await createTreeDatabase(['A/B']);
     const observationId = await insertObservation(database, { taxonId: getId('A/B') });
     jest.useFakeTimers({ now: new Date(EDIT_TIME) });
@@ -167,13 +167,13 @@ describe('deleteTaxon', () => {
     });
   });
 
-  it('rejects a name collision by default', async () => {
+  test('rejects a name collision by default', async () => {
     const { database, getId } = await createTreeDatabase(['A/B/X', 'A/X']);
 
     await expectViolation(deleteTaxon(database, getId('A/B')), 'duplicateName');
   });
 
-  it('merges colliding children on request', async () => {
+  test('merges colliding children on request', async () => {
     const { database, getId } = await createTreeDatabase(['A/B/X/Y', 'A/X']);
 
     await deleteTaxon(database, getId('A/B'), MERGE);
@@ -181,7 +181,7 @@ describe('deleteTaxon', () => {
     expect(await listPaths(database)).toEqual(['A', 'A/X', 'A/X/Y']);
   });
 
-  it('deletes an empty root', async () => {
+  test('deletes an empty root', async () => {
     const { database, getId } = await createTreeDatabase(['A']);
 
     await deleteTaxon(database, getId('A'));
@@ -189,13 +189,13 @@ describe('deleteTaxon', () => {
     expect(await listPaths(database)).toEqual([]);
   });
 
-  it('rejects a root with a child', async () => {
+  test('rejects a root with a child', async () => {
     const { database, getId } = await createTreeDatabase(['A/B']);
 
     await expectViolation(deleteTaxon(database, getId('A')), 'rootNotEmpty');
   });
 
-  it('rejects a root with an observation', async () => {
+  test('rejects a root with an observation', async () => {
     const { database, getId } = await createTreeDatabase(['A']);
     await insertObservation(database, { taxonName: 'A' });
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { findTaxonId, insertObservation } from '@test/support/factories';
 import { renderApp } from '@test/support/renderApp';
 import { renderAtTaxon } from '@test/support/taxonSteps';
@@ -20,7 +20,7 @@ async function renderAlbum(taxonName?: string) {
 }
 
 describe('the Album', () => {
-  it('lists recorded children before the others', async () => {
+  test('lists recorded children before the others', async () => {
     await renderAlbum('Carnivora');
 
     const children = await screen.findAllByLabelText(/, \d+ observations?$/);
@@ -31,13 +31,13 @@ describe('the Album', () => {
     ]);
   });
 
-  it('counts the observations and species of a subtree', async () => {
+  test('counts the observations and species of a subtree', async () => {
     await renderAlbum('Carnivora');
 
     expect(await screen.findByText('Order · 2 observations · 1 species')).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Carnivora', 'Tracks'],
     ['Vulpes vulpes', 'Vixen'],
   ])('lists the own observations of %s', async (taxonName, expectedName) => {
@@ -46,7 +46,7 @@ describe('the Album', () => {
     expect(await screen.findByText(expectedName)).toBeOnTheScreen();
   });
 
-  it('shows all observations beneath a node with one tap', async () => {
+  test('shows all observations beneath a node with one tap', async () => {
     const { user } = await renderAlbum('Carnivora');
 
     await user.press(await screen.findByRole('radio', { name: 'Observations' }));
@@ -54,7 +54,7 @@ describe('the Album', () => {
     expect(await screen.findByText('Vixen')).toBeOnTheScreen();
   });
 
-  it('lists observations without a taxon under "To identify"', async () => {
+  test('lists observations without a taxon under "To identify"', async () => {
     const { user } = await renderAlbum();
 
     await pressButton(user, 'To identify, 1 observation');
@@ -62,7 +62,7 @@ describe('the Album', () => {
     expect(await screen.findByText('Brown moth')).toBeOnTheScreen();
   });
 
-  it('pops the stack to a visited ancestor in the breadcrumb', async () => {
+  test('pops the stack to a visited ancestor in the breadcrumb', async () => {
     const { user, view } = await renderAlbum();
     for (const name of [/^Carnivora,/, /^Canidae,/, /^Vulpes vulpes,/])
       await pressButton(user, name);
@@ -74,7 +74,7 @@ describe('the Album', () => {
     expect(view.getPathname()).toBe('/album');
   });
 
-  it('opens an ancestor that was not visited', async () => {
+  test('opens an ancestor that was not visited', async () => {
     const { user } = await renderAlbum('Vulpes vulpes');
     await screen.findByText('Vixen');
 
@@ -83,7 +83,7 @@ describe('the Album', () => {
     expect(await screen.findByRole('header', { name: 'Carnivora' })).toBeOnTheScreen();
   });
 
-  it.each([
+  test.each([
     ['Show distribution', '/distribution'],
     ['Edit tree', '/tree'],
   ])('passes the taxon from "%s" to %s', async (label, pathname) => {
@@ -95,13 +95,13 @@ describe('the Album', () => {
     expect(view.getPathnameWithParams()).toBe(`${pathname}?taxonId=${taxonId}`);
   });
 
-  it('explains a taxon that no longer exists', async () => {
+  test('explains a taxon that no longer exists', async () => {
     await renderApp({ url: '/album/deleted-id' });
 
     expect(await screen.findByText('No longer in your tree')).toBeOnTheScreen();
   });
 
-  it('mounts a bounded number of rows for thousands of children', async () => {
+  test('mounts a bounded number of rows for thousands of children', async () => {
     const branches = Array.from({ length: 3_000 }, (_, index) => `Root/Child ${index}`);
     await renderAtTaxon('/album/', 'Root', (await createTreeDatabase(branches)).database);
 

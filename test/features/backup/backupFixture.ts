@@ -1,5 +1,3 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-
 import { readNotebookRecords } from '@/db/backup/recordQueries';
 import type { Database } from '@/db/database';
 import { media, observations, sightings, taxa } from '@/db/schema';
@@ -7,18 +5,17 @@ import { createBackup } from '@/features/backup/create/createBackup';
 import type { BackupScope } from '@/features/backup/create/estimateBackupSize';
 import { applyRestore } from '@/features/backup/restore/applyRestore';
 import { previewRestore } from '@/features/backup/restore/previewRestore';
-import { CENTRAL_HEADER } from '@/features/backup/zip/zipLayout';
 import { createFakeDocumentPicker } from '@test/fakes/documentPicker';
 import { createFakeFileSystem, type FakeFileSystem } from '@test/fakes/fileSystem';
+import { createFakeSharing } from '@test/fakes/sharing';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { insertObservation, writeMedia } from '@test/support/factories';
+import { ignoreProgress } from '@test/support/ignoreProgress';
 
 export interface Device {
   database: Database;
   fileSystem: FakeFileSystem;
 }
-
-export async function ignoreProgress() {}
 
 export async function createDevice({ hasStarterTree = false } = {}): Promise<Device> {
   return {
@@ -41,7 +38,7 @@ export async function createDeviceWithPhoto() {
 
 export function createBackupContext({ database, fileSystem }: Device) {
   const documentPicker = createFakeDocumentPicker(fileSystem);
-  const sharing = { shareFile: jest.fn(), shareText: jest.fn() };
+  const sharing = createFakeSharing();
   return { database, services: { appVersion: '1.2.3', documentPicker, fileSystem, sharing } };
 }
 
@@ -89,44 +86,4 @@ export async function dumpNotebook({ database, fileSystem }: Device) {
     media: await database.select().from(media).orderBy(media.id),
     files: Object.fromEntries(files) as Record<string, string>,
   };
-}
-
-/** Packs `archive` again after `editEntries` has changed its entries. */
-export function repackArchive(
-  archive: Uint8Array,
-  editEntries: (entries: Record<string, Uint8Array>) => unknown,
-) {
-  const entries = unzipSync(archive);
-  editEntries(entries);
-  return zipSync(entries);
-}
-
-export function replaceInEntry(
-  archive: Uint8Array,
-  name: string,
-  pattern: string | RegExp,
-  replacement: string,
-) {
-  return repackArchive(archive, (entries) => {
-    entries[name] = strToU8(strFromU8(entries[name]!).replace(pattern, replacement));
-  });
-}
-
-/** Overwrites a 32-bit field of the entry's header in the central directory. */
-export function patchHeader(
-  archive: Uint8Array,
-  name: string,
-  field: keyof typeof CENTRAL_HEADER,
-  value: number,
-) {
-  const bytes = Buffer.from(archive);
-  bytes.writeUInt32LE(value, bytes.lastIndexOf(name) - CENTRAL_HEADER.size + CENTRAL_HEADER[field]);
-  return bytes;
-}
-
-/** Inverts the first content byte of a stored entry. */
-export function corruptEntry(archive: Uint8Array, name: string) {
-  const bytes = Buffer.from(archive);
-  bytes[bytes.indexOf(name) + name.length]! ^= 0xff;
-  return bytes;
 }

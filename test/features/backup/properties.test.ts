@@ -10,6 +10,7 @@ import { validateRelations } from '@/features/backup/format/validateRelations';
 import { planRestore } from '@/features/backup/restore/plan/planRestore';
 import type { Sighting } from '@/types/sighting';
 import { writeMedia } from '@test/support/factories';
+import { ignoreProgress } from '@test/support/ignoreProgress';
 
 import {
   createArchive,
@@ -26,7 +27,7 @@ const PLANNER_RUNS = { seed: 20_260_614, numRuns: 500 };
 
 async function createDeviceWithRecords(records: NotebookRecords) {
   const device = await createDevice();
-  await writeImportRows(device.database, records, async () => undefined);
+  await writeImportRows(device.database, records, ignoreProgress);
   await insertRows(device.database, media, records.media);
   for (const item of records.media) await writeMedia(device.fileSystem, item);
   return device;
@@ -40,7 +41,7 @@ function collectSightingKeys(sightings: Sighting[]) {
   return new Set(sightings.map(({ id, importKey }) => importKey ?? id));
 }
 
-it('reproduces any notebook on a new device', async () => {
+test('reproduces any notebook on a new device', async () => {
   const starterRecords = buildRecords({
     taxa: [buildTaxonRecord('Animalia', { isStarter: true })],
   });
@@ -55,7 +56,7 @@ it('reproduces any notebook on a new device', async () => {
   await fc.assert(property, DATABASE_RUNS);
 });
 
-it('loses no sighting of either notebook', async () => {
+test('loses no sighting of either notebook', async () => {
   const property = fc.asyncProperty(notebookArbitrary, notebookArbitrary, async (local, backup) => {
     const target = await createDeviceWithRecords(local);
 
@@ -67,7 +68,7 @@ it('loses no sighting of either notebook', async () => {
   await fc.assert(property, DATABASE_RUNS);
 });
 
-it('deletes no row', () => {
+test('deletes no row', () => {
   const property = fc.property(notebookArbitrary, notebookArbitrary, (local, backup) => {
     const records = mergeRecords(local, backup);
 
@@ -80,14 +81,14 @@ it('deletes no row', () => {
   fc.assert(property, PLANNER_RUNS);
 });
 
-it('leaves no dangling reference and no observation without a sighting', () => {
+test('leaves no dangling reference and no observation without a sighting', () => {
   const property = fc.property(notebookArbitrary, notebookArbitrary, (local, backup) => {
     expect(() => runStepsSync(validateRelations(mergeRecords(local, backup)))).not.toThrow();
   });
   fc.assert(property, PLANNER_RUNS);
 });
 
-it('violates no tree rule', () => {
+test('violates no tree rule', () => {
   const property = fc.property(notebookArbitrary, notebookArbitrary, (local, backup) => {
     const { taxa } = mergeRecords(local, backup);
 
@@ -96,7 +97,7 @@ it('violates no tree rule', () => {
   fc.assert(property, PLANNER_RUNS);
 });
 
-it('changes nothing in a second run', () => {
+test('changes nothing in a second run', () => {
   const property = fc.property(notebookArbitrary, notebookArbitrary, (local, backup) => {
     const { changes } = runStepsSync(planRestore(mergeRecords(local, backup), backup, 0));
 

@@ -18,7 +18,7 @@ async function dumpRestoredCopy(source: Device) {
   return dumpNotebook(target);
 }
 
-it('reproduces a camera shot whose original is also its thumbnail', async () => {
+test('reproduces a camera shot whose original is also its thumbnail', async () => {
   const source = await createDraftFixture();
   source.imageProcessor.decodePhoto.mockRejectedValue(new Error('Out of memory'));
   const shot = await storeShot(source, await source.camera.writeShot('photo'), null);
@@ -27,7 +27,7 @@ it('reproduces a camera shot whose original is also its thumbnail', async () => 
   expect(await dumpRestoredCopy(source)).toEqual(await dumpNotebook(source));
 });
 
-it('reproduces imported rows that are nameless, unplaced, date-only or repeated', async () => {
+test('reproduces imported rows that are nameless, unplaced, date-only or repeated', async () => {
   const source = await createDevice();
   await importLines(source.database, [
     'Scientific name;Date;Lat;Lon;Notes',
@@ -42,7 +42,7 @@ it('reproduces imported rows that are nameless, unplaced, date-only or repeated'
   expect(copy).toEqual(await dumpNotebook(source));
 });
 
-it('reproduces a looked-up lineage with its GBIF keys', async () => {
+test('reproduces a looked-up lineage with its GBIF keys', async () => {
   const source = await createDevice();
   await addLineage(source.database, [
     { name: 'Animalia', rank: 'kingdom', externalKey: '1' },
@@ -53,7 +53,7 @@ it('reproduces a looked-up lineage with its GBIF keys', async () => {
   expect(await dumpRestoredCopy(source)).toEqual(await dumpNotebook(source));
 });
 
-it('replaces the rows of an imported rounded export with the exact ones', async () => {
+test('replaces the rows of an imported rounded export with the exact ones', async () => {
   const source = await createDevice();
   await insertObservation(source.database, { notesMd: 'Den', sightings: [{ note: 'Two cubs' }] });
   const target = await createDevice();

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { mergeObservations } from '@/db/observations/mergeObservations';
+import { pressButton } from '@test/support/commonSteps';
 import { insertObservation } from '@test/support/factories';
 
+import { corruptEntry } from './archiveEdits';
 import {
-  corruptEntry,
   createArchive,
   createDevice,
   createDeviceWithPhoto,
@@ -16,21 +17,21 @@ import { renderBackupScreen } from './renderBackupScreen';
 async function chooseArchive(device: Device, archive: Uint8Array) {
   const app = await renderBackupScreen(device);
   app.services.documentPicker.setPickedFile('backup.zip', archive);
-  await app.pressButton(/Choose a backup|Restore from a backup/);
+  await pressButton(app.user, /Choose a backup|Restore from a backup/);
   return app;
 }
 
-it('restores into an empty notebook and opens the gallery', async () => {
+test('restores into an empty notebook and opens the gallery', async () => {
   const archive = await createArchive(await createDeviceWithPhoto());
-  const { pressButton } = await chooseArchive(await createDevice(), archive);
+  const { user } = await chooseArchive(await createDevice(), archive);
 
-  await pressButton('Restore');
-  await pressButton('Open Gallery');
+  await pressButton(user, 'Restore');
+  await pressButton(user, 'Open Gallery');
 
   expect(await screen.findByText('Fox')).toBeOnTheScreen();
 });
 
-it('previews what a merge adds', async () => {
+test('previews what a merge adds', async () => {
   await chooseArchive(
     await createDeviceWithPhoto(),
     await createArchive(await createDeviceWithPhoto()),
@@ -39,7 +40,7 @@ it('previews what a merge adds', async () => {
   expect(await screen.findByLabelText('Sightings: +2')).toBeOnTheScreen();
 });
 
-it('says before a merge that deleted records come back', async () => {
+test('reports before a merge that deleted records are restored', async () => {
   await chooseArchive(
     await createDeviceWithPhoto(),
     await createArchive(await createDeviceWithPhoto()),
@@ -48,7 +49,7 @@ it('says before a merge that deleted records come back', async () => {
   expect(await screen.findByText(/deleted since this backup come back/)).toBeOnTheScreen();
 });
 
-it('says when a backup adds nothing', async () => {
+test('reports when a backup adds nothing', async () => {
   const device = await createDeviceWithPhoto();
 
   await chooseArchive(device, await createArchive(device));
@@ -56,7 +57,7 @@ it('says when a backup adds nothing', async () => {
   expect(await screen.findByText('Nothing to restore')).toBeOnTheScreen();
 });
 
-it('names the observation of a skipped change', async () => {
+test('names the observation of a skipped change', async () => {
   const device = await createDeviceWithPhoto();
   const archive = await createArchive(device);
   const targetId = await insertObservation(device.database, { commonNames: ['Vixen'] });
@@ -68,7 +69,7 @@ it('names the observation of a skipped change', async () => {
   expect(screen.getByText('Vixen')).toBeOnTheScreen();
 });
 
-it('says why a file is refused', async () => {
+test('explains why a file is refused', async () => {
   const archive = await createArchive(await createDeviceWithPhoto());
 
   await chooseArchive(await createDevice(), archive.slice(0, -10));
@@ -76,30 +77,27 @@ it('says why a file is refused', async () => {
   expect(await screen.findByText(/This file is incomplete/)).toBeOnTheScreen();
 });
 
-it('offers to restore the rest when a photo is corrupt', async () => {
+test('offers to restore the rest when a photo is corrupt', async () => {
   const source = await createDeviceWithPhoto();
   const target = await createDevice();
-  const { pressButton } = await chooseArchive(
+  const { user } = await chooseArchive(
     target,
     corruptEntry(await createArchive(source), source.photo.fileUri),
   );
 
-  await pressButton('Restore');
-  await pressButton('Restore the rest');
+  await pressButton(user, 'Restore');
+  await pressButton(user, 'Restore the rest');
 
   expect(await screen.findByText(/1 damaged file was left out/)).toBeOnTheScreen();
   expect(await readRecords(target)).toEqual(await readRecords(source));
 });
 
-it('deletes its working copy when the preview is cancelled', async () => {
+test('deletes its working copy when the preview is cancelled', async () => {
   const target = await createDevice();
-  const { pressButton } = await chooseArchive(
-    target,
-    await createArchive(await createDeviceWithPhoto()),
-  );
+  const { user } = await chooseArchive(target, await createArchive(await createDeviceWithPhoto()));
   await screen.findByText('Ready to restore');
 
-  await pressButton('Cancel');
+  await pressButton(user, 'Cancel');
 
   expect(await target.fileSystem.getDirectoryBytes(target.fileSystem.cacheDirectory)).toBe(0);
 });

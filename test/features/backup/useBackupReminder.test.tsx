@@ -14,7 +14,7 @@ function Reminder() {
   return <Text>{useBackupReminder()}</Text>;
 }
 
-it('says that a notebook in use has no backup', async () => {
+test('reports that a notebook in use has no backup', async () => {
   const { database } = await createDeviceWithPhoto();
 
   await renderInApp(<Reminder />, { database });
@@ -22,7 +22,7 @@ it('says that a notebook in use has no backup', async () => {
   expect(await screen.findByText('No backup yet')).toBeOnTheScreen();
 });
 
-it('counts the sightings that were saved after the last backup, whatever their date', async () => {
+test('counts the sightings that were saved after the last backup, whatever their date', async () => {
   const { database } = await createDeviceWithPhoto();
   await setLastBackup(database, {
     createdAt: getTimestamp(),

@@ -19,7 +19,7 @@ import {
 const CORRECT_TIME = new Date('2026-06-14T05:12:00Z');
 const FUTURE_TIME = new Date('2036-06-14T05:12:59.999Z');
 
-async function createNotebook() {
+async function createFoxNotebook() {
   const { database, fileSystem } = await createDevice();
   const genus = await addTaxon(database, null, { name: 'Vulpes', rank: 'genus', commonNames: {} });
   const species = await addTaxon(database, genus.id, {
@@ -35,7 +35,7 @@ async function createNotebook() {
   return { database, fileSystem, genus, species, content, sourceId, targetId, sightingId };
 }
 
-type Notebook = Awaited<ReturnType<typeof createNotebook>>;
+type Notebook = Awaited<ReturnType<typeof createFoxNotebook>>;
 
 async function recordBackup(device: Device) {
   const { archive } = await previewArchive(device, await createArchive(device));
@@ -43,13 +43,12 @@ async function recordBackup(device: Device) {
 }
 
 beforeEach(() => jest.useFakeTimers({ now: FUTURE_TIME }));
-afterEach(() => jest.useRealTimers());
 
-it.each(['1970-01-01', '2100-06-01'])(
+test.each(['1970-01-01', '2100-06-01'])(
   'backs up and restores with the clock at %s',
   async (date) => {
     jest.setSystemTime(new Date(date));
-    const source = await createNotebook();
+    const source = await createFoxNotebook();
     const target = await createDevice();
 
     await restoreArchive(target, await createArchive(source));
@@ -59,7 +58,7 @@ it.each(['1970-01-01', '2100-06-01'])(
 );
 
 describe('restoring a backup from before the clock went backwards', () => {
-  it.each<[string, (notebook: Notebook) => Promise<unknown>]>([
+  test.each<[string, (notebook: Notebook) => Promise<unknown>]>([
     [
       'edited notes',
       ({ database, sourceId, content }) =>
@@ -87,7 +86,7 @@ describe('restoring a backup from before the clock went backwards', () => {
       ({ database, genus }) => updateTaxon(database, genus.id, { name: 'Alopex' }),
     ],
   ])('keeps %s', async (_description, editNotebook) => {
-    const notebook = await createNotebook();
+    const notebook = await createFoxNotebook();
     const archive = await createArchive(notebook);
     jest.setSystemTime(CORRECT_TIME);
     await editNotebook(notebook);
@@ -98,8 +97,8 @@ describe('restoring a backup from before the clock went backwards', () => {
     expect(await dumpNotebook(notebook)).toEqual(expectedNotebook);
   });
 
-  it('keeps an observation under the parent of its deleted taxon', async () => {
-    const notebook = await createNotebook();
+  test('keeps an observation under the parent of its deleted taxon', async () => {
+    const notebook = await createFoxNotebook();
     const archive = await createArchive(notebook);
     jest.setSystemTime(CORRECT_TIME);
     await deleteTaxon(notebook.database, notebook.species.id);
@@ -113,7 +112,7 @@ describe('restoring a backup from before the clock went backwards', () => {
 });
 
 describe('the backup status after the clock went backwards', () => {
-  it('counts the records that were added after a backup with a future date', async () => {
+  test('counts the records that were added after a backup with a future date', async () => {
     const device = await createDeviceWithPhoto();
     await recordBackup(device);
     jest.setSystemTime(CORRECT_TIME);
@@ -126,7 +125,7 @@ describe('the backup status after the clock went backwards', () => {
     });
   });
 
-  it('does not count backed-up records with a future date', async () => {
+  test('does not count backed-up records with a future date', async () => {
     const device = await createDeviceWithPhoto();
     jest.setSystemTime(CORRECT_TIME);
 

@@ -3,18 +3,15 @@ import { act, screen } from '@testing-library/react-native';
 import { writeDraft } from '@/features/observation/draft/draftStorage';
 import { PICKER_DRAFT_ID_KEY } from '@/features/observation/media/useLibraryPicker';
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import {
-  openCaptureSheet,
-  pressButton,
-  saveObservation,
-  startCapture,
-} from '@test/support/captureSteps';
+import { openCaptureSheet, saveObservation, startCapture } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { buildDraft, readObservations } from '@test/support/draftFixture';
+import { buildDraft } from '@test/support/draftFixture';
 import { buildMedia } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
 import { renderApp } from '@test/support/renderApp';
 
-async function openSheetWithout(deniedService: 'camera' | 'mediaPicker') {
+async function openSheetWithDeniedPermission(deniedService: 'camera' | 'mediaPicker') {
   const app = await renderApp();
   app.services[deniedService].permission.status = 'denied';
   await openCaptureSheet(app.user);
@@ -47,13 +44,13 @@ describe('a denied permission', () => {
     ['camera', 'Camera video'],
     ['mediaPicker', 'Import from library'],
   ] as const)('of the %s disables "%s"', async (deniedService, name) => {
-    await openSheetWithout(deniedService);
+    await openSheetWithDeniedPermission(deniedService);
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
   });
 
   test('links to the system settings', async () => {
-    const { user, services } = await openSheetWithout('camera');
+    const { user, services } = await openSheetWithDeniedPermission('camera');
 
     await pressButton(user, 'Open settings');
 
@@ -61,7 +58,7 @@ describe('a denied permission', () => {
   });
 
   test('is read again on return to the app', async () => {
-    const { services } = await openSheetWithout('camera');
+    const { services } = await openSheetWithDeniedPermission('camera');
 
     await act(async () => services.appState.setForeground(false));
     services.camera.permission.status = 'granted';
@@ -83,7 +80,7 @@ describe('a library import', () => {
     expect(await screen.findByText(/^dawn\.mov is longer than 60 seconds/)).toBeOnTheScreen();
   });
 
-  test('says that a video brings no date', async () => {
+  test('reports that a video has no date', async () => {
     const { user, services } = await renderApp();
     services.mediaPicker.setNextSelection([{ kind: 'video', durationMs: 5000 }]);
 
@@ -92,7 +89,7 @@ describe('a library import', () => {
     expect(await screen.findByText(/^Videos are imported without their date/)).toBeOnTheScreen();
   });
 
-  test('asks before it gives an old photo the current position', async () => {
+  test('prompts before it gives an old photo the current position', async () => {
     const { user, services } = await renderApp();
     services.mediaPicker.setNextSelection([{ exif: { DateTimeOriginal: '2025:08:02 14:05:00' } }]);
     await startCapture(user, 'Import from library');

@@ -1,8 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { selectOption } from '@test/components/form/selectOption';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { insertObservation } from '@test/support/factories';
 import {
@@ -13,7 +13,9 @@ import {
   tapMap,
   waitForMapPins,
 } from '@test/support/mapSteps';
+import { pressAndroidBack } from '@test/support/pressAndroidBack';
 import { renderApp } from '@test/support/renderApp';
+import { selectOption } from '@test/support/selectOption';
 
 const MARKUP_NAME = '</script><img src=x onerror=alert(1)>';
 const SINGLE_PIN_LAT = 46.1;
@@ -123,12 +125,10 @@ describe('pin card', () => {
 
   if (Platform.OS === 'android') {
     test('closes on the back action', async () => {
-      const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+      jest.spyOn(BackHandler, 'addEventListener');
       const { selectPins } = await renderDistribution();
       await selectPins(SINGLE_PIN_LAT);
-      const handleBack = addBackListener.mock.lastCall?.[1];
-
-      await act(async () => handleBack?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+      pressAndroidBack();
 
       expect(screen.queryByText('1 sighting here')).toBeNull();
     });
@@ -168,7 +168,7 @@ describe('own position', () => {
     services.location.permission.status = 'denied';
     const { user } = await renderDistribution(services);
     await user.press(screen.getByRole('button', { name: 'Show my position' }));
-    await user.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton(user, 'Open settings');
     expect(services.linking.openSettings).toHaveBeenCalled();
   });
 });

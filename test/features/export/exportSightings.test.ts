@@ -4,12 +4,10 @@ import { sightings } from '@/db/schema';
 import type { SightingInput } from '@/types/sighting';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { exportText, importLines } from '@test/support/csvSteps';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 
-async function createFoxNotebook(...foxSightings: Partial<SightingInput>[]) {
-  const database = await createTestDatabase();
-  await insertObservation(database, { taxonName: 'Vulpes vulpes', sightings: foxSightings });
-  return database;
+function createFoxNotebook(...foxSightings: Partial<SightingInput>[]) {
+  return createNotebook([{ taxonName: 'Vulpes vulpes', sightings: foxSightings }]);
 }
 
 function parseRows(text: string) {
@@ -21,7 +19,7 @@ async function exportFoxRow(sighting: Partial<SightingInput>) {
 }
 
 describe('Darwin Core CSV', () => {
-  it('describes a sighting in Darwin Core terms', async () => {
+  test('describes a sighting in Darwin Core terms', async () => {
     expect(await exportFoxRow({ individualCount: 2 })).toMatchObject({
       basisOfRecord: 'HumanObservation',
       scientificName: 'Vulpes vulpes',
@@ -37,42 +35,42 @@ describe('Darwin Core CSV', () => {
     });
   });
 
-  it('adds LV95 coordinates in Switzerland', async () => {
+  test('adds LV95 coordinates in Switzerland', async () => {
     expect(await exportFoxRow({ lat: 46.951083, lon: 7.438632 })).toMatchObject({
       lv95Easting: '2600000',
       lv95Northing: '1200000',
     });
   });
 
-  it('leaves the LV95 columns empty abroad', async () => {
+  test('leaves the LV95 columns empty abroad', async () => {
     expect(await exportFoxRow({ lat: 52, lon: 5 })).toMatchObject({
       lv95Easting: '',
       lv95Northing: '',
     });
   });
 
-  it('leaves an unknown accuracy empty', async () => {
+  test('leaves an unknown accuracy empty', async () => {
     expect(await exportFoxRow({ accuracyM: null })).toMatchObject({
       coordinateUncertaintyInMeters: '',
     });
   });
 
-  it('keeps a formula as text', async () => {
+  test('keeps a formula as text', async () => {
     expect(await exportFoxRow({ note: '=1+1' })).toMatchObject({ occurrenceRemarks: "'=1+1" });
   });
 
-  it('keeps negative coordinates as plain numbers', async () => {
+  test('keeps negative coordinates as plain numbers', async () => {
     expect(await exportFoxRow({ lat: -30, lon: -0.0000005 })).toMatchObject({
       decimalLatitude: '-30',
       decimalLongitude: '-0.0000005',
     });
   });
 
-  it('starts with a byte order mark for Excel', async () => {
+  test('starts with a byte order mark for Excel', async () => {
     expect(await exportText(await createFoxNotebook({}))).toMatch(/^\uFEFFoccurrenceID,/);
   });
 
-  it.each([
+  test.each([
     ['de-CH', ';46.951;-7.439;'],
     ['de-DE', ';46,951;-7,439;'],
   ])('uses the decimal separator of %s with semicolons', async (locale, expected) => {
@@ -80,7 +78,7 @@ describe('Darwin Core CSV', () => {
     expect(await exportText(database, { format: 'semicolonCsv', locale })).toContain(expected);
   });
 
-  it('exports only the sightings in the date range', async () => {
+  test('exports only the sightings in the date range', async () => {
     const database = await createFoxNotebook(
       { observedAt: '2025-03-01' },
       { observedAt: '2025-07-01' },
@@ -89,7 +87,7 @@ describe('Darwin Core CSV', () => {
     expect(rows.map((row) => row.eventDate)).toEqual(['2025-07-01']);
   });
 
-  it('writes each sighting once across pages', async () => {
+  test('writes each sighting once across pages', async () => {
     const database = await createTestDatabase();
     await importLines(database, [
       'Taxon,Date,Lat,Lon',
@@ -105,22 +103,22 @@ describe('GPX', () => {
     return exportText(await createFoxNotebook(sighting), { format: 'gpx' });
   }
 
-  it('writes a named waypoint with its UTC time', async () => {
+  test('writes a named waypoint with its UTC time', async () => {
     expect((await exportFoxGpx({})).replace(/\n */g, '')).toContain(
       '<wpt lat="46.951" lon="7.439"><time>2026-05-01T07:00:00.000Z</time><name>Red fox</name>',
     );
   });
 
-  it('omits the time when the UTC offset is unknown', async () => {
+  test('omits the time when the UTC offset is unknown', async () => {
     expect(await exportFoxGpx({ utcOffsetMinutes: null })).not.toContain('<time>');
   });
 
-  it('states the uncertainty of a rounded position', async () => {
+  test('states the uncertainty of a rounded position', async () => {
     const database = await createFoxNotebook({ accuracyM: null });
     expect(await exportText(database, { format: 'gpx', precision: 'grid' })).toContain('± 3600 m');
   });
 
-  it('keeps markup in a note as text', async () => {
+  test('keeps markup in a note as text', async () => {
     expect(await exportFoxGpx({ note: '</desc> & 🦊\u0007' })).toContain(
       '&lt;/desc&gt; &amp; 🦊</desc>',
     );
@@ -128,20 +126,21 @@ describe('GPX', () => {
 });
 
 describe.each(['csv', 'gpx'] as const)('%s on the 5 km grid', (format) => {
-  it('is the same file wherever in the cell the sighting is', async () => {
+  test('is the same file wherever in the cell the sighting is', async () => {
     const database = await createFoxNotebook({ lat: 46.951, lon: 7.439 });
     const text = await exportText(database, { format, precision: 'grid' });
     await database.update(sightings).set({ lat: 46.947, lon: 7.443 });
     expect(await exportText(database, { format, precision: 'grid' })).toBe(text);
   });
 
-  it('withholds all free text', async () => {
-    const database = await createTestDatabase();
-    await insertObservation(database, {
-      commonNames: ['Orchid at the mill'],
-      notesMd: 'Park at the mill',
-      sightings: [{ note: 'Behind the mill' }],
-    });
+  test('withholds all free text', async () => {
+    const database = await createNotebook([
+      {
+        commonNames: ['Orchid at the mill'],
+        notesMd: 'Park at the mill',
+        sightings: [{ note: 'Behind the mill' }],
+      },
+    ]);
     expect(await exportText(database, { format, precision: 'grid' })).not.toContain('mill');
   });
 });

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getDistanceM } from '@/core/coordinates/distance';
 import { GRID_UNCERTAINTY_M, snapToGrid } from '@/features/export/positionGrid';
 
-it('keeps every position within the stated uncertainty of its cell centre', () => {
+test('keeps every position within the stated uncertainty of its cell centre', () => {
   const positions = fc.record({
     lat: fc.integer({ min: -90e5, max: 90e5 }).map((value) => value / 1e5),
     lon: fc.integer({ min: -180e5, max: 180e5 }).map((value) => value / 1e5),
@@ -16,7 +16,7 @@ it('keeps every position within the stated uncertainty of its cell centre', () =
   );
 });
 
-it('gives opposite corners of a cell the same centre', () => {
+test('gives opposite corners of a cell the same centre', () => {
   const center = snapToGrid({ lat: 46.951, lon: 7.439 });
   const corners = [1, -1].map((sign) => ({
     lat: center.lat + sign * 0.022,

@@ -5,7 +5,7 @@ import { listExportedSightings, listSightingIds } from '@/db/export/exportQuerie
 import { POSITION_SOURCES } from '@/types/position';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { exportText, importLines } from '@test/support/csvSteps';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 
 const texts = fc
   .string({ unit: fc.constantFrom(...'=+-@\'",;\t\r\n aä🦊', 'NA'), minLength: 1 })
@@ -61,13 +61,12 @@ async function listContent(database: Database) {
   return rows.map((row) => ({ ...row, createdAt: null, updatedAt: null }));
 }
 
-it.each(['csv', 'semicolonCsv'] as const)(
+test.each(['csv', 'semicolonCsv'] as const)(
   'loses nothing of a sighting in a %s export and import',
   async (format) => {
     await fc.assert(
       fc.asyncProperty(notebooks, async (observations) => {
-        const source = await createTestDatabase();
-        for (const observation of observations) await insertObservation(source, observation);
+        const source = await createNotebook(observations);
         const destination = await createTestDatabase();
 
         await importLines(destination, [await exportText(source, { format, locale: 'de-DE' })]);
@@ -79,11 +78,10 @@ it.each(['csv', 'semicolonCsv'] as const)(
   },
 );
 
-it.each(['exact', 'grid'] as const)(
+test.each(['exact', 'grid'] as const)(
   'adds nothing when a notebook imports its own %s export',
   async (precision) => {
-    const database = await createTestDatabase();
-    await insertObservation(database, { taxonName: 'Vulpes vulpes', sightings: [{}, {}] });
+    const database = await createNotebook([{ taxonName: 'Vulpes vulpes', sightings: [{}, {}] }]);
     const plan = await importLines(database, [await exportText(database, { precision })]);
     expect(plan).toMatchObject({
       duplicateCount: 2,
@@ -92,9 +90,8 @@ it.each(['exact', 'grid'] as const)(
   },
 );
 
-it('imports a row that was copied and renamed in a spreadsheet as a new observation', async () => {
-  const database = await createTestDatabase();
-  await insertObservation(database, { taxonName: 'Vulpes vulpes' });
+test('imports a row that was copied and renamed in a spreadsheet as a new observation', async () => {
+  const database = await createNotebook([{ taxonName: 'Vulpes vulpes' }]);
   const [header = '', row = ''] = (await exportText(database)).split('\r\n');
   await importLines(database, [header, row, row.replace('Vulpes vulpes', 'Vulpes lagopus')]);
   expect(new Set((await listContent(database)).map(({ taxonId }) => taxonId)).size).toBe(2);

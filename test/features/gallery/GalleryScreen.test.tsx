@@ -3,12 +3,11 @@ import { screen } from '@testing-library/react-native';
 import { writeDraft } from '@/features/observation/draft/draftStorage';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { buildDraft } from '@test/support/draftFixture';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook, type ObservationOverrides } from '@test/support/factories';
 import { renderApp } from '@test/support/renderApp';
 
-async function renderGallery(observations) {
-  const database = await createTestDatabase();
-  for (const observation of observations) await insertObservation(database, observation);
+async function renderGallery(observations: ObservationOverrides[]) {
+  const database = await createNotebook(observations);
   return renderApp({ database });
 }
 
@@ -46,7 +45,7 @@ test('the header counts observations and species', async () => {
   expect(await screen.findByText('3 observations · 2 species')).toBeOnTheScreen();
 });
 
-test('an observation without a name is called Unidentified', async () => {
+test('an observation without a name is labelled Unidentified', async () => {
   await renderGallery([{}]);
 
   expect(await screen.findByText('Unidentified')).toBeOnTheScreen();

@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import type { Database } from '@/db/database';
 import { sightings } from '@/db/schema';
-import { selectOption } from '@test/components/form/selectOption';
-import { renderApp } from '@test/support/renderApp';
+import { pressButton } from '@test/support/commonSteps';
+import { disableWrites } from '@test/support/databaseFailures';
+import { renderApp, type User } from '@test/support/renderApp';
+import { selectOption } from '@test/support/selectOption';
 
 const EBIRD_TEXT = [
   'Submission ID,Common Name,Scientific Name,Latitude,Longitude,Date',
@@ -16,98 +19,91 @@ async function openFile(content: string | Uint8Array) {
   const app = await renderApp();
   act(() => router.push('/import'));
   app.services.documentPicker.setPickedFile('finds.csv', content);
-
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(await screen.findByRole('button', { name }));
-  }
-
-  async function importOneSighting() {
-    await pressButton('Import 1 sighting');
-    await screen.findByText('1 sighting imported');
-    return app.database.select().from(sightings);
-  }
-
-  await pressButton('Choose a file');
-  return { ...app, pressButton, importOneSighting };
+  await pressButton(app.user, 'Choose a file');
+  return app;
 }
 
-it('previews a recognized file without writing', async () => {
+async function importOneSighting(user: User, database: Database) {
+  await pressButton(user, 'Import 1 sighting');
+  await screen.findByText('1 sighting imported');
+  return database.select().from(sightings);
+}
+
+test('previews a recognized file without writing', async () => {
   const { database } = await openFile(EBIRD_TEXT);
   expect(await screen.findByText('2 new sightings')).toBeOnTheScreen();
   expect(await database.select().from(sightings)).toEqual([]);
 });
 
-it('lists a skipped row with its line and reason', async () => {
+test('lists a skipped row with its line and reason', async () => {
   await openFile(EBIRD_TEXT);
   expect(await screen.findByText('Line 4')).toBeOnTheScreen();
   expect(screen.getByText('No position')).toBeOnTheScreen();
 });
 
-it('shows the imported observation in the gallery', async () => {
-  const { pressButton } = await openFile(EBIRD_TEXT);
-  await pressButton('Import 2 sightings');
-  await pressButton('Show gallery');
+test('shows the imported observation in the gallery', async () => {
+  const { user } = await openFile(EBIRD_TEXT);
+  await pressButton(user, 'Import 2 sightings');
+  await pressButton(user, 'Show gallery');
   expect(await screen.findByText('Garden tit')).toBeOnTheScreen();
 });
 
-it('names the required columns that are not mapped', async () => {
-  const { pressButton } = await openFile('Taxon,When,Lat,Lon\nParus major,2024-05-01,46.9,7.4');
-  await pressButton('Show preview');
+test('names the required columns that are not mapped', async () => {
+  const { user } = await openFile('Taxon,When,Lat,Lon\nParus major,2024-05-01,46.9,7.4');
+  await pressButton(user, 'Show preview');
   expect(await screen.findByText('Choose a column for: Date')).toBeOnTheScreen();
 });
 
-it('imports a sheet with the columns that the user maps', async () => {
-  const { pressButton, importOneSighting } = await openFile(
-    'Taxon,When,Lat,Lon\nParus major,2024-05-01,46.9,7.4',
-  );
+test('imports a sheet with the columns that the user maps', async () => {
+  const { user, database } = await openFile('Taxon,When,Lat,Lon\nParus major,2024-05-01,46.9,7.4');
   await screen.findByText('Match the columns');
   await selectOption('Date', 'When');
-  await pressButton('Show preview');
-  expect(await importOneSighting()).toMatchObject([{ observedAt: '2024-05-01', lat: 46.9 }]);
+  await pressButton(user, 'Show preview');
+  expect(await importOneSighting(user, database)).toMatchObject([
+    { observedAt: '2024-05-01', lat: 46.9 },
+  ]);
 });
 
-it('asks for the order of an ambiguous date', async () => {
-  const { pressButton, importOneSighting } = await openFile(
-    'Taxon,Date,Lat,Lon\nParus major,03/04/2024,46.9,7.4',
-  );
-  await pressButton('Show preview');
-  await pressButton(/Month, then day/);
-  expect(await importOneSighting()).toMatchObject([{ observedAt: '2024-03-04' }]);
+test('prompts for the order of an ambiguous date', async () => {
+  const { user, database } = await openFile('Taxon,Date,Lat,Lon\nParus major,03/04/2024,46.9,7.4');
+  await pressButton(user, 'Show preview');
+  await pressButton(user, /Month, then day/);
+  expect(await importOneSighting(user, database)).toMatchObject([{ observedAt: '2024-03-04' }]);
 });
 
-it('asks whether the letter O means east or west', async () => {
-  const { pressButton, importOneSighting } = await openFile(
+test('prompts whether the letter O means east or west', async () => {
+  const { user, database } = await openFile(
     'Taxon;Date;Latitude;Longitude\nParus major;2024-05-01;48,4° N;4,5° O',
   );
-  await pressButton('Show preview');
-  await pressButton(/^West/);
-  expect(await importOneSighting()).toMatchObject([{ lon: -4.5 }]);
+  await pressButton(user, 'Show preview');
+  await pressButton(user, /^West/);
+  expect(await importOneSighting(user, database)).toMatchObject([{ lon: -4.5 }]);
 });
 
-it('warns about obscured positions before importing', async () => {
+test('warns about obscured positions before importing', async () => {
   await openFile(
     'observed_on,scientific_name,latitude,longitude,coordinates_obscured\n2024-05-01,Bubo bubo,46.9,7.4,true',
   );
   expect(await screen.findByText(/iNaturalist has obscured 1 position/)).toBeOnTheScreen();
 });
 
-it('goes back from the preview to the mapping', async () => {
-  const { pressButton } = await openFile('Taxon,Date,Lat,Lon\nParus major,2024-05-01,46.9,7.4');
-  await pressButton('Show preview');
+test('goes back from the preview to the mapping', async () => {
+  const { user } = await openFile('Taxon,Date,Lat,Lon\nParus major,2024-05-01,46.9,7.4');
+  await pressButton(user, 'Show preview');
   await screen.findByText('1 new sighting');
-  await pressButton('Back');
+  await pressButton(user, 'Back');
   expect(await screen.findByText('Match the columns')).toBeOnTheScreen();
 });
 
-it('says how to save a file that is not UTF-8', async () => {
+test('explains how to save a file that is not UTF-8', async () => {
   await openFile(Buffer.from('Art;Länge', 'latin1'));
   expect(await screen.findByText(/choose Save As and then “CSV UTF-8”/)).toBeOnTheScreen();
 });
 
-it('keeps the preview after a failed write', async () => {
-  const { database, pressButton } = await openFile(EBIRD_TEXT);
-  await database.execute('PRAGMA query_only = ON');
-  await pressButton('Import 2 sightings');
+test('keeps the preview after a failed write', async () => {
+  const { user, database } = await openFile(EBIRD_TEXT);
+  await disableWrites(database);
+  await pressButton(user, 'Import 2 sightings');
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: 'Import 2 sightings' })).toBeOnTheScreen();
 });

@@ -5,13 +5,13 @@ import { parseLines } from '@test/support/csvSteps';
 const HEADER = 'Species,Date,Latitude,Longitude,Count';
 const CLEAN_TEXT = `${HEADER}\nVulpes vulpes,2024-05-01,46.951,7.439,2\nParus major,2024-06-02,-33.9,-70.6,\n`;
 
-describe('files as people save them', () => {
+describe('file variants', () => {
   function readContent(text: string) {
     const { records, skippedRows } = parseLines([text]);
     return { records: records.map((record) => ({ ...record, line: 0 })), skippedRows };
   }
 
-  it('reads a clean file', () => {
+  test('reads a clean file', () => {
     expect(readContent(CLEAN_TEXT).records).toMatchObject([
       {
         scientificName: 'Vulpes vulpes',
@@ -30,7 +30,7 @@ describe('files as people save them', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['semicolons', CLEAN_TEXT.replaceAll(',', ';')],
     ['tabs', CLEAN_TEXT.replaceAll(',', '\t')],
     ['decimal commas', CLEAN_TEXT.replaceAll(',', ';').replaceAll('.', ',')],
@@ -49,7 +49,7 @@ describe('files as people save them', () => {
 });
 
 describe('skipped rows', () => {
-  it('skips a row that is longer than MAX_ROW_LENGTH', () => {
+  test('skips a row that is longer than MAX_ROW_LENGTH', () => {
     const row = `Parus major,2024-05-01,46.9,7.4,1,${'a'.repeat(MAX_ROW_LENGTH)}`;
 
     expect(parseLines([`${HEADER},Notes`, row]).skippedRows).toMatchObject([
@@ -57,7 +57,7 @@ describe('skipped rows', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['Parus major,,46.9,7.4,', 'missingDate'],
     ['Parus major,45429,46.9,7.4,', 'serialDate'],
     ['Parus major,2024-05-01,46.9,(7.4),', 'invalidPosition'],
@@ -75,7 +75,7 @@ describe('skipped rows', () => {
     });
   });
 
-  it('counts title rows, empty rows and line breaks in cells in the line number', () => {
+  test('counts title rows, empty rows and line breaks in cells in the line number', () => {
     const lines = ['Title', HEADER, '', '"Parus', 'major",2024-05-01,46.9,7.4,', 'Parus major,,,,'];
     expect(parseLines(lines).skippedRows).toMatchObject([{ line: 6 }]);
   });
@@ -86,23 +86,23 @@ describe('day/month order', () => {
     return [HEADER, ...dates.map((date) => `Parus major,${date},46.9,7.4,`)];
   }
 
-  it.each([
+  test.each([
     ['no date proves an order', ['03/04/2024', '05/05/2024']],
     ['the dates prove both orders', ['03/04/2024', '13/04/2024', '04/13/2024']],
-  ])('asks when %s', (_condition, dates) => {
+  ])('reports an ambiguous order when %s', (_condition, dates) => {
     expect(parseSightingCsv(createLines(...dates).join('\n'))).toEqual({
       ok: false,
       error: { code: 'ambiguousDateOrder', line: 2, value: '03/04/2024' },
     });
   });
 
-  it('takes the order from a later row', () => {
+  test('takes the order from a later row', () => {
     expect(parseLines(createLines('03/04/2024', '04/13/2024')).records[0]?.observedAt).toBe(
       '2024-03-04',
     );
   });
 
-  it('uses the chosen order', () => {
+  test('uses the chosen order', () => {
     expect(
       parseLines(createLines('03/04/2024'), { dateOrder: 'dayFirst' }).records[0]?.observedAt,
     ).toBe('2024-04-03');
@@ -112,7 +112,7 @@ describe('day/month order', () => {
 describe('column mapping', () => {
   const BERN = { lat: expect.closeTo(46.9511, 4), lon: expect.closeTo(7.4386, 4) };
 
-  it.each(["2'600'000;1'200'000", '600000;200000'])(
+  test.each(["2'600'000;1'200'000", '600000;200000'])(
     'converts the Swiss coordinates %s',
     (cells) => {
       const mapping = { date: 'A', east: 'B', north: 'C', coordinateFormat: 'lv95' } as const;
@@ -120,26 +120,26 @@ describe('column mapping', () => {
     },
   );
 
-  it('reads both coordinates from one column', () => {
+  test('reads both coordinates from one column', () => {
     expect(parseLines(['Datum;Koordinaten', '2024-05-01;2600000 / 1200000']).records).toMatchObject(
       [BERN],
     );
   });
 
-  it('reads a date from day, month and year columns', () => {
+  test('reads a date from day, month and year columns', () => {
     expect(parseLines(['Jour;Mois;Année;Lat;Lon', '3;4;2024;46.9;7.4']).records).toMatchObject([
       { observedAt: '2024-04-03' },
     ]);
   });
 });
 
-it.each(['10-20', '2.5', '0'])('keeps the uncertain count %s in the note', (count) => {
+test.each(['10-20', '2.5', '0'])('keeps the uncertain count %s in the note', (count) => {
   expect(parseLines([HEADER, `Parus major,2024-05-01,46.9,7.4,${count}`]).records).toMatchObject([
     { individualCount: null, note: `Count: ${count}` },
   ]);
 });
 
-it.each([
+test.each([
   ['an empty file', '', 'noHeader'],
   ['a file without a header', 'Parus major,2024-05-01,46.9,7.4', 'noHeader'],
   ['a file without coordinates', 'Species,Date\nParus major,2024-05-01', 'missingColumns'],
@@ -147,7 +147,7 @@ it.each([
   expect(parseSightingCsv(text)).toEqual({ ok: false, error: { code } });
 });
 
-it.each([
+test.each([
   ['46.9', '1.500', 1.5],
   ['46.9', '1,500', 1500],
   ['46,9', '1.500', 1500],
@@ -160,7 +160,7 @@ it.each([
   expect(records).toMatchObject([{ accuracyM }]);
 });
 
-it('refuses a file with too many rows', () => {
+test('refuses a file with too many rows', () => {
   const text = `${HEADER}\n${'a\n'.repeat(MAX_ROW_COUNT + 1)}`;
   expect(parseSightingCsv(text)).toEqual({ ok: false, error: { code: 'tooManyRows' } });
 });

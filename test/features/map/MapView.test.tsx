@@ -9,7 +9,7 @@ import {
   postMapEvent,
   tapMap,
 } from '@test/support/mapSteps';
-import { advanceTime, renderInApp } from '@test/support/renderApp';
+import { advanceTime, renderInApp, type RenderOptions } from '@test/support/renderApp';
 
 const BERN = { lat: 46.948, lon: 7.4474 };
 
@@ -24,7 +24,7 @@ test('reports a tapped position', async () => {
   expect(onChange).toHaveBeenCalledWith({ lat: 47, lon: 8 });
 });
 
-test('answers a tile request of the page', async () => {
+test('resolves a tile request of the page', async () => {
   const { services } = await renderPicker();
   const address = { baseMap: 'swiss', z: 9, x: 266, y: 180 } as const;
   await postMapEvent(services, { type: 'tileRequested', requestId: 7, address });
@@ -41,7 +41,7 @@ test('sends only the base map when the toggle changes it', async () => {
   expect(commands.slice(initialCommandCount)).toEqual([{ type: 'setBaseMap', baseMap: 'osm' }]);
 });
 
-test('says that OpenStreetMap is shown outside the Swiss coverage', async () => {
+test('reports that OpenStreetMap is shown outside the Swiss coverage', async () => {
   const { services } = await renderPicker();
   await postMapEvent(services, { type: 'coverageChanged', hasSwissCoverage: false });
   expect(screen.getByText('No Swiss map for this view. Showing OpenStreetMap.')).toBeVisible();
@@ -89,7 +89,7 @@ test('restores the marker and the viewport in a new page after the process has e
 });
 
 describe('mini map', () => {
-  function renderMiniMap(options?: Parameters<typeof renderInApp>[1]) {
+  function renderMiniMap(options?: RenderOptions) {
     return renderInApp(<MiniMap position={BERN} accuracyM={25} />, options);
   }
 
@@ -100,7 +100,7 @@ describe('mini map', () => {
     expect(getMapMarker(services)).toMatchObject({ ...BERN, accuracyM: 25 });
   });
 
-  test('says that OpenStreetMap replaces the Swiss map', async () => {
+  test('reports that OpenStreetMap replaces the Swiss map', async () => {
     const { services } = await renderMiniMap();
     await postMapEvent(services, { type: 'coverageChanged', hasSwissCoverage: false });
     expect(screen.getByText('OpenStreetMap instead of the Swiss map')).toBeVisible();
@@ -112,7 +112,7 @@ describe('mini map', () => {
     expect(screen.queryByText('OpenStreetMap instead of the Swiss map')).toBeNull();
   });
 
-  test('says that it is offline', async () => {
+  test('reports that it is offline', async () => {
     const { services } = await renderMiniMap();
     await postMapEvent(services, { type: 'tileFailureChanged', failure: 'offline' });
     expect(screen.getByText('Offline')).toBeVisible();

@@ -10,7 +10,7 @@ import { FOX } from './notebook';
 
 const KEYSTROKES = ['f', 'fo', 'fox'];
 
-async function renderWithQueryLog() {
+async function renderSearchWithQueryLog() {
   const driver = await createSeededSqlDriver();
   const execute = jest.spyOn(driver, 'execute');
   const database = await openDatabase(driver);
@@ -28,7 +28,7 @@ async function renderWithQueryLog() {
 }
 
 test('fast typing queries only the final text', async () => {
-  const { listQueriedTexts } = await renderWithQueryLog();
+  const { listQueriedTexts } = await renderSearchWithQueryLog();
 
   for (const text of KEYSTROKES) {
     fireEvent.changeText(getSearchField(), text);
@@ -40,7 +40,7 @@ test('fast typing queries only the final text', async () => {
 });
 
 test('text that is replaced while an earlier query waits is never queried', async () => {
-  const { user, database, listQueriedTexts } = await renderWithQueryLog();
+  const { user, database, listQueriedTexts } = await renderSearchWithQueryLog();
   const lockDurationMs = 10_000;
   void database.transaction(() => new Promise((resolve) => setTimeout(resolve, lockDurationMs)));
 

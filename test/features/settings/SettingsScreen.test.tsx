@@ -1,17 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createSettingsStore } from '@/stores/settingsStore';
-import { selectOption } from '@test/components/form/selectOption';
-import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { insertObservation } from '@test/support/factories';
+import { createFakeServices } from '@test/fakes/createFakeServices';
+import { createNotebook } from '@test/support/factories';
+import { loadStoredSettings } from '@test/support/loadStoredSettings';
 import { advanceTime, renderApp } from '@test/support/renderApp';
-
-async function loadStoredSettings({ keyValueStorage }: FakeServices) {
-  const store = createSettingsStore(keyValueStorage);
-  await store.getState().loadSettings();
-  return store.getState().settings;
-}
+import { selectOption } from '@test/support/selectOption';
 
 test.each([
   ['Dark', { theme: 'dark' }],
@@ -23,7 +16,7 @@ test.each([
   await user.press(screen.getByRole('radio', { name }));
 
   expect(screen.getByRole('radio', { name })).toBeChecked();
-  expect(await loadStoredSettings(services)).toMatchObject(expectedSettings);
+  expect(await loadStoredSettings(services.keyValueStorage)).toMatchObject(expectedSettings);
 });
 
 test('the language System returns to the language of the device', async () => {
@@ -69,8 +62,7 @@ test.each([
 });
 
 test('the backup row shows the state of the backup', async () => {
-  const database = await createTestDatabase();
-  await insertObservation(database);
+  const database = await createNotebook([{}]);
 
   await renderApp({ url: '/settings', database });
 

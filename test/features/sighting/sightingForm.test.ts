@@ -8,9 +8,9 @@ import {
   sightingFormSchema,
 } from '@/features/sighting/sightingForm';
 import { buildSighting } from '@test/support/factories';
+import { TEST_NOW } from '@test/support/testClock';
 
-const NOW_MS = Date.parse('2026-06-14T07:12:00+02:00');
-const FIX = { lat: 46.948, lon: 7.4474, accuracyM: 6, timestamp: NOW_MS };
+const FIX = { lat: 46.948, lon: 7.4474, accuracyM: 6, timestamp: TEST_NOW };
 const PHOTO = {
   position: { lat: 35.6, lon: 139.7 },
   accuracyM: 12,
@@ -18,8 +18,7 @@ const PHOTO = {
   utcOffsetMinutes: 540,
 };
 
-beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.useFakeTimers({ now: TEST_NOW }));
 
 test('a form value survives JSON and its schema', () => {
   const value = createSightingForm(FIX);

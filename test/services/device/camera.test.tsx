@@ -50,14 +50,21 @@ test('writes a signed position into the EXIF data', async () => {
   );
 });
 
-test('limits a recording in seconds', async () => {
+test('returns a recording as a video file', async () => {
   record.mockResolvedValue({ uri: 'file:///Camera/1.mov' });
 
   expect(await renderCamera({ mode: 'video' }).recordVideo(60)).toMatchObject({
     uri: 'file:///Camera/1.mov',
     kind: 'video',
   });
-  expect(record).toHaveBeenCalledWith({ maxDuration: 60 });
+});
+
+test('limits a recording in seconds', async () => {
+  record.mockResolvedValue({ uri: 'file:///Camera/1.mov' });
+
+  await renderCamera({ mode: 'video' }).recordVideo(45);
+
+  expect(record).toHaveBeenLastCalledWith({ maxDuration: 45 });
 });
 
 test('rejects when a recording produces no file', async () => {

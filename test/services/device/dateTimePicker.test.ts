@@ -23,7 +23,7 @@ function openDialog(mode: 'date' | 'datetime', selections: { date?: Date; time?:
   return picker.openDialog({ mode, value: new Date('2026-06-14T07:12:00Z') });
 }
 
-test('Android asks for the time on the selected date', async () => {
+test('Android prompts for the time on the selected date', async () => {
   expect(await openDialog('datetime', { date: SELECTED_DATE, time: SELECTED_TIME })).toBe(
     SELECTED_TIME,
   );

@@ -64,7 +64,7 @@ test.each([
   expect(PermissionsAndroid.request).not.toHaveBeenCalled();
 });
 
-test('asks for unredacted originals', async () => {
+test('requests unredacted originals', async () => {
   await picker.pickMedia(20);
 
   expect(launchLibrary).toHaveBeenCalledWith(

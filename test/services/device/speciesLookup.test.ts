@@ -19,7 +19,7 @@ async function recordRequest(request: LookupRequest, signal = new AbortControlle
 }
 
 describe('device species lookup', () => {
-  it.each([
+  test.each([
     [{ name: 'Poa annua & co' }, 'name=Poa+annua+%26+co'],
     [{ name: 'Oenanthe', kingdom: 'Plantae' }, 'name=Oenanthe&kingdom=Plantae'],
   ])('encodes %j in the URL', async (request, expectedQuery) => {
@@ -28,19 +28,19 @@ describe('device species lookup', () => {
     expect(axios.getUri(sentConfig)).toBe(`https://api.gbif.org/v1/species/match?${expectedQuery}`);
   });
 
-  it('names the app in the User-Agent header', async () => {
+  test('names the app in the User-Agent header', async () => {
     const { sentConfig } = await recordRequest({ name: 'Poa' });
 
     expect(sentConfig?.headers.get('User-Agent')).toBe('Dryas/1.2.3');
   });
 
-  it('passes the abort signal to axios', async () => {
+  test('passes the abort signal to axios', async () => {
     const { signal } = new AbortController();
 
     expect((await recordRequest({ name: 'Poa' }, signal)).sentConfig?.signal).toBe(signal);
   });
 
-  it('returns the body unparsed', async () => {
+  test('returns the body unparsed', async () => {
     expect((await recordRequest({ name: 'Poa' })).response).toEqual({ status: 200, body: BODY });
   });
 });

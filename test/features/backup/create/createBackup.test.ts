@@ -6,19 +6,19 @@ import { LIMITS } from '@/features/backup/format/limits';
 import { CHUNK_BYTES } from '@/features/backup/zip/zipEntry';
 import { resolveMediaUri } from '@/services/mediaFiles';
 import { insertObservation } from '@test/support/factories';
+import { ignoreProgress } from '@test/support/ignoreProgress';
 
 import {
   createArchive,
   createBackupContext,
   createDevice,
   createDeviceWithPhoto,
-  ignoreProgress,
   previewArchive,
 } from '../backupFixture';
 
 const REQUEST = { scope: 'everything', destination: 'directory' } as const;
 
-it('describes its content in a versioned manifest', async () => {
+test('describes its content in a versioned manifest', async () => {
   const entries = unzipSync(await createArchive(await createDeviceWithPhoto()));
 
   expect(JSON.parse(strFromU8(entries['manifest.json']!))).toEqual({
@@ -31,7 +31,7 @@ it('describes its content in a versioned manifest', async () => {
   });
 });
 
-it('stores originals and thumbnails uncompressed', async () => {
+test('stores originals and thumbnails uncompressed', async () => {
   const device = await createDeviceWithPhoto();
 
   const storedEntries = unzipSync(await createArchive(device), {
@@ -41,7 +41,7 @@ it('stores originals and thumbnails uncompressed', async () => {
   expect(Object.keys(storedEntries)).toEqual([device.photo.fileUri, device.photo.thumbUri]);
 });
 
-it('has the media rows but no media files with records only', async () => {
+test('has the media rows but no media files with records only', async () => {
   const entries = unzipSync(await createArchive(await createDeviceWithPhoto(), 'recordsOnly'));
 
   expect(Object.keys(entries).filter((name) => name.includes('media'))).toEqual([
@@ -49,7 +49,7 @@ it('has the media rows but no media files with records only', async () => {
   ]);
 });
 
-it('reports a missing original instead of failing', async () => {
+test('reports a missing original instead of failing', async () => {
   const device = await createDeviceWithPhoto();
   await device.fileSystem.deleteFile(resolveMediaUri(device.fileSystem, device.photo.fileUri));
 
@@ -58,7 +58,7 @@ it('reports a missing original instead of failing', async () => {
   expect(backup?.missingMediaCount).toBe(1);
 });
 
-it('writes a large file in bounded chunks', async () => {
+test('writes a large file in bounded chunks', async () => {
   const device = await createDeviceWithPhoto();
   const { fileSystem, photo } = device;
   await fileSystem.writeBytes(
@@ -74,7 +74,7 @@ it('writes a large file in bounded chunks', async () => {
   );
 });
 
-it('splits records with long notes into bounded entries', async () => {
+test('splits records with long notes into bounded entries', async () => {
   const device = await createDevice();
   for (const character of 'abcde') {
     await insertObservation(device.database, { notesMd: character.repeat(CHUNK_BYTES / 2) });
@@ -85,7 +85,7 @@ it('splits records with long notes into bounded entries', async () => {
   expect(Math.max(...entries.map((bytes) => bytes.length))).toBeLessThanOrEqual(CHUNK_BYTES);
 });
 
-it('leaves out an observation that is saved while it runs', async () => {
+test('omits an observation that is saved while it runs', async () => {
   const device = await createDeviceWithPhoto();
   const context = createBackupContext(device);
   const saves: Promise<string>[] = [];
@@ -102,7 +102,7 @@ it('leaves out an observation that is saved while it runs', async () => {
   expect([records.observations.length, records.sightings.length]).toEqual([1, 2]);
 });
 
-it('does not open the share sheet without enough free space', async () => {
+test('does not open the share sheet without enough free space', async () => {
   const device = await createDeviceWithPhoto();
   const context = createBackupContext(device);
   device.fileSystem.availableBytes = 100;
@@ -113,7 +113,7 @@ it('does not open the share sheet without enough free space', async () => {
   expect(context.services.sharing.shareFile).not.toHaveBeenCalled();
 });
 
-it('deletes the partial file when it is cancelled', async () => {
+test('deletes the partial file when it is cancelled', async () => {
   const context = createBackupContext(await createDeviceWithPhoto());
   const { documentPicker, fileSystem } = context.services;
 
@@ -123,7 +123,7 @@ it('deletes the partial file when it is cancelled', async () => {
   expect(await fileSystem.getFileInfo(documentPicker.createdUris[0]!)).toBeNull();
 });
 
-it('fails rather than produce an archive that a restore would refuse', async () => {
+test('fails rather than produce an archive that a restore would refuse', async () => {
   const device = await createDevice();
   await insertObservation(device.database, { notesMd: 'a'.repeat(LIMITS.jsonEntryBytes) });
 

@@ -11,18 +11,17 @@ import { InsufficientSpaceError } from '@/features/backup/errors';
 import { applyRestore } from '@/features/backup/restore/applyRestore';
 import { deleteMediaFiles, resolveMediaUri } from '@/services/mediaFiles';
 import { findTaxonId, insertObservation } from '@test/support/factories';
+import { ignoreProgress } from '@test/support/ignoreProgress';
 
+import { corruptEntry, repackArchive } from '../archiveEdits';
 import {
-  corruptEntry,
   createArchive,
   createDevice,
   createDeviceWithPhoto,
   type Device,
   dumpNotebook,
-  ignoreProgress,
   previewArchive,
   readRecords,
-  repackArchive,
   restoreArchive,
 } from '../backupFixture';
 import expectedFormat1 from '../fixtures/format-1.expected.json';
@@ -36,10 +35,9 @@ async function writeFile({ fileSystem }: Device, relativeUri: string, content: s
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('into an untouched notebook', () => {
-  it('reproduces the notebook with its edited tree', async () => {
+  test('reproduces the notebook with its edited tree', async () => {
     const source = await createDevice({ hasStarterTree: true });
     await deleteTaxon(source.database, await findTaxonId(source.database, 'Canidae'));
     await updateTaxon(source.database, await findTaxonId(source.database, 'Aves'), {
@@ -53,7 +51,7 @@ describe('into an untouched notebook', () => {
     expect(await dumpNotebook(target)).toEqual(await dumpNotebook(source));
   });
 
-  it('replaces a tree that was reset', async () => {
+  test('replaces a tree that was reset', async () => {
     const target = await createDevice({ hasStarterTree: true });
     await deleteTaxon(target.database, await findTaxonId(target.database, 'Canidae'));
     await resetStarterTree(target.database);
@@ -64,7 +62,7 @@ describe('into an untouched notebook', () => {
   });
 
   // Users keep their backups for years: add a fixture for a new format, and never regenerate this one.
-  it('restores an archive of format 1 whole', async () => {
+  test('restores an archive of format 1 whole', async () => {
     const target = await createDevice({ hasStarterTree: true });
 
     await restoreArchive(target, readFileSync(join(__dirname, '../fixtures/format-1.zip')));
@@ -73,7 +71,7 @@ describe('into an untouched notebook', () => {
     expect({ ...(await readRecords(target)), files }).toEqual(expectedFormat1);
   });
 
-  it('counts the archive as the last backup', async () => {
+  test('counts the archive as the last backup', async () => {
     const target = await createDevice();
 
     await restoreArchive(target, await createArchive(await createDeviceWithPhoto()));
@@ -84,7 +82,7 @@ describe('into an untouched notebook', () => {
     });
   });
 
-  it('accepts an archive that was unpacked and packed again with compression', async () => {
+  test('accepts an archive that was unpacked and packed again with compression', async () => {
     const source = await createDeviceWithPhoto();
     const archive = repackArchive(
       await createArchive(source),
@@ -97,7 +95,7 @@ describe('into an untouched notebook', () => {
     expect(await dumpNotebook(target)).toEqual(await dumpNotebook(source));
   });
 
-  it('keeps a taxon that was added after the preview', async () => {
+  test('keeps a taxon that was added after the preview', async () => {
     const target = await createDevice();
     const { archive } = await previewArchive(
       target,
@@ -116,7 +114,7 @@ describe('into an untouched notebook', () => {
 });
 
 describe('into a notebook in use', () => {
-  it('keeps a tree whose only edit is a deleted leaf', async () => {
+  test('keeps a tree whose only edit is a deleted leaf', async () => {
     const target = await createDevice({ hasStarterTree: true });
     await deleteTaxon(target.database, await findTaxonId(target.database, 'Vulpes vulpes'));
     const expectedNotebook = await dumpNotebook(target);
@@ -126,7 +124,7 @@ describe('into a notebook in use', () => {
     expect(await dumpNotebook(target)).toEqual(expectedNotebook);
   });
 
-  it('returns a deleted observation with its files', async () => {
+  test('restores a deleted observation with its files', async () => {
     const device = await createDeviceWithPhoto();
     await insertObservation(device.database);
     const expectedNotebook = await dumpNotebook(device);
@@ -141,7 +139,7 @@ describe('into a notebook in use', () => {
     expect(await dumpNotebook(device)).toEqual(expectedNotebook);
   });
 
-  it('does not undo a merge of two observations', async () => {
+  test('does not undo a merge of two observations', async () => {
     const device = await createDeviceWithPhoto();
     const targetId = await insertObservation(device.database);
     const archive = await createArchive(device);
@@ -153,7 +151,7 @@ describe('into a notebook in use', () => {
     expect(await dumpNotebook(device)).toEqual(expectedNotebook);
   });
 
-  it('updates the last sighting date of both observations when a sighting moves', async () => {
+  test('updates the last sighting date of both observations when a sighting moves', async () => {
     const source = await createDevice();
     await insertObservation(source.database, {
       sightings: [{ observedAt: '2025-12-01' }, { observedAt: '2025-01-01' }],
@@ -178,7 +176,7 @@ describe('into a notebook in use', () => {
 });
 
 describe('media files', () => {
-  it.each([
+  test.each([
     ['ZIP signatures', 'aPK\x07\x08bPK\x03\x04cPK\x01\x02dPK\x05\x06\xff'.repeat(40_000)],
     ['nothing', ''],
   ])('restores a file that contains %s byte-identical', async (_description, content) => {
@@ -191,7 +189,7 @@ describe('media files', () => {
     expect((await dumpNotebook(target)).files[source.photo.fileUri]).toBe(content);
   });
 
-  it('reports the photos that a records-only archive lacks', async () => {
+  test('reports the photos that a records-only archive lacks', async () => {
     const archive = await createArchive(await createDeviceWithPhoto(), 'recordsOnly');
 
     expect(await restoreArchive(await createDevice(), archive)).toMatchObject({
@@ -199,7 +197,7 @@ describe('media files', () => {
     });
   });
 
-  it('adds the files when a full archive follows a records-only one', async () => {
+  test('adds the files when a full archive follows a records-only one', async () => {
     const source = await createDeviceWithPhoto();
     const target = await createDevice();
     await restoreArchive(target, await createArchive(source, 'recordsOnly'));
@@ -210,7 +208,7 @@ describe('media files', () => {
     expect(await dumpNotebook(target)).toEqual(await dumpNotebook(source));
   });
 
-  it('does not overwrite a file that a row uses', async () => {
+  test('does not overwrite a file that a row uses', async () => {
     const device = await createDeviceWithPhoto();
     const archive = await createArchive(device);
     await writeFile(device, device.photo.fileUri, 'local');
@@ -220,7 +218,7 @@ describe('media files', () => {
     expect((await dumpNotebook(device)).files[device.photo.fileUri]).toBe('local');
   });
 
-  it('replaces an incomplete file that no row uses', async () => {
+  test('replaces an incomplete file that no row uses', async () => {
     const source = await createDeviceWithPhoto();
     const target = await createDevice();
     await writeFile(target, source.photo.fileUri, 'med');
@@ -230,7 +228,7 @@ describe('media files', () => {
     expect(await dumpNotebook(target)).toEqual(await dumpNotebook(source));
   });
 
-  it('changes nothing when a file fails its CRC-32 check', async () => {
+  test('changes nothing when a file fails its CRC-32 check', async () => {
     const source = await createDeviceWithPhoto();
     const target = await createDeviceWithPhoto();
     const expectedNotebook = await dumpNotebook(target);
@@ -240,7 +238,7 @@ describe('media files', () => {
     expect(await dumpNotebook(target)).toEqual(expectedNotebook);
   });
 
-  it('leaves out only the corrupt file on request', async () => {
+  test('omits only the corrupt file on request', async () => {
     const source = await createDeviceWithPhoto();
     const target = await createDevice();
     const archive = corruptEntry(await createArchive(source), source.photo.fileUri);
@@ -252,7 +250,7 @@ describe('media files', () => {
     expect(await dumpNotebook(target)).toEqual(expectedNotebook);
   });
 
-  it('checks the free space before it extracts', async () => {
+  test('checks the free space before it extracts', async () => {
     const target = await createDevice();
     const { archive } = await previewArchive(
       target,

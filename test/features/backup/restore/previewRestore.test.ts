@@ -3,15 +3,13 @@ import { strToU8, zipSync } from 'fflate';
 import { type ArchiveErrorCode, InsufficientSpaceError } from '@/features/backup/errors';
 import { LIMITS } from '@/features/backup/format/limits';
 
+import { patchHeader, repackArchive, replaceInEntry } from '../archiveEdits';
 import {
   createArchive,
   createDevice,
   createDeviceWithPhoto,
   dumpNotebook,
-  patchHeader,
   previewArchive,
-  repackArchive,
-  replaceInEntry,
 } from '../backupFixture';
 
 const OBSERVATIONS = 'records/observations-00001.json';
@@ -103,27 +101,27 @@ beforeAll(async () => {
   archive = await createArchive(await createDeviceWithPhoto());
 });
 
-it.each(REFUSED_FILES)('refuses %s as %s', async (_description, code, createFile) => {
+test.each(REFUSED_FILES)('refuses %s as %s', async (_description, code, createFile) => {
   await expect(previewArchive(await createDevice(), createFile(archive))).rejects.toMatchObject({
     code,
   });
 });
 
-it("keeps only the user's own file after a refusal", async () => {
+test("keeps only the user's own file after a refusal", async () => {
   const device = await createDevice();
 
   await expect(previewArchive(device, archive.slice(0, -1))).rejects.toThrow();
   expect([...device.fileSystem.files.keys()]).toEqual(['content://picked/backup.zip']);
 });
 
-it('refuses a file that does not fit on the device', async () => {
+test('refuses a file that does not fit on the device', async () => {
   const device = await createDevice();
   device.fileSystem.availableBytes = archive.length;
 
   await expect(previewArchive(device, archive)).rejects.toThrow(InsufficientSpaceError);
 });
 
-it('counts what a restore would add', async () => {
+test('counts what a restore would add', async () => {
   const { summary } = await previewArchive(await createDevice(), archive);
 
   expect(summary.counts).toMatchObject({
@@ -133,7 +131,7 @@ it('counts what a restore would add', async () => {
   });
 });
 
-it('does not change the notebook', async () => {
+test('does not change the notebook', async () => {
   const device = await createDeviceWithPhoto();
   const expectedNotebook = await dumpNotebook(device);
 

@@ -8,13 +8,13 @@ import { createFakeFileSystem } from '@test/fakes/fileSystem';
 import { createNodeSqlDriver } from '@test/fakes/sqlDriver';
 import { insertObservation, writeMedia } from '@test/support/factories';
 import { failEachStep } from '@test/support/failureInjection';
+import { ignoreProgress } from '@test/support/ignoreProgress';
 
 import {
   createArchive,
   createDeviceWithPhoto,
   type Device,
   dumpNotebook,
-  ignoreProgress,
   readRecords,
   restoreArchive,
   writePickedFile,
@@ -46,9 +46,8 @@ async function createArchiveSeries() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
-it.each<[string, (device: Device, olderArchive: Uint8Array) => Promise<unknown>]>([
+test.each<[string, (device: Device, olderArchive: Uint8Array) => Promise<unknown>]>([
   [
     'replacing',
     ({ database }) => insertTaxa(database, [buildTaxonRecord('Animalia', { isStarter: true })]),

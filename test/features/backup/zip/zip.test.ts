@@ -41,7 +41,7 @@ function parseZip64Header(saturatedFields: (keyof typeof CENTRAL_HEADER)[], valu
   return runStepsSync(parseDirectory(header, 1))[0];
 }
 
-it.each([65_535, 65_536])('reads the last of %i entries', async (entryCount) => {
+test.each([65_535, 65_536])('reads the last of %i entries', async (entryCount) => {
   const bytes = await writeZip(async (zip) => {
     for (let number = 1; number <= entryCount; number++) {
       await zip.addStoredEntry(`${number}`, (appendBytes) => appendBytes(Buffer.from(`${number}`)));
@@ -53,7 +53,7 @@ it.each([65_535, 65_536])('reads the last of %i entries', async (entryCount) => 
   expect(Buffer.from(await readEntry(source, entries.at(-1)!)).toString()).toBe(`${entryCount}`);
 });
 
-it('reads sizes and an offset past 4 GiB', () => {
+test('reads sizes and an offset past 4 GiB', () => {
   const entry = parseZip64Header(
     ['uncompressedSize', 'compressedSize', 'headerOffset'],
     [7e9, 6e9, 5e9],
@@ -62,18 +62,18 @@ it('reads sizes and an offset past 4 GiB', () => {
   expect(entry).toMatchObject({ byteCount: 7e9, compressedByteCount: 6e9, headerOffset: 5e9 });
 });
 
-it('reads a ZIP64 field that holds only the offset', () => {
+test('reads a ZIP64 field that holds only the offset', () => {
   expect(parseZip64Header(['headerOffset'], [5e9])).toMatchObject({
     byteCount: 0,
     headerOffset: 5e9,
   });
 });
 
-it('reads an offset of exactly 0xffffffff without a ZIP64 field', () => {
+test('reads an offset of exactly 0xffffffff without a ZIP64 field', () => {
   expect(parseZip64Header(['headerOffset'], [])).toMatchObject({ headerOffset: 0xffffffff });
 });
 
-it('finds the central directory in front of an archive comment', async () => {
+test('finds the central directory in front of an archive comment', async () => {
   const bytes = await writeZip((zip) => zip.addDeflatedEntry('a', Buffer.from('content')));
   bytes.writeUInt16LE('comment'.length, bytes.length - 2);
 
@@ -82,7 +82,7 @@ it('finds the central directory in front of an archive comment', async () => {
   expect(entries).toMatchObject([{ name: 'a' }]);
 });
 
-it('stops at the first chunk that inflates past the declared size', async () => {
+test('stops at the first chunk that inflates past the declared size', async () => {
   const { source, entries } = await openZip(
     await writeZip((zip) => zip.addDeflatedEntry('a', new Uint8Array(20e6))),
   );

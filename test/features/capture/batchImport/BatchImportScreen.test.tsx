@@ -1,31 +1,31 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, startCapture } from '@test/support/captureSteps';
+import type { FakeMediaFile } from '@test/fakes/mediaPicker';
+import { startCapture } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { countTaps } from '@test/support/countTaps';
-import { readObservations } from '@test/support/draftFixture';
 import { getPositionNorth } from '@test/support/getPositionNorth';
+import { readDrafts, readObservations } from '@test/support/notebookReads';
 import { enterPosition, pickDateTime } from '@test/support/positionSteps';
-import { advanceTime, renderApp } from '@test/support/renderApp';
+import { advanceTime, renderApp, type RenderedApp } from '@test/support/renderApp';
 import { pickTaxon } from '@test/support/taxonSteps';
 
-import { buildPhoto, readDrafts } from './batchFixture';
+import { buildPhoto } from './batchFixture';
 
 const DECODE_DURATION_MS = 10_000;
 
-let app: Awaited<ReturnType<typeof renderApp>>;
-
-type PickedFiles = Parameters<typeof app.services.mediaPicker.setNextSelection>[0];
+let app: RenderedApp;
 
 beforeEach(async () => {
   app = await renderApp();
 });
 
-async function selectFiles(files: PickedFiles) {
+async function selectFiles(files: FakeMediaFile[]) {
   app.services.mediaPicker.setNextSelection(files);
   await startCapture(app.user, 'Import from library');
 }
 
-async function openReview(files: PickedFiles) {
+async function openReview(files: FakeMediaFile[]) {
   await selectFiles(files);
   await screen.findByText('Grouped by time and place.');
 }
@@ -65,7 +65,7 @@ test('a selection that forms one group opens the editor', async () => {
   expect(await screen.findByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
 });
 
-test('an unreadable file is named, and the rest are kept', async () => {
+test('an unreadable file is reported without stopping the import', async () => {
   await openReview([
     buildPhoto(0),
     { ...buildPhoto(10), fileName: 'broken.jpg', content: 'corrupt' },
@@ -85,7 +85,7 @@ test('a selection without a readable file leads back to the gallery', async () =
   expect(await screen.findByText('No observations yet')).toBeOnTheScreen();
 });
 
-test('a group can be left out', async () => {
+test('a group can be excluded', async () => {
   await openReview([buildPhoto(0), buildPhoto(10)]);
 
   await pressButton(app.user, 'More for group 1');
@@ -96,7 +96,7 @@ test('a group can be left out', async () => {
   ]);
 });
 
-test('Split divides a group where the user cuts it', async () => {
+test('Split divides a group at the chosen index', async () => {
   await openReview([buildPhoto(0), buildPhoto(1), buildPhoto(2), buildPhoto(10)]);
 
   await pressButton(app.user, 'Split group 1');
@@ -194,11 +194,11 @@ describe('groups without a position', () => {
 test.each([
   ['Keep as drafts', 2],
   ['Discard', 0],
-])('closing asks, and "%s" leaves %i drafts', async (answer, draftCount) => {
+])('closing prompts, and "%s" leaves %i drafts', async (buttonName, draftCount) => {
   await openReview([buildPhoto(0), buildPhoto(10)]);
 
   await pressButton(app.user, 'Close');
-  await pressButton(app.user, answer);
+  await pressButton(app.user, buttonName);
 
   await screen.findByRole('tab', { name: 'Gallery' });
   expect(await readDrafts(app.database)).toHaveLength(draftCount);
@@ -220,7 +220,7 @@ describe('while the first of three photos is being read', () => {
     await advanceTime(DECODE_DURATION_MS);
   }
 
-  test('Cancel stops the import and says what is missing', async () => {
+  test('Cancel stops the import and reports what is missing', async () => {
     await interruptImport('Cancel');
 
     expect(await screen.findByText('2 photos are not imported yet.')).toBeOnTheScreen();
@@ -234,7 +234,7 @@ describe('while the first of three photos is being read', () => {
     expect(await saveGroups('Save 3 observations')).toHaveLength(3);
   });
 
-  test('closing asks before it drops the remaining photos', async () => {
+  test('closing prompts before it drops the remaining photos', async () => {
     await interruptImport('Close');
 
     expect(

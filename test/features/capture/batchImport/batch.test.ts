@@ -18,15 +18,14 @@ import { applyFix } from '@/features/position/positionValue';
 import { MEDIA_DIRECTORY, resolveMediaUri } from '@/services/mediaFiles';
 import { createFakeFileSystem } from '@test/fakes/fileSystem';
 import { createFakeImageProcessor } from '@test/fakes/imageProcessor';
-import { createFakeMediaPicker } from '@test/fakes/mediaPicker';
+import { createFakeMediaPicker, type FakeMediaFile } from '@test/fakes/mediaPicker';
 import { createNodeSqlDriver } from '@test/fakes/sqlDriver';
-import { readObservations } from '@test/support/draftFixture';
 import { failEachStep, type InjectFailures } from '@test/support/failureInjection';
 import { getPositionNorth } from '@test/support/getPositionNorth';
+import { ignoreProgress } from '@test/support/ignoreProgress';
+import { readDrafts, readObservations } from '@test/support/notebookReads';
 
-import { buildPhoto, readDrafts } from './batchFixture';
-
-type PickedFiles = Parameters<ReturnType<typeof createFakeMediaPicker>['createSelection']>[0];
+import { buildPhoto } from './batchFixture';
 
 /** Groups of 3, 2 and 1 photos. The last has no position. */
 const THREE_GROUPS = [
@@ -38,16 +37,14 @@ const THREE_GROUPS = [
   buildPhoto(20, null),
 ];
 
-async function ignoreProgress() {}
-
-function cancelAtProgress(limit: number) {
+function createCancellingReporter(limit: number) {
   return async (progress: number) => {
     if (progress >= limit) throw new Error('Cancelled.');
   };
 }
 
 async function createTestBatch(
-  files: PickedFiles,
+  files: FakeMediaFile[],
   injectFailures: InjectFailures = (target) => target,
 ) {
   const database = await openDatabase(injectFailures(createNodeSqlDriver()));
@@ -61,7 +58,7 @@ async function createTestBatch(
   return { ...batch, imageProcessor };
 }
 
-async function createPreparedBatch(files: PickedFiles, injectFailures?: InjectFailures) {
+async function createPreparedBatch(files: FakeMediaFile[], injectFailures?: InjectFailures) {
   const batch = await createTestBatch(files, injectFailures);
   await prepareBatch(batch, ignoreProgress);
   return batch;
@@ -101,21 +98,25 @@ describe('preparing', () => {
   test('a cancellation inside a group leaves only whole groups as drafts', async () => {
     const batch = await createTestBatch(THREE_GROUPS);
 
-    await expect(prepareBatch(batch, cancelAtProgress(4 / 6))).rejects.toThrow('Cancelled.');
+    await expect(prepareBatch(batch, createCancellingReporter(4 / 6))).rejects.toThrow(
+      'Cancelled.',
+    );
 
     expect(await readStoredState(batch)).toEqual({ ...PREPARED_STATE, drafts: [3] });
   });
 
   test('resumes after a cancellation', async () => {
     const batch = await createTestBatch(THREE_GROUPS);
-    await expect(prepareBatch(batch, cancelAtProgress(4 / 6))).rejects.toThrow('Cancelled.');
+    await expect(prepareBatch(batch, createCancellingReporter(4 / 6))).rejects.toThrow(
+      'Cancelled.',
+    );
 
     await prepareBatch(batch, ignoreProgress);
 
     expect(await readStoredState(batch)).toEqual(PREPARED_STATE);
   });
 
-  test('stops on a full disk, and calls no file unreadable', async () => {
+  test('stops on a full disk, without reporting a file as unreadable', async () => {
     const batch = await createTestBatch(THREE_GROUPS);
     jest.spyOn(batch.fileSystem, 'moveFile').mockRejectedValue(new Error('ENOSPC'));
 
@@ -175,7 +176,9 @@ describe('editing', () => {
 
   test('discarding an interrupted import leaves no file', async () => {
     const batch = await createTestBatch(THREE_GROUPS);
-    await expect(prepareBatch(batch, cancelAtProgress(4 / 6))).rejects.toThrow('Cancelled.');
+    await expect(prepareBatch(batch, createCancellingReporter(4 / 6))).rejects.toThrow(
+      'Cancelled.',
+    );
 
     await discardBatch(batch);
 
@@ -187,7 +190,7 @@ describe('saving', () => {
   test('a cancellation leaves every group a draft', async () => {
     const batch = await createPreparedBatch(THREE_GROUPS);
 
-    await expect(saveBatch(batch, cancelAtProgress(0.5))).rejects.toThrow('Cancelled.');
+    await expect(saveBatch(batch, createCancellingReporter(0.5))).rejects.toThrow('Cancelled.');
 
     expect(await readStoredState(batch)).toEqual(PREPARED_STATE);
   });

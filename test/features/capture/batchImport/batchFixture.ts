@@ -1,6 +1,3 @@
-import type { Database } from '@/db/database';
-import { listDraftRows } from '@/db/drafts/draftRows';
-import { parseDraftRow } from '@/features/observation/draft/draftStorage';
 import { getPositionNorth } from '@test/support/getPositionNorth';
 
 const START_TIME = Date.UTC(2026, 5, 13, 9);
@@ -16,8 +13,4 @@ export function buildPhoto(minutes: number | null, distanceM: number | null = 10
       GPSLongitude: position?.lon,
     },
   };
-}
-
-export async function readDrafts(database: Database) {
-  return (await listDraftRows(database)).map((row) => parseDraftRow(row)!);
 }

@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { pressButton, saveObservation, takePhoto } from '@test/support/captureSteps';
-import { readObservations } from '@test/support/draftFixture';
-import { advanceTime, renderApp } from '@test/support/renderApp';
+import { saveObservation, takePhoto } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
+import { readObservations } from '@test/support/notebookReads';
+import { advanceTime, renderApp, type RenderOptions } from '@test/support/renderApp';
 
-function renderCamera(options: Parameters<typeof renderApp>[0] = {}) {
+function renderCamera(options: RenderOptions = {}) {
   return renderApp({ url: '/camera', ...options });
 }
 
@@ -122,10 +123,10 @@ describe('a recording', () => {
 });
 
 test.each([
-  ['Video', 'Start recording'],
-  ['Photo', 'Take photo'],
-])('choosing the mode "%s" enables "%s"', async (mode, shutterName) => {
-  const { user } = await renderCamera();
+  ['photo', 'Video', 'Start recording'],
+  ['video', 'Photo', 'Take photo'],
+])('in %s mode, choosing "%s" enables "%s"', async (initialMode, mode, shutterName) => {
+  const { user } = await renderCamera({ url: `/camera?mode=${initialMode}` });
 
   await user.press(await screen.findByRole('radio', { name: mode }));
 

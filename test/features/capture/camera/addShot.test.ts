@@ -3,12 +3,13 @@ import { createDraft } from '@/features/observation/draft/draft';
 import type { DraftSession } from '@/features/observation/draft/draftSession';
 import { resolveMediaUri } from '@/services/mediaFiles';
 import { createDraftFixture, type DraftFixture, getDraft } from '@test/support/draftFixture';
+import { TEST_NOW } from '@test/support/testClock';
 
 let fixture: DraftFixture;
 let session: DraftSession;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date('2026-06-14T07:12:00+02:00') });
+  jest.useFakeTimers({ now: TEST_NOW });
   fixture = await createDraftFixture();
   session = fixture.registry.startSession(createDraft());
 });

@@ -1,42 +1,41 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton, startCapture, takePhoto } from '@test/support/captureSteps';
+import { startCapture, takePhoto } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { countTaps } from '@test/support/countTaps';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { readObservations } from '@test/support/draftFixture';
-import { insertObservation } from '@test/support/factories';
-import { advanceTime, renderApp } from '@test/support/renderApp';
+import { createNotebook } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
+import { advanceTime, renderApp, type RenderedApp } from '@test/support/renderApp';
 
 const FOX_WITH_PHOTO = { taxon: { name: 'Vulpes vulpes' }, media: [{ kind: 'photo' }] };
 const EARLIER_FOX = { media: [] };
 
-let app: Awaited<ReturnType<typeof renderApp>>;
+let app: RenderedApp;
 
 beforeEach(async () => {
-  const database = await createTestDatabase();
-  await insertObservation(database, { taxonName: 'Vulpes vulpes' });
+  const database = await createNotebook([{ taxonName: 'Vulpes vulpes' }]);
   app = await renderApp({ database });
 });
 
-async function photographFox() {
+async function captureFoxPhoto() {
   await takePhoto(app.user);
   await pressButton(app.user, 'Save as Red fox');
 }
 
-async function photographFirstFox() {
+async function captureFirstFoxPhoto() {
   await startCapture(app.user, 'Camera photo');
-  await photographFox();
+  await captureFoxPhoto();
 }
 
 test('a photo of a recent species takes 4 taps from the gallery', async () => {
-  expect(await countTaps(app.user, photographFirstFox)).toBe(4);
+  expect(await countTaps(app.user, captureFirstFoxPhoto)).toBe(4);
   expect(await readObservations(app.database)).toMatchObject([FOX_WITH_PHOTO, EARLIER_FOX]);
 });
 
 test('each further one takes 2 taps', async () => {
-  await photographFirstFox();
+  await captureFirstFoxPhoto();
 
-  expect(await countTaps(app.user, photographFox)).toBe(2);
+  expect(await countTaps(app.user, captureFoxPhoto)).toBe(2);
   expect(await readObservations(app.database)).toMatchObject([
     FOX_WITH_PHOTO,
     FOX_WITH_PHOTO,
@@ -45,7 +44,7 @@ test('each further one takes 2 taps', async () => {
 });
 
 test('Undo returns the photo to the camera, where another chip can save it', async () => {
-  await photographFirstFox();
+  await captureFirstFoxPhoto();
 
   await pressButton(app.user, 'Undo');
   await pressButton(app.user, 'Identify later');
@@ -57,7 +56,7 @@ test('Undo returns the photo to the camera, where another chip can save it', asy
 });
 
 test('Undo after the camera is closed leaves a draft', async () => {
-  await photographFirstFox();
+  await captureFirstFoxPhoto();
   await pressButton(app.user, 'Close');
 
   await pressButton(app.user, 'Undo');
@@ -66,10 +65,10 @@ test('Undo after the camera is closed leaves a draft', async () => {
   expect(await screen.findByRole('button', { name: 'Photo 1, Cover' })).toBeOnTheScreen();
 });
 
-test('without a position, a chip keeps a named draft and says so', async () => {
+test('without a position, a chip keeps a named draft with a notice', async () => {
   app.services.location.fix = null;
 
-  await photographFirstFox();
+  await captureFirstFoxPhoto();
 
   expect(await screen.findByText(/^No position for this shot/)).toBeOnTheScreen();
   await pressButton(app.user, 'Close');
@@ -81,7 +80,7 @@ test('without a position, a chip keeps a named draft and says so', async () => {
 test('with a fix worse than 100 m, a chip saves with a warning', async () => {
   app.services.location.fix = { lat: 46.948, lon: 7.4474, accuracyM: 240 };
 
-  await photographFirstFox();
+  await captureFirstFoxPhoto();
 
   expect(
     await screen.findByText('Saved: Red fox. The position may be off by more than 100 m.'),
@@ -95,7 +94,7 @@ test.each([
   'a first fix %i s after the chip leads to the observations %j',
   async (delaySeconds, expected) => {
     app.services.location.fix = null;
-    await photographFirstFox();
+    await captureFirstFoxPhoto();
     await screen.findByText(/^No position for this shot/);
 
     jest.setSystemTime(Date.now() + delaySeconds * 1000);

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { countDraftRows, upsertDraftRow } from '@/db/drafts/draftRows';
 import type { Draft } from '@/features/observation/draft/draft';
 import { writeDraft } from '@/features/observation/draft/draftStorage';
-import { pressButton } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { buildDraft } from '@test/support/draftFixture';
 import { renderApp } from '@test/support/renderApp';
@@ -32,11 +32,11 @@ test('resumes a draft with its text', async () => {
 test.each([
   ['Cancel', 1],
   ['Discard', 0],
-])('answering the discard question with %s leaves %i drafts', async (answer, draftCount) => {
+])('choosing %s in the discard dialog leaves %i drafts', async (buttonName, draftCount) => {
   const { user, database } = await renderGallery([buildDraft()]);
 
   await pressButton(user, 'Discard draft');
-  await pressButton(user, answer);
+  await pressButton(user, buttonName);
 
   expect(await countDraftRows(database)).toBe(draftCount);
 });

@@ -3,16 +3,16 @@ import { screen } from '@testing-library/react-native';
 import { countSightings } from '@/db/sightings/sightingQueries';
 import { listTaxa } from '@/db/taxa/taxonQueries';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/features/capture/doubleTap';
-import { openCaptureSheet, pressButton } from '@test/support/captureSteps';
+import { openCaptureSheet } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { countTaps } from '@test/support/countTaps';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { readObservations } from '@test/support/draftFixture';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 import { getPositionNorth } from '@test/support/getPositionNorth';
+import { readObservations } from '@test/support/notebookReads';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 import { pickTaxon } from '@test/support/taxonSteps';
 
-async function renderWithFox() {
+async function renderListWithFox() {
   const app = await renderApp({ url: '/quick-list' });
   await pickTaxon(app.user, 'Vulpes vulpes');
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);
@@ -20,8 +20,7 @@ async function renderWithFox() {
 }
 
 test('40 species take 43 taps, from the gallery and back', async () => {
-  const database = await createTestDatabase();
-  await insertObservation(database);
+  const database = await createNotebook([{}]);
   const species = (await listTaxa(database)).filter(({ rank }) => rank === 'species').slice(0, 40);
   const { user } = await renderApp({ database });
 
@@ -37,8 +36,8 @@ test('40 species take 43 taps, from the gallery and back', async () => {
   expect(await countSightings(database, { fromDate: '2026-06-14' })).toBe(40);
 }, 180_000);
 
-test('a tap on a result records the species now and here', async () => {
-  const { database } = await renderWithFox();
+test('a tap on a result records the species at the current time and position', async () => {
+  const { database } = await renderListWithFox();
 
   expect(await readObservations(database)).toMatchObject([
     {
@@ -55,13 +54,13 @@ test('a tap on a result records the species now and here', async () => {
 });
 
 test('a tap on a result clears the search field', async () => {
-  await renderWithFox();
+  await renderListWithFox();
 
   expect(screen.getByLabelText('Search by name')).toHaveDisplayValue('');
 });
 
 test('tapping a species again raises the count of its row', async () => {
-  const { user } = await renderWithFox();
+  const { user } = await renderListWithFox();
 
   await pickTaxon(user, 'Vulpes vulpes');
 
@@ -69,7 +68,7 @@ test('tapping a species again raises the count of its row', async () => {
 });
 
 test('a typed count is saved', async () => {
-  const { user, database } = await renderWithFox();
+  const { user, database } = await renderListWithFox();
 
   await user.type(screen.getByLabelText('Red fox count'), '120');
   await advanceTime(0);
@@ -80,7 +79,7 @@ test('a typed count is saved', async () => {
 });
 
 test('a double tap on Undo reverts one change', async () => {
-  const { user } = await renderWithFox();
+  const { user } = await renderListWithFox();
   await pickTaxon(user, 'Strix aluco');
   await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
@@ -92,7 +91,7 @@ test('a double tap on Undo reverts one change', async () => {
 });
 
 test('Undo removes the observation that the tap created', async () => {
-  const { user } = await renderWithFox();
+  const { user } = await renderListWithFox();
 
   await pressButton(user, 'Undo');
   await pressButton(user, 'Close');

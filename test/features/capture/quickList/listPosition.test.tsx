@@ -4,17 +4,17 @@ import { DOUBLE_TAP_INTERVAL_MS } from '@/features/capture/doubleTap';
 import { MAX_FIX_DELAY_MS } from '@/features/capture/quickList/PendingEntrySheet';
 import type { LocationFix } from '@/types/position';
 import { createFakeServices } from '@test/fakes/createFakeServices';
-import { pressButton } from '@test/support/captureSteps';
-import { readObservations } from '@test/support/draftFixture';
+import { pressButton } from '@test/support/commonSteps';
 import { getPositionNorth } from '@test/support/getPositionNorth';
+import { readObservations } from '@test/support/notebookReads';
 import { enterPosition } from '@test/support/positionSteps';
-import { advanceTime, renderApp } from '@test/support/renderApp';
+import { advanceTime, renderApp, type RenderedApp } from '@test/support/renderApp';
 import { pickTaxon } from '@test/support/taxonSteps';
 
 const FOX = 'Vulpes vulpes';
 const OWL = 'Strix aluco';
 
-let app: Awaited<ReturnType<typeof renderApp>>;
+let app: RenderedApp;
 
 async function emitFix(fix: Partial<LocationFix>) {
   act(() => app.services.location.emitFix(fix));
@@ -51,7 +51,7 @@ describe('before the first fix', () => {
     ]);
   });
 
-  test('a fix that arrives long after the tap saves nothing by itself', async () => {
+  test('a fix that arrives long after the tap saves nothing automatically', async () => {
     await pickTaxon(app.user, FOX);
     await advanceTime(MAX_FIX_DELAY_MS + 1000);
 
@@ -71,7 +71,7 @@ describe('before the first fix', () => {
     expect(await readSightings(OWL)).toMatchObject([{ ...getPositionNorth(2000), accuracyM: 180 }]);
   });
 
-  test('a position set by hand applies to the whole list', async () => {
+  test('a manual position applies to the whole list', async () => {
     await pickTaxon(app.user, FOX);
     await pressButton(app.user, 'Choose on the map');
     await enterPosition(app.user, { lat: '46.5', lon: '8' });
@@ -81,7 +81,7 @@ describe('before the first fix', () => {
     expect(await readSightings(OWL)).toMatchObject([{ lat: 46.5, lon: 8, source: 'manual' }]);
   });
 
-  test('a fix does not replace a position set by hand', async () => {
+  test('a fix does not replace a manual position', async () => {
     await setListPosition();
     await emitFix(getPositionNorth(0));
 
@@ -90,7 +90,7 @@ describe('before the first fix', () => {
     expect(await readSightings(FOX)).toMatchObject([{ source: 'manual' }]);
   });
 
-  test('far from a position set by hand, one tap returns to the GPS', async () => {
+  test('far from a manual position, one tap returns to the GPS', async () => {
     await setListPosition();
     await emitFix(getPositionNorth(0));
 

@@ -4,9 +4,10 @@ import { createQuickListStore } from '@/features/capture/quickList/quickListStor
 import type { SightingInput } from '@/types/sighting';
 import type { TaxonSummary } from '@/types/taxon';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { injectFullDisk, readObservations } from '@test/support/draftFixture';
+import { injectFullDisk } from '@test/support/databaseFailures';
 import { buildSighting, findTaxonId, insertObservation } from '@test/support/factories';
 import { getPositionNorth } from '@test/support/getPositionNorth';
+import { readObservations } from '@test/support/notebookReads';
 
 let database: Database;
 let store: ReturnType<typeof createQuickListStore>;
@@ -63,7 +64,7 @@ describe('recording', () => {
     ]);
   });
 
-  test('counts one more individual for each repeat, however fast', async () => {
+  test('counts one more individual for each repeat, also for concurrent calls', async () => {
     await Promise.all([recordFox(), recordFox(), recordFox()]);
 
     expect(await readCounts()).toEqual([3]);

@@ -2,29 +2,30 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DOUBLE_TAP_INTERVAL_MS } from '@/features/capture/doubleTap';
 import { FIRST_FIX_TIMEOUT_MS } from '@/features/capture/seenAgain/useSortOrigin';
-import { openCaptureSheet, pressButton } from '@test/support/captureSteps';
+import { openCaptureSheet } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { countTaps } from '@test/support/countTaps';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { readObservations } from '@test/support/draftFixture';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 import { getPositionNorth } from '@test/support/getPositionNorth';
-import { advanceTime, renderApp } from '@test/support/renderApp';
+import { readObservations } from '@test/support/notebookReads';
+import { advanceTime, renderApp, type RenderedApp } from '@test/support/renderApp';
 
 const NEARBY_FOX = 'Seen again: Red fox';
 const RECENT_OWL = 'Seen again: Tawny owl';
 
-let app: Awaited<ReturnType<typeof renderApp>>;
+let app: RenderedApp;
 
 beforeEach(async () => {
-  const database = await createTestDatabase();
-  await insertObservation(database, {
-    taxonName: 'Vulpes vulpes',
-    sightings: [{ ...getPositionNorth(40), observedAt: '2026-06-13T08:00:00' }],
-  });
-  await insertObservation(database, {
-    taxonName: 'Strix aluco',
-    sightings: [{ ...getPositionNorth(5000), observedAt: '2026-06-13T22:00:00' }],
-  });
+  const database = await createNotebook([
+    {
+      taxonName: 'Vulpes vulpes',
+      sightings: [{ ...getPositionNorth(40), observedAt: '2026-06-13T08:00:00' }],
+    },
+    {
+      taxonName: 'Strix aluco',
+      sightings: [{ ...getPositionNorth(5000), observedAt: '2026-06-13T22:00:00' }],
+    },
+  ]);
   app = await renderApp({ database });
 });
 
@@ -36,7 +37,7 @@ async function recordFox() {
   await pressButton(app.user, NEARBY_FOX);
 }
 
-async function openWithLateFix() {
+async function openSheetWithLateFix() {
   app.services.location.fix = null;
   await openCaptureSheet(app.user);
   await advanceTime(FIRST_FIX_TIMEOUT_MS);
@@ -58,7 +59,7 @@ async function readFoxSightings() {
   return observations.find(({ taxon }) => taxon?.name === 'Vulpes vulpes')!.sightings;
 }
 
-test('a repeat sighting, now and here, takes 2 taps from the gallery', async () => {
+test('a repeat sighting at the current position takes 2 taps from the gallery', async () => {
   expect(await countTaps(app.user, recordFox)).toBe(2);
   expect(await readFoxSightings()).toMatchObject([
     {
@@ -138,13 +139,13 @@ test('a later fix does not reorder the rows', async () => {
 });
 
 test('a late first fix does not reorder the rows', async () => {
-  await openWithLateFix();
+  await openSheetWithLateFix();
 
   expect(await listRowLabels()).toEqual([RECENT_OWL, NEARBY_FOX]);
 });
 
 test('"Show nearest" sorts by a late first fix', async () => {
-  await openWithLateFix();
+  await openSheetWithLateFix();
 
   await pressButton(app.user, 'Show nearest');
 

@@ -21,19 +21,19 @@ describe('iNaturalist', () => {
     scientific_name: 'Vulpes vulpes',
   };
 
-  it('uses the local time, not the UTC timestamp', () => {
+  test('uses the local time, not the UTC timestamp', () => {
     expect(parseRow(row).records).toMatchObject([
       { observedAt: '2024-03-31T22:40:00', utcOffsetMinutes: -240 },
     ]);
   });
 
-  it('keeps the date alone when the local time is unknown', () => {
+  test('keeps the date alone when the local time is unknown', () => {
     expect(parseRow({ ...row, observed_on_string: '' }).records).toMatchObject([
       { observedAt: '2024-03-31' },
     ]);
   });
 
-  it('prefers the private position', () => {
+  test('prefers the private position', () => {
     const { records } = parseRow({
       ...row,
       private_latitude: '42.26',
@@ -42,18 +42,18 @@ describe('iNaturalist', () => {
     expect(records).toMatchObject([{ lat: 42.26, lon: -83.07, accuracyM: 12 }]);
   });
 
-  it('gives a public position its public accuracy', () => {
+  test('gives a public position its public accuracy', () => {
     expect(parseRow(row).records).toMatchObject([{ lat: 42.1, accuracyM: 27000 }]);
   });
 
-  it.each(['true', 'WAHR'])('widens the accuracy when coordinates_obscured is %s', (value) => {
+  test.each(['true', 'WAHR'])('widens the accuracy when coordinates_obscured is %s', (value) => {
     const cells = { public_positional_accuracy: '', coordinates_obscured: value };
     expect(parseRow({ ...row, ...cells }).records).toMatchObject([
       { isObscured: true, accuracyM: 30_000, source: 'manual' },
     ]);
   });
 
-  it('does not treat a private position as obscured', () => {
+  test('does not treat a private position as obscured', () => {
     const cells = {
       coordinates_obscured: 'true',
       private_latitude: '42',
@@ -64,19 +64,19 @@ describe('iNaturalist', () => {
     ]);
   });
 
-  it('reads a local time that ends in p.m.', () => {
+  test('reads a local time that ends in p.m.', () => {
     expect(parseRow({ ...row, observed_on_string: '2024/03/31 10:40 p.m.' }).records).toMatchObject(
       [{ observedAt: '2024-03-31T22:40:00' }],
     );
   });
 
-  it('keeps the UTC timestamp in the note when the local time is unknown', () => {
+  test('keeps the UTC timestamp in the note when the local time is unknown', () => {
     expect(parseRow({ ...row, observed_on_string: '' }).records).toMatchObject([
       { note: 'time_observed_at: 2024-04-01 02:40:00 UTC' },
     ]);
   });
 
-  it.each([
+  test.each([
     ['Reptilia', 'Anolis sagrei'],
     ['Actinopterygii', 'Lepomis cyanellus'],
     ['Mollusca', 'Conus textile'],
@@ -87,7 +87,7 @@ describe('iNaturalist', () => {
     );
   });
 
-  it('tells apart records whose ids a spreadsheet has rounded to the same number', () => {
+  test('distinguishes records whose ids a spreadsheet has rounded to the same number', () => {
     const [fox, tit] = ['Vulpes vulpes', 'Parus major'].map(
       (name) => parseRow({ ...row, id: '1.82E+08', scientific_name: name }).records[0],
     );
@@ -105,15 +105,15 @@ describe('eBird', () => {
     Date: '2024-07-01',
   };
 
-  it('identifies a row by its checklist and species', () => {
+  test('identifies a row by its checklist and species', () => {
     expect(parseRow(row).records).toMatchObject([{ importKey: 'ebird:S1:Prunella collaris' }]);
   });
 
-  it('reads the count X as not counted', () => {
+  test('reads the count X as not counted', () => {
     expect(parseRow(row).records).toMatchObject([{ individualCount: null, note: null }]);
   });
 
-  it('puts names under Aves', () => {
+  test('puts names under Aves', () => {
     expect(listLineageNames(row)).toEqual(['Animalia', 'Aves', 'Prunella', 'Prunella collaris']);
   });
 });
@@ -127,26 +127,26 @@ describe('Darwin Core', () => {
     decimalLongitude: '8.0',
   };
 
-  it.each<Record<string, string>>([{ occurrenceStatus: 'ABSENT' }, { individualCount: '0' }])(
+  test.each<Record<string, string>>([{ occurrenceStatus: 'ABSENT' }, { individualCount: '0' }])(
     'skips %j as an absence',
     (cells) => {
       expect(parseRow({ ...row, ...cells }).skippedRows).toEqual([{ line: 2, reason: 'absence' }]);
     },
   );
 
-  it('tells apart the records of two datasets that both have the id 1', () => {
+  test('distinguishes the records of two datasets that both have the id 1', () => {
     const otherRow = { ...row, eventDate: '2023-06-01' };
     expect(parseRow(row).records[0]?.importKey).not.toBe(parseRow(otherRow).records[0]?.importKey);
   });
 
-  it('uses the accepted species of a GBIF download', () => {
+  test('uses the accepted species of a GBIF download', () => {
     expect(parseRow({ ...row, gbifID: '9', species: 'Gentiana tergestina' }).records).toMatchObject(
       [{ scientificName: 'Gentiana tergestina', importKey: 'gbif:9' }],
     );
   });
 });
 
-it('builds an Observation.org lineage from the group and the family', () => {
+test('builds an Observation.org lineage from the group and the family', () => {
   const row = {
     id: '5',
     date: '2024-06-01',
@@ -166,7 +166,7 @@ it('builds an Observation.org lineage from the group and the family', () => {
   ]);
 });
 
-it('reads a German ornitho export', () => {
+test('reads a German ornitho export', () => {
   const { records } = parseRow({
     'ID Beobachtung universell': '1_22',
     'ArtID Biolovision': '3',

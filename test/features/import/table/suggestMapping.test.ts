@@ -1,10 +1,10 @@
 import { suggestMapping } from '@/features/import/table/suggestMapping';
 
-function suggestForRow(row: Record<string, string>) {
+function suggestMappingForRow(row: Record<string, string>) {
   return suggestMapping(new Map(Object.entries(row).map(([name, value]) => [name, [value]])));
 }
 
-it.each([
+test.each([
   ['Scientific name', 'Date', 'Latitude (WGS84)', 'Lng', 'Count'],
   ['Wissenschaftlicher Name', 'Funddatum', 'Breite', 'Länge', 'Anzahl'],
   ['Nom latin', 'Date d’observation', 'Latitude', 'Longitude', 'Effectif'],
@@ -15,14 +15,14 @@ it.each([
   expect(mapping).toMatchObject({ scientificName, date, north, east, count });
 });
 
-it.each([
+test.each([
   ['Parus major', 'scientificName'],
   ['Great tit', 'commonName'],
 ])('maps a Species column that holds %s to %s', (value, field) => {
-  expect(suggestForRow({ Species: value })).toHaveProperty(field, 'Species');
+  expect(suggestMappingForRow({ Species: value })).toHaveProperty(field, 'Species');
 });
 
-it.each([
+test.each([
   [
     { X: '2600000', Y: '1200000' },
     { east: 'X', north: 'Y', coordinateFormat: 'lv95' },
@@ -36,16 +36,18 @@ it.each([
     { east: 'X', north: 'Y', coordinateFormat: 'wgs84' },
   ],
 ])('finds the axes and the coordinate system of %j', (row, expected) => {
-  expect(suggestForRow(row)).toMatchObject(expected);
+  expect(suggestMappingForRow(row)).toMatchObject(expected);
 });
 
-it('does not take measurements for coordinates', () => {
+test('does not map measurement columns to coordinates', () => {
   const row = { 'Länge (mm)': '24', 'Breite (mm)': '9', X: '2600000', Y: '1200000' };
-  expect(suggestForRow(row)).toMatchObject({ east: 'X', north: 'Y' });
+  expect(suggestMappingForRow(row)).toMatchObject({ east: 'X', north: 'Y' });
 });
 
-it('tells name columns apart by the language in brackets', () => {
-  expect(suggestForRow({ 'Art (deutsch)': 'Amsel', 'Art (lat.)': 'Turdus merula' })).toMatchObject({
+test('distinguishes name columns by the language in brackets', () => {
+  expect(
+    suggestMappingForRow({ 'Art (deutsch)': 'Amsel', 'Art (lat.)': 'Turdus merula' }),
+  ).toMatchObject({
     commonName: 'Art (deutsch)',
     scientificName: 'Art (lat.)',
   });

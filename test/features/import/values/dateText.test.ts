@@ -1,10 +1,6 @@
-import { parseLines } from '@test/support/csvSteps';
+import { parseDateCells } from '@test/support/csvSteps';
 
-function parseDateCells(date: string, time = '') {
-  return parseLines(['Date;Time;Lat;Lon', `${date};${time};46.9;7.4`]);
-}
-
-it.each([
+test.each([
   '2024-05-17',
   '2024/5/17',
   '20240517',
@@ -26,7 +22,7 @@ it.each([
   expect(parseDateCells(date).records).toMatchObject([{ observedAt: '2024-05-17' }]);
 });
 
-it.each(['16:05', '16:05:00', '04:05 PM', '4:05pm', '16h05', '16.05 Uhr', '16:05-17:00'])(
+test.each(['16:05', '16:05:00', '04:05 PM', '4:05pm', '16h05', '16.05 Uhr', '16:05-17:00'])(
   'reads the time %s',
   (time) => {
     expect(parseDateCells('2024-05-17', time).records).toMatchObject([
@@ -35,7 +31,7 @@ it.each(['16:05', '16:05:00', '04:05 PM', '4:05pm', '16h05', '16.05 Uhr', '16:05
   },
 );
 
-it.each([
+test.each([
   ['2024-03-31T23:30:00-05:00', '2024-03-31T23:30:00', -300],
   ['2024-03-31T23:30:15.250Z', '2024-03-31T23:30:15', 0],
   ['20240331233015', '2024-03-31T23:30:15', null],
@@ -44,7 +40,7 @@ it.each([
   expect(parseDateCells(date).records).toMatchObject([{ observedAt, utcOffsetMinutes }]);
 });
 
-it.each([
+test.each([
   '2024',
   '2024-05',
   'May 2024',

@@ -1,6 +1,6 @@
 import { reduceScientificName } from '@/features/import/values/scientificName';
 
-it.each([
+test.each([
   ['Vulpes vulpes (Linnaeus, 1758)', 'Vulpes vulpes'],
   ['vulpes vulpes', 'Vulpes vulpes'],
   ['VULPES VULPES', 'Vulpes vulpes'],

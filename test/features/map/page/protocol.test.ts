@@ -16,7 +16,7 @@ test.each([
     'a tile index that is text',
     { type: 'tileRequested', requestId: 1, address: { baseMap: 'osm', z: 1, x: '../a', y: 1 } },
   ],
-])('rejects an event with %s', (_, event) => {
+])('rejects an event with %s', (_description, event) => {
   expect(parseMapEvent(JSON.stringify(event))).toBeNull();
 });
 

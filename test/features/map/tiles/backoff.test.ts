@@ -9,7 +9,6 @@ function measureWaitSeconds(backoff: Backoff) {
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2026-06-01T00:00:00Z') }));
-afterEach(() => jest.useRealTimers());
 
 test('doubles the delay with each failure, up to 15 minutes', () => {
   const backoff = createBackoff();

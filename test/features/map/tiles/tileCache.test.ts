@@ -37,7 +37,6 @@ async function setUpCache() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('download', () => {
   test.each([
@@ -61,9 +60,20 @@ describe('download', () => {
   test('times out after 15 seconds, also when the aborted request never settles', async () => {
     const { fetchTile, getTile } = await setUpCache();
     fetchTile.mockImplementation(createPendingResponse);
+
     const result = getTile();
     await jest.advanceTimersByTimeAsync(15_000);
+
     expect(await result).toEqual(UNAVAILABLE);
+  });
+
+  test('aborts a request that has timed out', async () => {
+    const { fetchTile, getTile } = await setUpCache();
+    fetchTile.mockImplementation(createPendingResponse);
+
+    void getTile();
+    await jest.advanceTimersByTimeAsync(15_000);
+
     expect(fetchTile.mock.lastCall?.[0].signal.aborted).toBe(true);
   });
 
@@ -93,7 +103,7 @@ describe('download', () => {
     ['an empty body', { ...buildResponse(200), bytes: new Uint8Array() }],
     ['an image with status 404', buildResponse(404)],
     ['an image with status 500', buildResponse(500)],
-  ])('neither shows nor stores %s', async (_, response) => {
+  ])('neither shows nor stores %s', async (_description, response) => {
     const { cache, fetchTile, getTile } = await setUpCache();
     fetchTile.mockResolvedValue(response);
     expect(await getTile()).toEqual(UNAVAILABLE);
@@ -121,7 +131,7 @@ describe('revalidation', () => {
   test.each([
     ['seven days, despite a shorter max-age', 6, 'max-age=3600'],
     ['a longer max-age', 20, 'public, max-age=2592000'],
-  ])('sends no request within %s', async (_, ageDays, cacheControl) => {
+  ])('sends no request within %s', async (_description, ageDays, cacheControl) => {
     const { fetchTile, getTile } = await setUpCachedTile(ageDays, {
       'cache-control': cacheControl,
     });
@@ -176,7 +186,7 @@ describe('back-off', () => {
     ['status 503', buildResponse(503), 5000],
     ['status 429 with Retry-After', buildResponse(429, { 'retry-after': '120' }), 120_000],
     ['status 403', buildResponse(403), DAY_MS],
-  ])('pauses requests after %s', async (_, response, expectedDelayMs) => {
+  ])('pauses requests after %s', async (_description, response, expectedDelayMs) => {
     const { fetchTile, getTile } = await setUpCache();
     fetchTile.mockResolvedValueOnce(response);
     await getTile();

@@ -10,7 +10,7 @@ const TILE: Tile = {
   expiresAt: 1,
 };
 
-/** The store has room for three tiles. */
+/** The store has a capacity of three tiles. */
 async function setUpStore(storedKeys: string[] = []) {
   const database = await createTestDatabase({ hasStarterTree: false });
   const fileSystem = createFakeFileSystem();
@@ -31,7 +31,6 @@ async function setUpStore(storedKeys: string[] = []) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('reads a tile after a restart', async () => {
   const { database, fileSystem } = await setUpStore(['a']);

@@ -1,41 +1,34 @@
 import { screen } from '@testing-library/react-native';
 
 import { Button } from '@/components/Button';
-import { createTileStore } from '@/features/map/tiles/tileStore';
 import { useTileCacheUsage } from '@/features/map/tiles/useTileCacheUsage';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { renderInApp } from '@test/support/renderApp';
+import { storeTestTile } from '@test/support/storeTestTile';
 
 function ClearButton() {
   const { sizeBytes, clearCache } = useTileCacheUsage();
   return <Button label={`Clear ${sizeBytes} bytes`} onPress={clearCache} />;
 }
 
-async function renderWithStoredTile() {
+async function renderClearButton() {
   const database = await createTestDatabase();
   const services = createFakeServices();
-  const store = createTileStore(database, services.fileSystem);
-  store.writeTile('a', {
-    bytes: new Uint8Array(100),
-    mimeType: 'image/png',
-    etag: null,
-    lastModified: null,
-    expiresAt: 0,
-  });
-  await store.flushChanges();
+  await storeTestTile(database, services.fileSystem, 100);
   return renderInApp(<ClearButton />, { database, services });
 }
 
 test('reports a size of zero after clearing', async () => {
-  const { user } = await renderWithStoredTile();
-  await user.press(await screen.findByRole('button', { name: 'Clear 100 bytes' }));
+  const { user } = await renderClearButton();
+  await pressButton(user, 'Clear 100 bytes');
   expect(await screen.findByRole('button', { name: 'Clear 0 bytes' })).toBeVisible();
 });
 
 test('shows a message when clearing fails', async () => {
-  const { services, user } = await renderWithStoredTile();
+  const { services, user } = await renderClearButton();
   jest.spyOn(services.fileSystem, 'deleteDirectory').mockRejectedValue(new Error('EIO'));
-  await user.press(await screen.findByRole('button', { name: 'Clear 100 bytes' }));
+  await pressButton(user, 'Clear 100 bytes');
   expect(await screen.findByText(/could not be cleared/)).toBeOnTheScreen();
 });

@@ -7,7 +7,9 @@ import { writeDraft } from '@/features/observation/draft/draftStorage';
 import { createEditDraft } from '@/features/observation/draft/editDraft';
 import { MEDIA_DIRECTORY, resolveMediaUri } from '@/services/mediaFiles';
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
+import { disableWrites } from '@test/support/databaseFailures';
 import {
   chooseObservationAction,
   chooseSightingAction,
@@ -33,7 +35,7 @@ beforeEach(async () => {
   });
 });
 
-function renderFox() {
+function renderFoxDetail() {
   return renderDetail(observationId, { database, services });
 }
 
@@ -43,20 +45,20 @@ function listMediaFiles() {
 
 describe('Open in…', () => {
   test('uses the newest position above the map', async () => {
-    const { user } = await renderFox();
+    const { user } = await renderFoxDetail();
 
     await user.press(screen.getByRole('button', { name: 'Open in…' }));
-    await user.press(await screen.findByRole('button', { name: /^Copy coordinates/ }));
+    await pressButton(user, /^Copy coordinates/);
 
     expect(services.clipboard.copyText).toHaveBeenCalledWith(expect.stringMatching(/^46\.2.*7\.2/));
   });
 
   test("uses the row's position in a sighting's menu", async () => {
-    const { user } = await renderFox();
+    const { user } = await renderFoxDetail();
 
     await user.press(screen.getByRole('button', { name: /^1 May 2026/ }));
-    await user.press(await screen.findByRole('button', { name: 'Open in…' }));
-    await user.press(await screen.findByRole('button', { name: /^Copy coordinates/ }));
+    await pressButton(user, 'Open in…');
+    await pressButton(user, /^Copy coordinates/);
 
     expect(services.clipboard.copyText).toHaveBeenCalledWith(expect.stringMatching(/^46\.1.*7\.1/));
   });
@@ -64,20 +66,20 @@ describe('Open in…', () => {
 
 describe('a sighting', () => {
   test('shows its edited count', async () => {
-    const { user } = await renderFox();
+    const { user } = await renderFoxDetail();
 
     await chooseSightingAction(user, 'Edit sighting');
-    await user.press(await screen.findByRole('button', { name: 'Increase Count' }));
+    await pressButton(user, 'Increase Count');
     await user.press(screen.getByRole('button', { name: /^Save/ }));
 
     expect(await screen.findByText('1 seen')).toBeOnTheScreen();
   });
 
   test('leaves the history after a confirmed deletion', async () => {
-    const { user } = await renderFox();
+    const { user } = await renderFoxDetail();
 
     await chooseSightingAction(user, 'Delete sighting');
-    await user.press(await screen.findByRole('button', { name: 'Delete' }));
+    await pressButton(user, 'Delete');
 
     expect(await screen.findByLabelText('Sightings: 1')).toBeOnTheScreen();
     expect((await findSightingRows())[0]).toHaveTextContent(/^1 May 2026/);
@@ -99,9 +101,9 @@ describe('a sighting', () => {
 
 describe('deleting the observation', () => {
   async function confirmDeletion() {
-    const app = await renderFox();
+    const app = await renderFoxDetail();
     await chooseObservationAction(app.user, 'Delete observation');
-    await app.user.press(await screen.findByRole('button', { name: 'Delete' }));
+    await pressButton(app.user, 'Delete');
     return app;
   }
 
@@ -115,7 +117,7 @@ describe('deleting the observation', () => {
 
   test('first lists what will be deleted', async () => {
     await writeEditDraft();
-    const { user } = await renderFox();
+    const { user } = await renderFoxDetail();
 
     await chooseObservationAction(user, 'Delete observation');
 
@@ -125,10 +127,10 @@ describe('deleting the observation', () => {
   });
 
   test('does nothing on Cancel', async () => {
-    const { user } = await renderFox();
+    const { user } = await renderFoxDetail();
 
     await chooseObservationAction(user, 'Delete observation');
-    await user.press(await screen.findByRole('button', { name: 'Cancel' }));
+    await pressButton(user, 'Cancel');
 
     expect(await getObservation(database, observationId)).not.toBeNull();
   });
@@ -156,7 +158,7 @@ describe('deleting the observation', () => {
   });
 
   test('keeps the files when the rows cannot be deleted', async () => {
-    await database.execute('PRAGMA query_only = ON');
+    await disableWrites(database);
 
     await confirmDeletion();
 

@@ -5,7 +5,13 @@ import { PAGE_SIZE } from '@/db/pagination';
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { chooseObservationAction, findSightingRows, renderDetail } from '@test/support/detailSteps';
-import { buildMedia, findTaxonId, insertObservation, writeMedia } from '@test/support/factories';
+import {
+  buildMedia,
+  findTaxonId,
+  insertObservation,
+  type ObservationOverrides,
+  writeMedia,
+} from '@test/support/factories';
 import { renderApp } from '@test/support/renderApp';
 import { pickTaxon } from '@test/support/taxonSteps';
 
@@ -17,7 +23,7 @@ beforeEach(async () => {
   services = createFakeServices();
 });
 
-async function renderFox(overrides: Parameters<typeof insertObservation>[1] = {}, settings = {}) {
+async function renderFoxDetail(overrides: ObservationOverrides = {}, settings = {}) {
   const observationId = await insertObservation(database, {
     taxonName: 'Vulpes vulpes',
     ...overrides,
@@ -35,7 +41,7 @@ async function writePhotoAndVideo() {
   ];
 }
 
-function scrollTo(testId: string, { x = 0, y = 0 }) {
+function scrollList(testId: string, { x = 0, y = 0 }) {
   fireEvent.scroll(screen.getByTestId(testId), {
     nativeEvent: {
       contentOffset: { x, y },
@@ -47,26 +53,26 @@ function scrollTo(testId: string, { x = 0, y = 0 }) {
 
 describe('overview', () => {
   test('shows the common and the scientific name', async () => {
-    await renderFox();
+    await renderFoxDetail();
 
     expect(screen.getByRole('header', { name: 'Red fox' })).toBeOnTheScreen();
     expect(screen.getByText('Vulpes vulpes')).toBeOnTheScreen();
   });
 
   test('shows further common names', async () => {
-    await renderFox({ commonNames: ['Red fox', 'Vixen by the barn'] });
+    await renderFoxDetail({ commonNames: ['Red fox', 'Vixen by the barn'] });
 
     expect(screen.getByText('Vixen by the barn')).toBeOnTheScreen();
   });
 
   test('renders the notes as Markdown', async () => {
-    await renderFox({ notesMd: 'Notch in the **left ear**.' });
+    await renderFoxDetail({ notesMd: 'Notch in the **left ear**.' });
 
     expect(screen.getByText('Notch in the left ear.')).toBeOnTheScreen();
   });
 
   test('summarizes the sightings', async () => {
-    await renderFox({
+    await renderFoxDetail({
       sightings: [{ observedAt: '2026-06-14T06:00:00' }, { observedAt: '2025-03-04' }],
     });
 
@@ -76,7 +82,7 @@ describe('overview', () => {
   });
 
   test('a group in the taxon path opens its Album node', async () => {
-    const { user, view } = await renderFox();
+    const { user, view } = await renderFoxDetail();
 
     await user.press(screen.getByRole('link', { name: 'Mammals' }));
 
@@ -84,7 +90,7 @@ describe('overview', () => {
   });
 
   test('opening an Album node reuses the tab navigator', async () => {
-    const { user } = await renderFox();
+    const { user } = await renderFoxDetail();
 
     await user.press(screen.getByRole('link', { name: 'Mammals' }));
 
@@ -94,7 +100,7 @@ describe('overview', () => {
   });
 
   test("Show in album opens the node of the observation's taxon", async () => {
-    const { user, view } = await renderFox();
+    const { user, view } = await renderFoxDetail();
 
     await chooseObservationAction(user, 'Show in album');
 
@@ -111,7 +117,7 @@ describe('overview', () => {
   });
 
   test.each(['Edit', 'Add photos'])('%s opens the editor', async (name) => {
-    const { user, view, observationId } = await renderFox();
+    const { user, view, observationId } = await renderFoxDetail();
 
     await user.press(screen.getByRole('button', { name }));
 
@@ -119,12 +125,12 @@ describe('overview', () => {
   });
 
   test('the header shows the name once the hero has scrolled out', async () => {
-    await renderFox();
+    await renderFoxDetail();
     fireEvent(screen.getByTestId('detail-hero'), 'layout', {
       nativeEvent: { layout: { width: 393, height: 200 } },
     });
 
-    scrollTo('sighting-list', { y: 300 });
+    scrollList('sighting-list', { y: 300 });
 
     expect(screen.getAllByRole('header', { name: 'Red fox' })).toHaveLength(2);
   });
@@ -132,15 +138,15 @@ describe('overview', () => {
 
 describe('media', () => {
   test('the counter follows the carousel', async () => {
-    await renderFox({ media: await writePhotoAndVideo() });
+    await renderFoxDetail({ media: await writePhotoAndVideo() });
 
-    scrollTo('media-carousel', { x: 393 });
+    scrollList('media-carousel', { x: 393 });
 
     expect(screen.getByText('2 / 2')).toBeOnTheScreen();
   });
 
   test('tapping a video plays it in the viewer', async () => {
-    const { user } = await renderFox({ media: await writePhotoAndVideo() });
+    const { user } = await renderFoxDetail({ media: await writePhotoAndVideo() });
 
     await user.press(screen.getByRole('button', { name: 'Video 2 of 2' }));
 
@@ -152,7 +158,7 @@ describe('media', () => {
   });
 
   test('a missing file shows a placeholder', async () => {
-    await renderFox({ media: [buildMedia()] });
+    await renderFoxDetail({ media: [buildMedia()] });
 
     expect(await screen.findByText('Photo not available')).toBeOnTheScreen();
   });
@@ -160,7 +166,7 @@ describe('media', () => {
 
 describe('sighting history', () => {
   test('a row shows the time, count, position, origin and note', async () => {
-    await renderFox({
+    await renderFoxDetail({
       sightings: [{ individualCount: 2, source: 'exif', note: 'Carrying a vole.' }],
     });
 
@@ -175,19 +181,22 @@ describe('sighting history', () => {
   });
 
   test('a position follows the LV95 setting', async () => {
-    await renderFox({ sightings: [{ lat: 46.951081, lon: 7.438637 }] }, { coordFormat: 'lv95' });
+    await renderFoxDetail(
+      { sightings: [{ lat: 46.951081, lon: 7.438637 }] },
+      { coordFormat: 'lv95' },
+    );
 
     expect(screen.getByText(/^2 600 000 \/ 1 200 000/)).toBeOnTheScreen();
   });
 
   test('a position outside Switzerland falls back to WGS84 with a note', async () => {
-    await renderFox({ sightings: [{ lat: 35.68, lon: 139.69 }] }, { coordFormat: 'lv95' });
+    await renderFoxDetail({ sightings: [{ lat: 35.68, lon: 139.69 }] }, { coordFormat: 'lv95' });
 
     expect((await findSightingRows())[0]).toHaveTextContent(/35\.68000, 139\.69000.*WGS84/);
   });
 
   test('mounts less than one page of 5,000 sightings', async () => {
-    await renderFox({ sightings: Array.from({ length: 5000 }, () => ({})) });
+    await renderFoxDetail({ sightings: Array.from({ length: 5000 }, () => ({})) });
 
     expect(screen.getByLabelText('Sightings: 5,000')).toBeOnTheScreen();
     expect((await findSightingRows()).length).toBeLessThan(PAGE_SIZE);
@@ -195,15 +204,17 @@ describe('sighting history', () => {
 
   test('scrolling to the end loads the next page', async () => {
     const firstPage = Array.from({ length: PAGE_SIZE }, () => ({}));
-    await renderFox({ sightings: [...firstPage, { observedAt: '2020-01-01', note: 'Oldest' }] });
+    await renderFoxDetail({
+      sightings: [...firstPage, { observedAt: '2020-01-01', note: 'Oldest' }],
+    });
 
-    scrollTo('sighting-list', { y: 3000 });
+    scrollList('sighting-list', { y: 3000 });
 
     expect(await screen.findByText('Oldest')).toBeOnTheScreen();
   });
 });
 
-test('says that an unknown observation no longer exists', async () => {
+test('reports that an unknown observation no longer exists', async () => {
   await renderApp({ url: '/observation/unknown', database });
 
   expect(await screen.findByText('This observation no longer exists')).toBeOnTheScreen();

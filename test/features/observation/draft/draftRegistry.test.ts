@@ -19,7 +19,7 @@ test.each([
   ['truncated JSON', 1, '{"id":'],
   ['an invalid field', 1, JSON.stringify({ ...buildDraft(), media: 'none' })],
   ['a newer version', 2, JSON.stringify(buildDraft())],
-])('opening a draft with %s leaves its row unchanged', async (_, version, payload) => {
+])('opening a draft with %s leaves its row unchanged', async (_description, version, payload) => {
   const { database, registry } = await createDraftFixture();
   await upsertDraftRow(database, { id: 'draft', version, payload });
 

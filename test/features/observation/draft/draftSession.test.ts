@@ -3,15 +3,15 @@ import { AUTOSAVE_DELAY_MS, type DraftSession } from '@/features/observation/dra
 import { removeMedia } from '@/features/observation/draft/mediaEdits';
 import { MediaLimitError } from '@/features/observation/media/mediaLimit';
 import { createSightingForm } from '@/features/sighting/sightingForm';
+import { injectFullDisk } from '@test/support/databaseFailures';
 import {
   buildDraft,
   createDraftFixture,
   type DraftFixture,
   getDraft,
-  injectFullDisk,
-  readObservations,
 } from '@test/support/draftFixture';
-import { buildMedia } from '@test/support/factories';
+import { buildMedia, buildMediaList } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
 
 let fixture: DraftFixture;
 let session: DraftSession;
@@ -61,7 +61,7 @@ describe('a draft', () => {
   });
 
   test('counts pending photos towards the limit of 20', async () => {
-    session.updateDraft({ media: Array.from({ length: 19 }, () => buildMedia()) });
+    session.updateDraft({ media: buildMediaList(19) });
     void session.addMedia(storeSlowPhoto);
 
     await expect(fixture.addPhoto(session)).rejects.toThrow(MediaLimitError);
@@ -166,10 +166,10 @@ describe('on a full disk', () => {
   });
 
   test('a photo whose autosave failed is saved once space is free', async () => {
-    const freeSpace = await injectFullDisk(fixture.database, 'INSERT ON drafts');
+    const removeFailure = await injectFullDisk(fixture.database, 'INSERT ON drafts');
     const photo = await fixture.addPhoto(session);
 
-    await freeSpace();
+    await removeFailure();
     await session.saveDraft();
 
     expect(await readObservations(fixture.database)).toMatchObject([{ media: [photo] }]);

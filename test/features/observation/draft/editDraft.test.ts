@@ -8,9 +8,9 @@ import {
   createDraftFixture,
   type DraftFixture,
   getDraft,
-  readObservations,
 } from '@test/support/draftFixture';
 import { insertObservation, writeMedia } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
 
 let fixture: DraftFixture;
 let savedPhoto: MediaInput;

@@ -10,9 +10,9 @@ import {
   createDraftFixture,
   type DraftFixture,
   getDraft,
-  readObservations,
 } from '@test/support/draftFixture';
-import { buildMedia, insertObservation, writeMedia } from '@test/support/factories';
+import { buildMedia, buildMediaList, insertObservation, writeMedia } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
 
 let fixture: DraftFixture;
 
@@ -43,7 +43,7 @@ test('saves a draft whose taxon was deleted as unidentified', async () => {
 });
 
 test('adds nothing to an observation that would exceed 20 media', async () => {
-  const media = Array.from({ length: 20 }, () => buildMedia());
+  const media = buildMediaList(20);
   const observationId = await insertObservation(fixture.database, { media });
 
   await expect(

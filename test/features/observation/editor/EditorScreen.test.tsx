@@ -3,15 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { countDraftRows } from '@/db/drafts/draftRows';
 import { MediaStrip } from '@/features/observation/editor/mediaStrip/MediaStrip';
 import { SightingFields } from '@/features/sighting/SightingFields';
-import {
-  openEditorWithPhotos,
-  pressButton,
-  saveObservation,
-  startCapture,
-} from '@test/support/captureSteps';
+import { openEditorWithPhotos, saveObservation, startCapture } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { injectFullDisk, readObservations } from '@test/support/draftFixture';
+import { injectFullDisk } from '@test/support/databaseFailures';
 import { insertObservation } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 
 async function renderEditor({ notes = '' } = {}) {
@@ -94,16 +91,19 @@ describe('closing', () => {
     ['Keep as draft', '/', 1],
     ['Discard', '/', 0],
     ['Keep editing', '/editor', 1],
-  ])('after an edit with "%s" leads to %s with %i drafts', async (answer, pathname, draftCount) => {
-    const { user, view, database } = await renderEditor({ notes: 'Two cubs' });
+  ])(
+    'after an edit with "%s" leads to %s with %i drafts',
+    async (buttonName, pathname, draftCount) => {
+      const { user, view, database } = await renderEditor({ notes: 'Two cubs' });
 
-    await pressButton(user, 'Close');
-    await pressButton(user, answer);
-    await advanceTime(1000);
+      await pressButton(user, 'Close');
+      await pressButton(user, buttonName);
+      await advanceTime(1000);
 
-    expect(view.getPathname()).toBe(pathname);
-    expect(await countDraftRows(database)).toBe(draftCount);
-  });
+      expect(view.getPathname()).toBe(pathname);
+      expect(await countDraftRows(database)).toBe(draftCount);
+    },
+  );
 });
 
 test('leaving the foreground stores the draft at once', async () => {
@@ -145,7 +145,7 @@ test('typing in the notes renders neither the map nor the media strip again', as
   expect(listDescendantProps().filter((props) => !previousProps.has(props)).length).toBe(0);
 });
 
-test('a link to a missing draft explains itself', async () => {
+test('a link to a missing draft shows an empty state', async () => {
   await renderApp({ url: '/editor?draftId=missing' });
 
   expect(await screen.findByText('Nothing to edit')).toBeOnTheScreen();

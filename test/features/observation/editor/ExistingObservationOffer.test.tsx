@@ -1,17 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { writeDraft } from '@/features/observation/draft/draftStorage';
-import { pressButton, saveObservation } from '@test/support/captureSteps';
+import { saveObservation } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { buildDraft, readObservations } from '@test/support/draftFixture';
-import { buildMedia, insertObservation } from '@test/support/factories';
+import { buildDraft } from '@test/support/draftFixture';
+import { buildMedia, buildMediaList, insertObservation } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 import { chooseTaxon } from '@test/support/taxonSteps';
 
 /** Opens a draft with one photo in a notebook that already has a red fox. */
 async function renderEditor({ taxonName = 'Vulpes vulpes', savedPhotoCount = 1 } = {}) {
   const database = await createTestDatabase();
-  const media = Array.from({ length: savedPhotoCount }, () => buildMedia());
+  const media = buildMediaList(savedPhotoCount);
   await insertObservation(database, {
     taxonName: 'Vulpes vulpes',
     commonNames: ['Vixen'],

@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { pressButton, saveObservation, takePhoto } from '@test/support/captureSteps';
+import { saveObservation, takePhoto } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { readObservations } from '@test/support/draftFixture';
 import { buildMedia, insertObservation } from '@test/support/factories';
+import { readObservations } from '@test/support/notebookReads';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 
 /** Edits an observation whose photos have the ids "1", "2" and so on. */

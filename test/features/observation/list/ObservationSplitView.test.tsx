@@ -1,15 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/support/captureSteps';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { insertObservation } from '@test/support/factories';
+import { pressButton } from '@test/support/commonSteps';
+import { createNotebook } from '@test/support/factories';
 import { advanceTime, renderApp } from '@test/support/renderApp';
 import { setWindowSize } from '@test/support/setWindowSize';
 
 async function renderWideApp(url: string) {
   setWindowSize(1194, 834);
-  const database = await createTestDatabase();
-  await insertObservation(database, {});
+  const database = await createNotebook([{}]);
   return renderApp({ database, url });
 }
 

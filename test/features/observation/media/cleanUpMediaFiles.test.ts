@@ -13,7 +13,7 @@ let keyValueStorage: KeyValueStorage;
 let observationId: string;
 let photo: MediaInput;
 
-async function cleanUpAfterDays(dayCount: number) {
+async function cleanUpFilesAfterDays(dayCount: number) {
   jest.advanceTimersByTime(dayCount * 24 * 60 * 60 * 1000);
   await cleanUpMediaFiles(fixture, keyValueStorage);
 }
@@ -24,17 +24,17 @@ beforeEach(async () => {
   keyValueStorage = createFakeKeyValueStorage();
   observationId = await insertObservation(fixture.database);
   photo = await writeMedia(fixture.fileSystem);
-  await cleanUpAfterDays(0);
+  await cleanUpFilesAfterDays(0);
 });
 
 test('deletes files that were unreferenced in two scans a week apart', async () => {
-  await cleanUpAfterDays(7);
+  await cleanUpFilesAfterDays(7);
 
   expect(fixture.fileSystem.files.size).toBe(0);
 });
 
 test('keeps unreferenced files for a week', async () => {
-  await cleanUpAfterDays(6);
+  await cleanUpFilesAfterDays(6);
 
   expect(fixture.fileSystem.files.size).toBe(2);
 });
@@ -42,7 +42,7 @@ test('keeps unreferenced files for a week', async () => {
 test('keeps a file that no earlier scan has seen, however old it is', async () => {
   const newPhoto = await writeMedia(fixture.fileSystem);
 
-  await cleanUpAfterDays(365);
+  await cleanUpFilesAfterDays(365);
 
   expect(fixture.readMediaFile(newPhoto.fileUri)).not.toBeNull();
 });
@@ -60,11 +60,11 @@ test.each<[string, () => Promise<unknown>]>([
   ],
   ['a restore has written them again', () => writeMedia(fixture.fileSystem, photo)],
   ['the notebook is empty', () => deleteObservation(fixture.database, observationId)],
-])('keeps files when %s', async (_, changeNotebook) => {
+])('keeps files when %s', async (_description, changeNotebook) => {
   jest.advanceTimersByTime(1000);
   await changeNotebook();
 
-  await cleanUpAfterDays(7);
+  await cleanUpFilesAfterDays(7);
 
   expect(fixture.fileSystem.files.size).toBe(2);
 });

@@ -3,12 +3,14 @@ import type { DraftSession } from '@/features/observation/draft/draftSession';
 import { removeMedia } from '@/features/observation/draft/mediaEdits';
 import { importSelection } from '@/features/observation/media/importSelection';
 import { validateSelection } from '@/features/observation/media/validateSelection';
+import type { FakeMediaFile } from '@test/fakes/mediaPicker';
 import {
   buildDraft,
   createDraftFixture,
   type DraftFixture,
   getDraft,
 } from '@test/support/draftFixture';
+import { TEST_NOW } from '@test/support/testClock';
 
 const EXIF = {
   GPSLatitude: 46.5,
@@ -21,12 +23,12 @@ let fixture: DraftFixture;
 let session: DraftSession;
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date('2026-06-14T07:12:00+02:00') });
+  jest.useFakeTimers({ now: TEST_NOW });
   fixture = await createDraftFixture();
   session = fixture.registry.startSession(createDraft());
 });
 
-async function importFiles(files: Parameters<DraftFixture['mediaPicker']['createSelection']>[0]) {
+async function importFiles(files: FakeMediaFile[]) {
   const selection = await fixture.mediaPicker.createSelection(files);
   return importSelection(fixture, session, validateSelection(selection, 20));
 }
@@ -57,16 +59,24 @@ test.each(['0000:00:00 00:00:00', '', undefined])(
   },
 );
 
-test('an edited draft keeps its sighting, and the photo its own position', async () => {
+test('an edited draft keeps its sighting', async () => {
   const { sighting } = buildDraft();
   session.updateDraft({ sighting });
 
   await importFiles([{ exif: EXIF }]);
 
-  expect(getDraft(session)).toMatchObject({ sighting, media: [{ exifLat: 46.5, exifLon: 8.1 }] });
+  expect(getDraft(session).sighting).toEqual(sighting);
 });
 
-test('a photo that replaces the removed one brings its own time and position', async () => {
+test('a photo keeps its EXIF position in a draft with another position', async () => {
+  session.updateDraft({ sighting: buildDraft().sighting });
+
+  await importFiles([{ exif: EXIF }]);
+
+  expect(getDraft(session).media).toMatchObject([{ exifLat: 46.5, exifLon: 8.1 }]);
+});
+
+test('a photo that replaces the removed one sets its own time and position', async () => {
   await importFiles([
     { exif: { ...EXIF, GPSLatitude: 47, DateTimeOriginal: '2020:01:01 10:00:00' } },
   ]);
@@ -89,14 +99,15 @@ test('a second photo leaves the time and position of the first', async () => {
   expect(getDraft(session).sighting).toEqual(sighting);
 });
 
-test('names an unreadable file and keeps the others in order', async () => {
-  const problems = await importFiles([
-    { content: 'first' },
-    { fileName: 'cut.jpg', content: 'corrupt' },
-    { content: 'last' },
-  ]);
+test('reports the name of an unreadable file', async () => {
+  const problems = await importFiles([{}, { fileName: 'cut.jpg', content: 'corrupt' }, {}]);
 
   expect(problems.unreadableFileNames).toEqual(['cut.jpg']);
+});
+
+test('keeps the files around an unreadable one in order', async () => {
+  await importFiles([{ content: 'first' }, { content: 'corrupt' }, { content: 'last' }]);
+
   expect(readOriginals()).toEqual(['first', 'last']);
 });
 
@@ -126,7 +137,13 @@ test('imports the first 20 of 21 items and reports the limit', async () => {
 test('decodes one image at a time', async () => {
   await importFiles([{}, {}, {}]);
 
-  expect(fixture.imageProcessor.stats).toEqual({ maxOpenImageCount: 1, openImageCount: 0 });
+  expect(fixture.imageProcessor.stats.maxOpenImageCount).toBe(1);
+});
+
+test('releases every decoded image', async () => {
+  await importFiles([{}, {}, {}]);
+
+  expect(fixture.imageProcessor.stats.openImageCount).toBe(0);
 });
 
 test('does not report a full disk as an unreadable file', async () => {

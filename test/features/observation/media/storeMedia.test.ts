@@ -12,11 +12,14 @@ async function storeNewShot(kind: MediaKind = 'photo') {
   return storeShot(fixture, await fixture.camera.writeShot(kind), null);
 }
 
-test('keeps the original unchanged, at a path relative to the document directory', async () => {
+test('keeps the original unchanged', async () => {
+  expect(fixture.readMediaFile((await storeNewShot()).fileUri)).toBe('shot 1');
+});
+
+test('returns a path relative to the document directory', async () => {
   const { id, fileUri } = await storeNewShot();
 
   expect(fileUri).toBe(`media/${id}.jpg`);
-  expect(fixture.readMediaFile(fileUri)).toBe('shot 1');
 });
 
 test('leaves no file in the cache directory', async () => {

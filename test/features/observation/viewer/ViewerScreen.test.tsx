@@ -31,7 +31,7 @@ async function performGesture(testId: string, event: Record<string, number>) {
   await advanceTime(500);
 }
 
-function swipeLeft() {
+function swipeToNextPage() {
   return performGesture('viewer-swipe', { translationX: -250, velocityX: 0 });
 }
 
@@ -60,7 +60,7 @@ describe('paging', () => {
   test('a swipe shows the next item', async () => {
     await renderViewer(['photo', 'photo']);
 
-    await swipeLeft();
+    await swipeToNextPage();
 
     expect(screen.getByRole('img')).toHaveAccessibleName('Photo 2 of 2');
   });
@@ -149,7 +149,7 @@ describe('video', () => {
   test('stops when it is swiped away', async () => {
     const { services } = await renderViewer(['video', 'photo']);
 
-    await swipeLeft();
+    await swipeToNextPage();
 
     expect(services.videoPlayer.getPlayingUris()).toEqual([]);
   });

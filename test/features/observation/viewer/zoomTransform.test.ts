@@ -8,7 +8,7 @@ import {
 } from '@/features/observation/viewer/zoomTransform';
 
 const layout = { viewport: { width: 400, height: 800 }, content: { width: 400, height: 300 } };
-const centre = { x: 200, y: 400 };
+const center = { x: 200, y: 400 };
 
 test('fits a landscape image to the width of a portrait viewport', () => {
   expect(getFittedSize({ width: 4000, height: 3000 }, layout.viewport)).toEqual(layout.content);
@@ -18,7 +18,7 @@ test('keeps the focal point fixed while scaling', () => {
   const { scale, x } = scaleTransform(
     IDENTITY_TRANSFORM,
     4,
-    { x: centre.x + 50, y: centre.y },
+    { x: center.x + 50, y: center.y },
     layout,
   );
 
@@ -26,7 +26,7 @@ test('keeps the focal point fixed while scaling', () => {
 });
 
 test('limits the scale', () => {
-  expect(scaleTransform(IDENTITY_TRANSFORM, 100, centre, layout).scale).toBe(MAX_SCALE);
+  expect(scaleTransform(IDENTITY_TRANSFORM, 100, center, layout).scale).toBe(MAX_SCALE);
 });
 
 test('centres the image when it is zoomed out fully', () => {

@@ -61,7 +61,7 @@ test('a tap on the map fills the fields', async () => {
   expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('8.25000');
 });
 
-test('closing with typed text asks first', async () => {
+test('closing with typed text prompts for confirmation', async () => {
   const { user, onClose } = await renderOverlay();
   await user.paste(screen.getByLabelText('Latitude'), '46.9');
   await user.press(screen.getByRole('button', { name: 'Close' }));
@@ -69,7 +69,7 @@ test('closing with typed text asks first', async () => {
   expect(onClose).not.toHaveBeenCalled();
 });
 
-test('closing after only a change of format does not ask', async () => {
+test('closing after only a change of format does not prompt', async () => {
   const { user, onClose } = await renderOverlay({ lat: 46.9, lon: 7.4 });
   await user.press(screen.getByRole('radio', { name: 'Swiss LV95' }));
   await user.press(screen.getByRole('button', { name: 'Close' }));

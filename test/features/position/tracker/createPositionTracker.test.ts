@@ -11,8 +11,6 @@ beforeEach(() => {
   appState = createFakeAppState();
 });
 
-afterEach(() => jest.useRealTimers());
-
 async function startTracker() {
   const { getState } = createPositionTracker({ location, appState });
   const removeConsumer = getState().addConsumer();
@@ -150,13 +148,13 @@ describe('current fix', () => {
     expect(getState().getFreshFix()).toBeNull();
   });
 
-  test('stays the more accurate one while the user stands still', async () => {
+  test('stays the more accurate one while the device is stationary', async () => {
     const { getState } = await startTracker();
     location.emitFix({ accuracyM: 40 });
     expect(getState().fix).toMatchObject({ accuracyM: 6 });
   });
 
-  test('follows a walking user even to a less accurate fix', async () => {
+  test('follows a moving device even to a less accurate fix', async () => {
     const { getState } = await startTracker();
     location.emitFix({ lat: 46.949, accuracyM: 20 });
     expect(getState().fix).toMatchObject({ lat: 46.949 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createStarterTaxa } from '@/db/starter/createStarterTaxa';
+import type { ObservationOverrides } from '@test/support/factories';
 import {
   getResultLabels,
   getResultNames,
@@ -11,7 +12,7 @@ import {
 
 import { CATERPILLAR, FOX, NOTEBOOK } from '../notebook';
 
-async function openLifeList(observations: Parameters<typeof renderSearch>[0]) {
+async function openLifeList(observations: ObservationOverrides[]) {
   const app = await renderSearch(observations);
   await pressSearchButton(app.user, /^Life list/);
   return app;

@@ -3,20 +3,20 @@ import { createTranslator } from '@/core/i18n/createTranslator';
 import { listTaxonTotals } from '@/db/search/taxonTotals';
 import { createSpeciesSections } from '@/features/search/species/speciesList';
 import { formatSharedList } from '@/features/search/species/speciesListText';
-import { createTestDatabase } from '@test/support/createTestDatabase';
-import { insertObservation } from '@test/support/factories';
+import { createNotebook } from '@test/support/factories';
 
 const translator = createTranslator({ language: 'en', locale: 'en-GB' });
 const formatters = { ...translator, ...createDateFormatter(translator, '2026-06-14') };
 
 test('a shared list has its counts, then a paragraph for each section', async () => {
-  const database = await createTestDatabase();
-  await insertObservation(database, {
-    taxonName: 'Vulpes vulpes',
-    sightings: [{ observedAt: '2025-03-04T08:00:00' }, { observedAt: '2026-06-14T06:00:00' }],
-  });
-  await insertObservation(database, { taxonName: 'Canis' });
-  await insertObservation(database);
+  const database = await createNotebook([
+    {
+      taxonName: 'Vulpes vulpes',
+      sightings: [{ observedAt: '2025-03-04T08:00:00' }, { observedAt: '2026-06-14T06:00:00' }],
+    },
+    { taxonName: 'Canis' },
+    {},
+  ]);
   const sections = createSpeciesSections(await listTaxonTotals(database, {}));
 
   const text = formatSharedList({ sections, filter: {}, group: null }, formatters);

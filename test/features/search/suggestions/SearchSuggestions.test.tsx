@@ -10,7 +10,7 @@ import {
 
 import { NOTEBOOK } from '../notebook';
 
-test('an empty notebook says that there is nothing to search', async () => {
+test('an empty notebook reports that there is nothing to search', async () => {
   await renderSearch([]);
 
   expect(screen.getByRole('header', { name: 'Nothing to search yet' })).toBeVisible();

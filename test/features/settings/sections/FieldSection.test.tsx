@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FieldSection } from '@/features/settings/sections/FieldSection';
 import { createFakeServices, type FakeServices } from '@test/fakes/createFakeServices';
+import { pressButton } from '@test/support/commonSteps';
 import { renderInApp } from '@test/support/renderApp';
 
 const DENIED_MESSAGE = /cannot add to your photo library/;
@@ -27,7 +28,7 @@ test('saving to the library is switched on when the user grants the permission',
   expect(getSwitch()).toBeChecked();
 });
 
-test('a refused permission leaves the switch off and says why', async () => {
+test('a refused permission leaves the switch off and explains why', async () => {
   const { user } = await renderSection({ status: 'undetermined', promptResult: 'denied' });
 
   await user.press(getSwitch());
@@ -39,7 +40,7 @@ test('a refused permission leaves the switch off and says why', async () => {
 test('a permission that was revoked later offers the system settings', async () => {
   const { user, services } = await renderSection({ status: 'denied' }, true);
 
-  await user.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButton(user, 'Open settings');
 
   expect(services.linking.openSettings).toHaveBeenCalled();
 });

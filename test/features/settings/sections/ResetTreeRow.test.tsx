@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { ResetTreeRow } from '@/features/settings/sections/ResetTreeRow';
+import { pressButton } from '@test/support/commonSteps';
+import { disableWrites } from '@test/support/databaseFailures';
 import { insertObservation } from '@test/support/factories';
 import { renderInApp } from '@test/support/renderApp';
 import { createTreeDatabase, listPaths } from '@test/support/taxonTree';
@@ -16,7 +18,7 @@ async function openResetDialog({ hasObservation = false } = {}) {
 test('a confirmed reset replaces the tree with the starter tree', async () => {
   const { user, database } = await openResetDialog();
 
-  await user.press(await screen.findByRole('button', { name: 'Reset tree' }));
+  await pressButton(user, 'Reset tree');
 
   await screen.findByText('Starter tree reset');
   const paths = await listPaths(database);
@@ -27,7 +29,7 @@ test('a confirmed reset replaces the tree with the starter tree', async () => {
 test('a cancelled reset keeps the tree', async () => {
   const { user, database } = await openResetDialog();
 
-  await user.press(await screen.findByRole('button', { name: 'Cancel' }));
+  await pressButton(user, 'Cancel');
 
   expect(await listPaths(database)).toEqual(['My garden']);
 });
@@ -41,9 +43,9 @@ test('a tree that holds an observation cannot be reset', async () => {
 
 test('a failed reset is reported', async () => {
   const { user, database } = await openResetDialog();
-  await database.execute('PRAGMA query_only = ON');
+  await disableWrites(database);
 
-  await user.press(await screen.findByRole('button', { name: 'Reset tree' }));
+  await pressButton(user, 'Reset tree');
 
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
 });

@@ -1,35 +1,26 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTileStore } from '@/features/map/tiles/tileStore';
 import { resolveMediaUri } from '@/services/mediaFiles';
 import { createFakeServices } from '@test/fakes/createFakeServices';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { writeMedia } from '@test/support/factories';
-import { renderApp } from '@test/support/renderApp';
-
-const TILE = {
-  bytes: new Uint8Array(40_000),
-  mimeType: 'image/png',
-  etag: null,
-  lastModified: null,
-  expiresAt: 0,
-};
+import { renderApp, type RenderedApp } from '@test/support/renderApp';
+import { storeTestTile } from '@test/support/storeTestTile';
 
 async function renderStorage(services = createFakeServices()) {
   const { fileSystem } = services;
   const database = await createTestDatabase();
   const { fileUri } = await writeMedia(fileSystem);
   await fileSystem.writeBytes(resolveMediaUri(fileSystem, fileUri), new Uint8Array(2_500_000));
-  const tileStore = createTileStore(database, fileSystem);
-  tileStore.writeTile('osm-0-0-0', TILE);
-  await tileStore.flushChanges();
+  await storeTestTile(database, fileSystem, 40_000);
   return renderApp({ url: '/storage', database, services });
 }
 
-async function clearSavedMaps({ user }: Awaited<ReturnType<typeof renderStorage>>) {
+async function clearSavedMaps({ user }: RenderedApp) {
   await screen.findByLabelText('Saved maps, 40 kB');
   await user.press(screen.getByRole('button', { name: 'Clear saved maps' }));
-  await user.press(await screen.findByRole('button', { name: 'Clear' }));
+  await pressButton(user, 'Clear');
 }
 
 test('the page lists the size of each category', async () => {
@@ -61,7 +52,7 @@ test('a failed measurement can be retried', async () => {
   jest.spyOn(services.fileSystem, 'getDirectoryBytes').mockRejectedValueOnce(new Error('EIO'));
   const { user } = await renderStorage(services);
 
-  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton(user, 'Retry');
 
   expect(await screen.findByLabelText('Photos and videos, 2.5 MB')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectOption } from '@test/components/form/selectOption';
-import { pressButton } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
+import { selectOption } from '@test/support/selectOption';
 import { pickTaxon, startManualAdd } from '@test/support/taxonSteps';
 import {
   createTreeDatabase,
@@ -24,7 +24,7 @@ async function openAddSheet(name: string, parentName?: string) {
 }
 
 describe('adding a name in the picker', () => {
-  it('preselects the genus of a binomial typed in lower case', async () => {
+  test('preselects the genus of a binomial typed in lower case', async () => {
     const { user, database } = await openAddSheet('vulpes lagopus');
 
     await pressButton(user, 'Add and use');
@@ -32,7 +32,7 @@ describe('adding a name in the picker', () => {
     expect(await getParentName(database, 'Vulpes lagopus')).toBe('Vulpes');
   });
 
-  it('selects the added taxon', async () => {
+  test('selects the added taxon', async () => {
     const { user } = await openAddSheet('Vulpes lagopus');
 
     await user.paste(screen.getByLabelText('Common name (English)'), ' Arctic fox ');
@@ -41,7 +41,7 @@ describe('adding a name in the picker', () => {
     await expectFieldText('Arctic fox');
   });
 
-  it('adds a missing genus too', async () => {
+  test('adds a missing genus too', async () => {
     const { user, database } = await openAddSheet('Puma concolor', 'Felidae');
 
     await pressButton(user, 'Add and use');
@@ -50,7 +50,7 @@ describe('adding a name in the picker', () => {
     expect(formatPath(path.slice(-3))).toBe('Felidae/Puma/Puma concolor');
   });
 
-  it('asks which of two homonymous genera is meant', async () => {
+  test('prompts for one of two homonymous genera', async () => {
     const { user, database } = await openAddSheet('Prunella hyssopifolia');
 
     await pressButton(user, /^Plants/);
@@ -60,7 +60,7 @@ describe('adding a name in the picker', () => {
     expect(formatPath(path.slice(-3))).toBe('Lamiaceae/Prunella/Prunella hyssopifolia');
   });
 
-  it('requires a parent', async () => {
+  test('requires a parent', async () => {
     const { user } = await openAddSheet('Puma concolor');
 
     await pressButton(user, 'Add and use');
@@ -68,7 +68,7 @@ describe('adding a name in the picker', () => {
     expect(await screen.findByText('Choose the group that it belongs to.')).toBeOnTheScreen();
   });
 
-  it('adds a species to an empty tree', async () => {
+  test('adds a species to an empty tree', async () => {
     const { database } = await createTreeDatabase([]);
     const { user } = await renderOpenPicker({ database });
     await startManualAdd(user, 'Puma concolor');
@@ -80,7 +80,7 @@ describe('adding a name in the picker', () => {
     expect(await listPaths(database)).toEqual(['Puma', 'Puma/Puma concolor']);
   });
 
-  it('explains a duplicate name', async () => {
+  test('explains a duplicate name', async () => {
     const { user } = await openAddSheet('Vulpes vulpes');
 
     await pressButton(user, 'Add and use');
@@ -88,7 +88,7 @@ describe('adding a name in the picker', () => {
     expect(await screen.findByText(/already an entry called Vulpes vulpes/)).toBeOnTheScreen();
   });
 
-  it('explains a rank above that of the parent', async () => {
+  test('explains a rank above that of the parent', async () => {
     const { user } = await openAddSheet('Primates', 'Felidae');
 
     await selectOption('Rank', 'Order');
@@ -99,7 +99,7 @@ describe('adding a name in the picker', () => {
     ).toBeOnTheScreen();
   });
 
-  it('asks before discarding typed text', async () => {
+  test('prompts before discarding typed text', async () => {
     const { user } = await openAddSheet('Vulpes lagopus');
     await user.paste(screen.getByLabelText('Common name (English)'), 'Arctic fox');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { listTaxa } from '@/db/taxa/taxonQueries';
-import { pressButton } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { advanceTime } from '@test/support/renderApp';
 import { lookUpOnline } from '@test/support/taxonSteps';
 import { createTreeDatabase } from '@test/support/taxonTree';
@@ -9,13 +9,13 @@ import { createTreeDatabase } from '@test/support/taxonTree';
 import { expectFieldText, renderOpenPicker } from '../renderTaxonField';
 
 describe('LookupSheet', () => {
-  it.each([
+  test.each([
     ['Rosalia alpina', '2 entries will be added to your tree.'],
     ['Rosalia alpna', 'Closest spelling in GBIF'],
     ['Alopex lagopus', 'Accepted name for Alopex lagopus'],
     ['Nomen nudum', 'No confident match'],
     ['Vulpes imaginaria', /^GBIF knows the group Vulpes, but not/],
-  ])('answers "%s" with %s', async (name, expectedText) => {
+  ])('the look-up of "%s" shows %s', async (name, expectedText) => {
     const { user } = await renderOpenPicker();
 
     await lookUpOnline(user, name);
@@ -23,7 +23,7 @@ describe('LookupSheet', () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('selects the accepted species of a synonym', async () => {
+  test('selects the accepted species of a synonym', async () => {
     const { user } = await renderOpenPicker();
 
     await lookUpOnline(user, 'Alopex lagopus');
@@ -32,7 +32,7 @@ describe('LookupSheet', () => {
     await expectFieldText('Vulpes lagopus');
   });
 
-  it('only sets the external key of a species that the tree has', async () => {
+  test('only sets the external key of a species that the tree has', async () => {
     const { user, database } = await renderOpenPicker();
 
     await lookUpOnline(user, 'Vulpes vulpes');
@@ -46,7 +46,7 @@ describe('LookupSheet', () => {
     ]);
   });
 
-  it('gives the accepted key to a species that the tree has under a synonym', async () => {
+  test('gives the accepted key to a species that the tree has under a synonym', async () => {
     const { database } = await createTreeDatabase(['Animalia:kingdom/Alopex lagopus:species']);
     const { user } = await renderOpenPicker({ database });
 
@@ -59,7 +59,7 @@ describe('LookupSheet', () => {
     ]);
   });
 
-  it('asks for the kingdom of a homonym', async () => {
+  test('prompts for the kingdom of a homonym', async () => {
     const { user } = await renderOpenPicker();
 
     await lookUpOnline(user, 'Oenanthe');
@@ -68,7 +68,7 @@ describe('LookupSheet', () => {
     expect(await screen.findByLabelText('Family, Apiaceae, In your tree')).toBeOnTheScreen();
   });
 
-  it('offers a retry after a timeout', async () => {
+  test('offers a retry after a timeout', async () => {
     const { user, services } = await renderOpenPicker();
     services.speciesLookup.setBehavior({ delayMs: 60_000 });
     await lookUpOnline(user, 'Rosalia alpina');
@@ -80,7 +80,7 @@ describe('LookupSheet', () => {
     expect(await screen.findByText('Found in GBIF')).toBeOnTheScreen();
   });
 
-  it('says when the answer is a cached one', async () => {
+  test('labels a cached response', async () => {
     const { user, services } = await renderOpenPicker();
     await lookUpOnline(user, 'Rosalia alpina');
     await pressButton(user, 'Close');
@@ -91,7 +91,7 @@ describe('LookupSheet', () => {
     expect(await screen.findByText(/answer from an earlier look-up/)).toBeOnTheScreen();
   });
 
-  it('sends one request, with nothing but the name', async () => {
+  test('sends one request, with nothing but the name', async () => {
     const { user, services } = await renderOpenPicker();
 
     await lookUpOnline(user, 'Rosalia alpina');

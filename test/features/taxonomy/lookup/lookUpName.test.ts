@@ -2,6 +2,7 @@ import { lookUpName } from '@/features/taxonomy/lookup/lookUpName';
 import { createFakeSpeciesLookup } from '@test/fakes/speciesLookup';
 import { getCannedResponseBody } from '@test/fakes/speciesLookupResponses';
 import { createTestDatabase } from '@test/support/createTestDatabase';
+import { disableWrites } from '@test/support/databaseFailures';
 
 const FAILURES = [
   [{ isOffline: true }, 'offline'],
@@ -24,24 +25,23 @@ async function setUpLookup() {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 describe('lookUpName', () => {
-  it.each(FAILURES)('classifies %j as %s', async (behavior, expected) => {
+  test.each(FAILURES)('classifies %j as %s', async (behavior, expected) => {
     const { runLookup, setBehavior } = await setUpLookup();
     setBehavior(behavior);
 
     expect((await runLookup()).kind).toBe(expected);
   });
 
-  it('accepts a response just before the timeout', async () => {
+  test('accepts a response just before the timeout', async () => {
     const { runLookup, setBehavior } = await setUpLookup();
     setBehavior({ delayMs: 7_999 });
 
     expect((await runLookup()).kind).toBe('match');
   });
 
-  it.each(FAILURES)('uses the cached response after %j', async (behavior, _kind) => {
+  test.each(FAILURES)('uses the cached response after %j', async (behavior, _kind) => {
     const { runLookup, setBehavior } = await setUpLookup();
     await runLookup('Rosalia alpina');
     setBehavior(behavior);
@@ -49,14 +49,14 @@ describe('lookUpName', () => {
     expect(await runLookup('ROSALIA ALPINA')).toMatchObject({ kind: 'match', isCached: true });
   });
 
-  it('prefers a new response to the cached one', async () => {
+  test('prefers a new response to the cached one', async () => {
     const { runLookup } = await setUpLookup();
     await runLookup();
 
     expect((await runLookup()).isCached).toBe(false);
   });
 
-  it('caches each kingdom of a homonym separately', async () => {
+  test('caches each kingdom of a homonym separately', async () => {
     const { runLookup, setBehavior } = await setUpLookup();
     await runLookup('Oenanthe', 'Plantae');
     setBehavior({ isOffline: true });
@@ -64,16 +64,16 @@ describe('lookUpName', () => {
     expect((await runLookup('Oenanthe', 'Animalia')).kind).toBe('offline');
   });
 
-  it('reports no match for homonyms within one kingdom', async () => {
+  test('reports no match for homonyms within one kingdom', async () => {
     const { runLookup, setBehavior } = await setUpLookup();
     setBehavior({ response: { status: 200, body: getCannedResponseBody({ name: 'Oenanthe' }) } });
 
     expect((await runLookup('Oenanthe', 'Animalia')).kind).toBe('noMatch');
   });
 
-  it('returns the match when the cache cannot be written', async () => {
+  test('returns the match when the cache cannot be written', async () => {
     const { database, runLookup } = await setUpLookup();
-    await database.execute('PRAGMA query_only = ON');
+    await disableWrites(database);
 
     expect((await runLookup()).kind).toBe('match');
   });

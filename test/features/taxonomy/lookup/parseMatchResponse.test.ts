@@ -6,20 +6,20 @@ function parseResponse(overrides: object, requestedName = 'Rosalia alpina') {
 }
 
 function parseLineage(overrides: object) {
-  const answer = parseResponse(overrides);
-  return answer?.kind === 'match' ? answer.lineage : [];
+  const result = parseResponse(overrides);
+  return result?.kind === 'match' ? result.lineage : [];
 }
 
 describe('parseMatchResponse', () => {
-  it('separates the authorship from the name', () => {
+  test('separates the authorship from the name', () => {
     expect(parseResponse({})).toMatchObject({ authorship: '(Linnaeus, 1758)' });
   });
 
-  it('accepts a confidence of 80', () => {
+  test('accepts a confidence of 80', () => {
     expect(parseResponse({ confidence: 80 })?.kind).toBe('match');
   });
 
-  it.each([
+  test.each([
     { confidence: 79 },
     { matchType: 'NONE', confidence: 100 },
     { matchType: 'HIGHERRANK' },
@@ -29,20 +29,20 @@ describe('parseMatchResponse', () => {
     expect(parseResponse(overrides)?.kind).toBe('noMatch');
   });
 
-  it.each([
+  test.each([
     ['rosalia alpina', 'match'],
     ['Rosalia funebris', 'noMatch'],
-  ])('without a matchType, answers the request "%s" with %s', (requestedName, expected) => {
+  ])('without a matchType, classifies the request "%s" as %s', (requestedName, expected) => {
     expect(parseResponse({ matchType: undefined }, requestedName)?.kind).toBe(expected);
   });
 
-  it('skips the ranks that the lineage lacks', () => {
+  test('skips the ranks that the lineage lacks', () => {
     const ranks = parseLineage({ class: undefined, order: null }).map(({ rank }) => rank);
 
     expect(ranks).toEqual(['kingdom', 'phylum', 'family', 'genus', 'species']);
   });
 
-  it.each([
+  test.each([
     { status: 'HOMOTYPIC_SYNONYM', canonicalName: 'Cerambyx alpinus' },
     { status: 'SYNONYM', speciesKey: undefined, acceptedUsageKey: 1001 },
     { rank: 'SUBSPECIES', canonicalName: 'Rosalia alpina syriaca' },
@@ -54,13 +54,16 @@ describe('parseMatchResponse', () => {
     });
   });
 
-  it('gives the rank other to a subfamily', () => {
+  test('gives the rank other to a subfamily', () => {
     const subfamily = { rank: 'SUBFAMILY', canonicalName: 'Lamiinae', genus: null, species: null };
 
     expect(parseLineage(subfamily).at(-1)).toMatchObject({ name: 'Lamiinae', rank: 'other' });
   });
 
-  it.each(['<html>Sign in</html>', '', '{}', 'null'])('returns null for the body "%s"', (body) => {
-    expect(parseMatchResponse(body, 'Rosalia alpina')).toBeNull();
-  });
+  test.each(['<html>Sign in</html>', '', '{}', 'null'])(
+    'returns null for the body "%s"',
+    (body) => {
+      expect(parseMatchResponse(body, 'Rosalia alpina')).toBeNull();
+    },
+  );
 });

@@ -1,20 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { createTestDatabase } from '@test/support/createTestDatabase';
-import { findTaxonId, insertObservation } from '@test/support/factories';
+import { createNotebook, findTaxonId } from '@test/support/factories';
 import { pickTaxon, searchTaxon } from '@test/support/taxonSteps';
 
 import { expectFieldText, renderOpenPicker, renderTaxonField } from '../renderTaxonField';
 
-async function createNotebookWithFox() {
-  const database = await createTestDatabase();
-  await insertObservation(database, { taxonName: 'Vulpes vulpes', sightings: [{}, {}] });
-  return database;
+function createNotebookWithFox() {
+  return createNotebook([{ taxonName: 'Vulpes vulpes', sightings: [{}, {}] }]);
 }
 
 describe('TaxonField', () => {
-  it('selects a recent taxon with one tap', async () => {
+  test('selects a recent taxon with one tap', async () => {
     const { user } = await renderTaxonField({ database: await createNotebookWithFox() });
 
     await pressButton(user, 'Red fox');
@@ -22,7 +20,7 @@ describe('TaxonField', () => {
     await expectFieldText('Red fox');
   });
 
-  it('shows a deleted taxon as unset', async () => {
+  test('shows a deleted taxon as unset', async () => {
     await renderTaxonField({ initialValue: 'deleted-id' });
 
     await expectFieldText('Choose now or later');
@@ -30,7 +28,7 @@ describe('TaxonField', () => {
 });
 
 describe('TaxonPicker', () => {
-  it('selects a search result', async () => {
+  test('selects a search result', async () => {
     const { user } = await renderOpenPicker();
 
     await pickTaxon(user, 'Vulpes vulpes');
@@ -38,7 +36,7 @@ describe('TaxonPicker', () => {
     await expectFieldText('Red fox');
   });
 
-  it('names the other language that matched', async () => {
+  test('names the other language that matched', async () => {
     const { user } = await renderOpenPicker();
 
     await searchTaxon(user, 'rotfuchs');
@@ -46,7 +44,7 @@ describe('TaxonPicker', () => {
     expect(await screen.findByText('German: Rotfuchs')).toBeOnTheScreen();
   });
 
-  it('shows how often a taxon was seen', async () => {
+  test('shows how often a taxon was seen', async () => {
     const { user } = await renderOpenPicker({ database: await createNotebookWithFox() });
 
     await searchTaxon(user, 'red fox');
@@ -54,7 +52,7 @@ describe('TaxonPicker', () => {
     expect(await screen.findByText('Seen 2×')).toBeOnTheScreen();
   });
 
-  it('selects a group while browsing', async () => {
+  test('selects a group while browsing', async () => {
     const { user } = await renderOpenPicker();
 
     await pressButton(user, /^Animals/);
@@ -64,7 +62,7 @@ describe('TaxonPicker', () => {
     await expectFieldText('Chordates');
   });
 
-  it('returns from an opened group to the search results', async () => {
+  test('returns from an opened group to the search results', async () => {
     const { user } = await renderOpenPicker();
     await searchTaxon(user, 'Canidae');
     await pressButton(user, 'Open Dogs and foxes');
@@ -74,7 +72,7 @@ describe('TaxonPicker', () => {
     expect(await screen.findByRole('button', { name: 'Open Dogs and foxes' })).toBeOnTheScreen();
   });
 
-  it('clears the selection', async () => {
+  test('clears the selection', async () => {
     const database = await createTestDatabase();
     const initialValue = await findTaxonId(database, 'Aves');
     const { user } = await renderOpenPicker({ database, initialValue });

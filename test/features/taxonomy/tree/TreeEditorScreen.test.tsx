@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { selectOption } from '@test/components/form/selectOption';
-import { pressButton } from '@test/support/captureSteps';
+import { pressButton } from '@test/support/commonSteps';
 import { insertObservation } from '@test/support/factories';
 import { advanceTime, renderApp } from '@test/support/renderApp';
+import { selectOption } from '@test/support/selectOption';
 import { pickTaxon, startTreeEdit } from '@test/support/taxonSteps';
 import { createTreeDatabase, getParentName, getPathByName } from '@test/support/taxonTree';
 
-async function createCarnivores() {
+async function createCarnivoreTree() {
   const { database } = await createTreeDatabase([
     'Carnivora:order/Canidae:family/Vulpes:genus',
     'Carnivora/Canidae/Canis:genus',
@@ -18,15 +18,15 @@ async function createCarnivores() {
 }
 
 async function startEdit(taxonName: string, action: string | RegExp) {
-  return startTreeEdit(taxonName, action, await createCarnivores());
+  return startTreeEdit(taxonName, action, await createCarnivoreTree());
 }
 
 async function renderTree() {
-  return renderApp({ url: '/tree', database: await createCarnivores() });
+  return renderApp({ url: '/tree', database: await createCarnivoreTree() });
 }
 
 describe('the tree editor', () => {
-  it('expands a row', async () => {
+  test('expands a row', async () => {
     const { user } = await renderTree();
 
     await pressButton(user, /^Carnivora/);
@@ -34,7 +34,7 @@ describe('the tree editor', () => {
     expect(await screen.findByText('Felidae')).toBeOnTheScreen();
   });
 
-  it('reveals a taxon that is searched for', async () => {
+  test('reveals a taxon that is searched for', async () => {
     const { user } = await renderTree();
 
     await pressButton(user, 'Find in tree');
@@ -43,7 +43,7 @@ describe('the tree editor', () => {
     expect(await screen.findByLabelText('Actions for Lynx')).toBeOnTheScreen();
   });
 
-  it('adds a root as a kingdom', async () => {
+  test('adds a root as a kingdom', async () => {
     const { user, database } = await renderTree();
 
     await pressButton(user, 'Add a top-level group');
@@ -53,7 +53,7 @@ describe('the tree editor', () => {
     expect(await getPathByName(database, 'Archaea')).toMatchObject([{ rank: 'kingdom' }]);
   });
 
-  it('adds a child with the next rank', async () => {
+  test('adds a child with the next rank', async () => {
     const { user } = await startEdit('Felidae', 'Add child');
 
     await user.paste(await screen.findByLabelText('Name'), 'Puma');
@@ -62,7 +62,7 @@ describe('the tree editor', () => {
     expect(await screen.findByRole('button', { name: 'Puma' })).toHaveTextContent(/genus/);
   });
 
-  it('saves a common name in another language', async () => {
+  test('saves a common name in another language', async () => {
     const { user, database } = await startEdit('Carnivora', 'Rename');
 
     await pressButton(user, 'Other languages');
@@ -73,7 +73,7 @@ describe('the tree editor', () => {
     expect(taxon?.commonNames).toEqual({ de: 'Raubtiere' });
   });
 
-  it('explains a rank below that of a child', async () => {
+  test('explains a rank below that of a child', async () => {
     const { user } = await startEdit('Felidae', 'Rename');
 
     await selectOption('Rank', 'Species');
@@ -82,7 +82,7 @@ describe('the tree editor', () => {
     expect(await screen.findByText(/^Lynx \(genus\) cannot be under Felidae/)).toBeOnTheScreen();
   });
 
-  it('merges after a rename to the name of a sibling', async () => {
+  test('merges after a rename to the name of a sibling', async () => {
     const { user, database } = await startEdit('Felidae', 'Rename');
 
     await user.paste(await screen.findByLabelText('Name'), 'canidae');
@@ -92,7 +92,7 @@ describe('the tree editor', () => {
     expect(await getParentName(database, 'Lynx')).toBe('Canidae');
   });
 
-  it('reports success after a double tap on Merge', async () => {
+  test('reports success after a double tap on Merge', async () => {
     const { user } = await startEdit('Felidae', 'Rename');
     await user.paste(await screen.findByLabelText('Name'), 'Canidae');
     await pressButton(user, 'Save');
@@ -105,7 +105,7 @@ describe('the tree editor', () => {
     expect(screen.getByText('Canidae saved')).toBeOnTheScreen();
   });
 
-  it('keeps the typed name when a merge is cancelled', async () => {
+  test('keeps the typed name when a merge is cancelled', async () => {
     const { user } = await startEdit('Felidae', 'Rename');
     await user.paste(await screen.findByLabelText('Name'), 'canidae');
     await pressButton(user, 'Save');
@@ -115,7 +115,7 @@ describe('the tree editor', () => {
     expect(await screen.findByDisplayValue('canidae')).toBeOnTheScreen();
   });
 
-  it('moves a taxon to the top level', async () => {
+  test('moves a taxon to the top level', async () => {
     const { user, database } = await startEdit('Felidae', 'Move to…');
 
     await pressButton(user, 'Top level');
@@ -123,7 +123,7 @@ describe('the tree editor', () => {
     expect(await getParentName(database, 'Felidae')).toBeNull();
   });
 
-  it('says what a deletion moves, and where', async () => {
+  test('reports what a deletion moves, and where', async () => {
     await startEdit('Canidae', /^Delete/);
 
     expect(
@@ -133,7 +133,7 @@ describe('the tree editor', () => {
     ).toBeOnTheScreen();
   });
 
-  it('deletes a taxon after confirmation', async () => {
+  test('deletes a taxon after confirmation', async () => {
     const { user, database } = await startEdit('Canidae', /^Delete/);
 
     await pressButton(user, 'Move contents and delete');
@@ -141,7 +141,7 @@ describe('the tree editor', () => {
     expect(await getParentName(database, 'Vulpes')).toBe('Carnivora');
   });
 
-  it('explains why a root with contents cannot be deleted', async () => {
+  test('explains why a root with contents cannot be deleted', async () => {
     await startEdit('Carnivora', /^Delete/);
 
     expect(await screen.findByText(/its contents have nowhere to go/)).toBeOnTheScreen();

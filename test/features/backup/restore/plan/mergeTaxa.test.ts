@@ -20,7 +20,7 @@ function mergeTrees(localTaxa: Taxon[], backupTaxa: Taxon[]) {
   };
 }
 
-it('adds a child that the backup lists before its parent', () => {
+test('adds a child that the backup lists before its parent', () => {
   const { paths } = mergeTrees(
     [],
     [buildTaxonRecord('B', { parentId: 'A' }), buildTaxonRecord('A')],
@@ -29,7 +29,7 @@ it('adds a child that the backup lists before its parent', () => {
   expect(paths).toEqual(['A', 'A/B']);
 });
 
-it('applies a newer rename', () => {
+test('applies a newer rename', () => {
   const { paths } = mergeTrees(
     [buildTaxonRecord('A')],
     [buildTaxonRecord('A', { name: 'New', updatedAt: LATER_EDIT })],
@@ -38,7 +38,7 @@ it('applies a newer rename', () => {
   expect(paths).toEqual(['New']);
 });
 
-it('keeps a newer local rename', () => {
+test('keeps a newer local rename', () => {
   const { paths } = mergeTrees(
     [buildTaxonRecord('A', { name: 'New', updatedAt: LATER_EDIT })],
     [buildTaxonRecord('A')],
@@ -47,7 +47,7 @@ it('keeps a newer local rename', () => {
   expect(paths).toEqual(['New']);
 });
 
-it('merges same-name siblings and their descendants, ignoring case', () => {
+test('merges same-name siblings and their descendants, ignoring case', () => {
   const result = mergeTrees(
     [buildTaxonRecord('A'), buildTaxonRecord('B', { parentId: 'A' })],
     [
@@ -60,7 +60,7 @@ it('merges same-name siblings and their descendants, ignoring case', () => {
   expect(result).toEqual({ paths: ['A', 'A/B', 'A/B/c'], skips: [] });
 });
 
-it('gives a merged sibling the common names and the key that it lacks', () => {
+test('gives a merged sibling the common names and the key that it lacks', () => {
   const { taxa } = mergeTaxa(
     [buildTaxonRecord('A', { commonNames: { en: 'Fox' } })],
     [buildTaxonRecord('a', { commonNames: { en: 'Red fox', de: 'Fuchs' }, externalKey: '7' })],
@@ -71,7 +71,7 @@ it('gives a merged sibling the common names and the key that it lacks', () => {
   ]);
 });
 
-it('does not merge into a sibling that the backup renames', () => {
+test('does not merge into a sibling that the backup renames', () => {
   const { paths } = mergeTrees(
     [buildTaxonRecord('A')],
     [
@@ -84,7 +84,7 @@ it('does not merge into a sibling that the backup renames', () => {
   expect(paths).toEqual(['Old', 'a', 'a/b']);
 });
 
-it('skips a rename to the name of a local sibling', () => {
+test('skips a rename to the name of a local sibling', () => {
   const result = mergeTrees(
     [buildTaxonRecord('A'), buildTaxonRecord('B')],
     [buildTaxonRecord('A', { name: 'B', updatedAt: LATER_EDIT })],
@@ -93,7 +93,7 @@ it('skips a rename to the name of a local sibling', () => {
   expect(result).toEqual({ paths: ['A', 'B'], skips: ['A: duplicateName'] });
 });
 
-it('skips a move that would form a cycle', () => {
+test('skips a move that would form a cycle', () => {
   const result = mergeTrees(
     [buildTaxonRecord('A'), buildTaxonRecord('B', { parentId: 'A', updatedAt: LATER_EDIT })],
     [buildTaxonRecord('B'), buildTaxonRecord('A', { parentId: 'B', updatedAt: LATER_EDIT })],
@@ -102,7 +102,7 @@ it('skips a move that would form a cycle', () => {
   expect(result).toEqual({ paths: ['A', 'A/B'], skips: ['A: invalidParent'] });
 });
 
-it('skips a new taxon that outranks its parent, and adds its children to that parent', () => {
+test('skips a new taxon that outranks its parent, and adds its children to that parent', () => {
   const result = mergeTrees(
     [buildTaxonRecord('A', { rank: 'genus', updatedAt: LATER_EDIT })],
     [

@@ -24,13 +24,13 @@ function createPlan(local: Partial<NotebookRecords>, backup: Partial<NotebookRec
 describe('mode', () => {
   const starterTaxon = buildTaxonRecord('Animalia', { isStarter: true });
 
-  it('replaces the tree of an untouched notebook', () => {
+  test('replaces the tree of an untouched notebook', () => {
     const plan = createPlan({ taxa: [starterTaxon] }, { taxa: [buildTaxonRecord('Galls')] });
 
     expect(plan).toMatchObject({ mode: 'replace', taxa: [{ id: 'Galls' }] });
   });
 
-  it.each<[string, Partial<NotebookRecords>]>([
+  test.each<[string, Partial<NotebookRecords>]>([
     ['an observation', { observations: [buildObservationRecord('fox')] }],
     ['an added taxon', { taxa: [buildTaxonRecord('Galls')] }],
     ['an edited taxon', { taxa: [{ ...starterTaxon, updatedAt: LATER_EDIT }] }],
@@ -40,7 +40,7 @@ describe('mode', () => {
 });
 
 describe('observations', () => {
-  it.each([
+  test.each([
     ['backup', EARLIER_EDIT, LATER_EDIT],
     ['local', LATER_EDIT, EARLIER_EDIT],
     ['local', LATER_EDIT, LATER_EDIT],
@@ -62,7 +62,7 @@ describe('observations', () => {
     },
   );
 
-  it('follows its taxon into the same-name sibling', () => {
+  test('follows its taxon into the same-name sibling', () => {
     const { observations } = createPlan(
       { taxa: [buildTaxonRecord('Puma')] },
       {
@@ -76,7 +76,7 @@ describe('observations', () => {
 });
 
 describe('moved sightings', () => {
-  it('keeps the last sighting of an observation', () => {
+  test('keeps the last sighting of an observation', () => {
     const { sightings, skips } = createPlan(
       { sightings: [buildSightingRecord('1', 'fox'), buildSightingRecord('2', 'fox')] },
       {
@@ -90,7 +90,7 @@ describe('moved sightings', () => {
     expect(skips).toEqual(['fox: lastSighting']);
   });
 
-  it('applies the other edits of a sighting whose move is skipped', () => {
+  test('applies the other edits of a sighting whose move is skipped', () => {
     const { sightings } = createPlan(
       { sightings: [buildSightingRecord('1', 'fox')] },
       { sightings: [buildSightingRecord('1', 'vixen', { lat: 47, updatedAt: LATER_EDIT })] },
@@ -99,7 +99,7 @@ describe('moved sightings', () => {
     expect(sightings).toMatchObject([{ observationId: 'fox', lat: 47 }]);
   });
 
-  it('moves the only sighting when the backup adds another', () => {
+  test('moves the only sighting when the backup adds another', () => {
     const { sightings } = createPlan(
       { sightings: [buildSightingRecord('1', 'fox')] },
       {
@@ -113,7 +113,7 @@ describe('moved sightings', () => {
     expect(sightings.map(({ observationId }) => observationId)).toEqual(['vixen', 'fox']);
   });
 
-  it('does not return an observation whose sightings have all moved away', () => {
+  test('does not restore an observation whose sightings have all moved away', () => {
     const { observations, skips } = createPlan(
       { sightings: [buildSightingRecord('1', 'vixen', { updatedAt: LATER_EDIT })] },
       { sightings: [buildSightingRecord('1', 'fox')] },
@@ -129,7 +129,7 @@ describe('one source row imported on both devices', () => {
   const laterImport = { importKey, createdAt: LATER_EDIT, updatedAt: LATER_EDIT };
   const correction = { importKey, note: 'Corrected', updatedAt: EARLIER_EDIT };
 
-  it.each([
+  test.each([
     ['backup', laterImport, correction],
     ['notebook', correction, laterImport],
   ])(
@@ -144,7 +144,7 @@ describe('one source row imported on both devices', () => {
     },
   );
 
-  it("appends the backup observation's names and notes to the local one", () => {
+  test("appends the backup observation's names and notes to the local one", () => {
     const { observations } = createPlan(
       {
         observations: [buildObservationRecord('fox', { notesMd: 'Shy' })],
@@ -161,7 +161,7 @@ describe('one source row imported on both devices', () => {
     ]);
   });
 
-  it("appends the backup observation's media to the local one", () => {
+  test("appends the backup observation's media to the local one", () => {
     const { media } = createPlan(
       {
         sightings: [buildSightingRecord('local', 'fox', { importKey })],
@@ -182,7 +182,7 @@ describe('media', () => {
     buildMediaRecord(`${sortIndex}`, 'fox', { sortIndex }),
   );
 
-  it('skips an item past the limit of an observation', () => {
+  test('skips an item past the limit of an observation', () => {
     const { media, skips } = createPlan(
       { media: fullMedia },
       { media: [buildMediaRecord('extra', 'fox')] },
@@ -192,7 +192,7 @@ describe('media', () => {
     expect(skips).toEqual(['fox: mediaLimit']);
   });
 
-  it('adds an item to a full observation when the backup moves another away', () => {
+  test('adds an item to a full observation when the backup moves another away', () => {
     const { media } = createPlan(
       { media: fullMedia },
       {
@@ -206,7 +206,7 @@ describe('media', () => {
     expect(media).toHaveLength(MAX_MEDIA_COUNT + 1);
   });
 
-  it('keeps the cover when a deleted cover returns', () => {
+  test('keeps the cover when a deleted cover is restored', () => {
     const { media } = createPlan(
       { media: [buildMediaRecord('cover', 'fox')] },
       { media: [buildMediaRecord('deleted', 'fox')] },
@@ -218,7 +218,7 @@ describe('media', () => {
     ]);
   });
 
-  it('leaves an item with the observation that it has moved to', () => {
+  test('leaves an item with the observation that it has moved to', () => {
     const { media } = createPlan(
       { media: [buildMediaRecord('a', 'vixen', { updatedAt: LATER_EDIT })] },
       { media: [buildMediaRecord('a', 'fox')] },

@@ -6,7 +6,7 @@ interface NativePickerProps {
 }
 
 /** Selects `optionLabel` in the SelectField named `label`, with the native picker's own event. */
-export async function selectOption(label: string, optionLabel: string): Promise<void> {
+export async function selectOption(label: string, optionLabel: string) {
   if (Platform.OS === 'ios') {
     fireEvent.press(await screen.findByLabelText(label));
   }

@@ -1,0 +1,2 @@
+/** A `ReportProgress` that never cancels its task. */
+export async function ignoreProgress() {}
