@@ -11,7 +11,7 @@ export function createFakeImageProcessor(fileSystem: FileSystem) {
   const stats = { openImageCount: 0, maxOpenImageCount: 0 };
 
   async function decodeFile(uri: string): Promise<DecodedImage> {
-    const content = readText(fileSystem, uri);
+    const content = await readText(fileSystem, uri);
     if (content === 'corrupt') throw new Error(`${uri} cannot be decoded.`);
     stats.openImageCount += 1;
     stats.maxOpenImageCount = Math.max(stats.maxOpenImageCount, stats.openImageCount);
