@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { TextRange } from '@/core/text/findMatchRanges';
+import { findMatchRanges } from '@/core/text/findMatchRanges';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 
 import { AppText, type AppTextProps } from './AppText';
@@ -8,15 +8,16 @@ import { splitByRanges } from './splitByRanges';
 
 interface HighlightedTextProps extends Omit<AppTextProps, 'children'> {
   text: string;
-  ranges: readonly TextRange[];
+  /** Its matches in `text` are highlighted. */
+  query: string;
 }
 
-export function HighlightedText({ text, ranges, ...textProps }: HighlightedTextProps): ReactNode {
+export function HighlightedText({ text, query, ...textProps }: HighlightedTextProps): ReactNode {
   const styles = useStyles();
 
   return (
     <AppText {...textProps}>
-      {splitByRanges(text, ranges).map((segment, index) =>
+      {splitByRanges(text, findMatchRanges(text, query)).map((segment, index) =>
         segment.isInRange ? (
           <AppText key={index} color="onSurface" style={styles.highlight}>
             {segment.text}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
@@ -6,6 +6,7 @@ import { useTheme } from '@/core/theme/ThemeProvider';
 import { spacing } from '@/core/theme/tokens';
 
 import { AppText } from './AppText';
+import { useHasElapsed } from './useHasElapsed';
 
 /** Most local reads finish sooner, and a spinner that appears for one frame looks like a fault. */
 const SPINNER_DELAY_MS = 300;
@@ -17,12 +18,7 @@ interface LoadingStateProps {
 export function LoadingState({ message }: LoadingStateProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS);
 
   if (!isSpinnerVisible) {
     return <View style={styles.container} />;

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { TextRange } from '@/core/text/findMatchRanges';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, spacing } from '@/core/theme/tokens';
 
@@ -17,8 +16,8 @@ const DEFAULT_ASPECT_RATIO = 7 / 6;
 
 interface PhotoTileProps {
   title: string;
-  /** The highlighted parts of `title`. */
-  titleRanges?: readonly TextRange[];
+  /** Highlighted in `title`. */
+  query?: string;
   subtitle?: ReactNode;
   uri: string | null;
   onPress: () => void;
@@ -35,7 +34,7 @@ interface PhotoTileProps {
 
 export function PhotoTile({
   title,
-  titleRanges = [],
+  query = '',
   subtitle,
   uri,
   onPress,
@@ -76,7 +75,7 @@ export function PhotoTile({
           >
             <HighlightedText
               text={title}
-              ranges={titleRanges}
+              query={query}
               variant="tile"
               scientific={scientific}
               numberOfLines={2}

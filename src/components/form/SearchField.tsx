@@ -6,10 +6,13 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { sizes, spacing } from '@/core/theme/tokens';
 
-import { Icon } from '../Icon';
-import { IconButton } from '../IconButton';
 import { AppTextInput } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+
+/** Each word of a query becomes one SQL condition. */
+const MAX_QUERY_LENGTH = 100;
 
 export interface SearchFieldHandle {
   clearAndFocus: () => void;
@@ -21,7 +24,6 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   placeholder: string;
   autoFocus?: boolean;
-  maxLength?: number;
 }
 
 export function SearchField({ ref, ...inputProps }: SearchFieldProps): ReactNode {
@@ -47,6 +49,7 @@ export function SearchField({ ref, ...inputProps }: SearchFieldProps): ReactNode
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxLength={MAX_QUERY_LENGTH}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input}

@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isLayerActive, type Layer, useOverlayStore } from './overlayStore';
 import { IsLayerActiveContext } from './useIsScreenFocused';
 import { EXIT_DURATION_MS } from './useLayerTransition';
+import { subscribeToBackPress } from '../subscribeToBackPress';
 
 interface OverlayLayerProps {
   layer: Layer;
@@ -24,16 +25,10 @@ export function OverlayLayer({ layer, isTopmost }: OverlayLayerProps): ReactNode
 
   // BackHandler calls the newest listener first. Subscribing again on each update of `layer`
   // keeps this listener ahead of any that the owning screen added in the same render.
-  useEffect(() => {
-    if (!isTopmost || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      layer.onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isTopmost, layer]);
+  useEffect(
+    () => (isTopmost ? subscribeToBackPress(layer.onClose) : undefined),
+    [isTopmost, layer],
+  );
 
   return (
     <View

@@ -2,6 +2,7 @@ import type { Position } from '@/types/position';
 import type { CoordinateFormat } from '@/types/settings';
 
 import { convertToLv95, isInSwissRange } from './lv95';
+import { NO_BREAK_SPACE } from '../text/whitespace';
 
 export interface FormattedPosition {
   text: string;
@@ -13,7 +14,6 @@ export interface FormattedPosition {
 
 /** About one metre. */
 const DEGREE_FRACTION_DIGITS = 5;
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The text is the same in every language, so that other apps can read it. */
 export function formatPosition(position: Position, format: CoordinateFormat): FormattedPosition {

@@ -1,6 +1,8 @@
 import type { Translator } from '@/core/i18n/createTranslator';
 
-import { convertToUtcDate, createObservedAt, getDatePart } from './observedAt';
+import { DAY_MS } from './durations';
+import { convertToUtcDate, createObservedAt, getDatePart, hasTimeOfDay } from './observedAt';
+import { capitalizeText } from '../text/capitalizeText';
 
 type FormatDate = (observedAt: string) => string;
 
@@ -27,7 +29,6 @@ export interface DateFormatter {
   monthInitials: string[];
 }
 
-const DAY_MS = 86_400_000;
 const RELATIVE_DAYS = ['today', 'yesterday'] as const;
 
 export function createDateFormatter({ t, locale }: Translator, today: string): DateFormatter {
@@ -70,8 +71,7 @@ export function createDateFormatter({ t, locale }: Translator, today: string): D
   }
 
   function appendTime(dateText: string, observedAt: string): string {
-    const hasTime = observedAt !== getDatePart(observedAt);
-    return hasTime ? `${dateText}, ${formatTime(observedAt)}` : dateText;
+    return hasTimeOfDay(observedAt) ? `${dateText}, ${formatTime(observedAt)}` : dateText;
   }
 
   function formatDateTime(observedAt: string): string {
@@ -96,8 +96,4 @@ export function createDateFormatter({ t, locale }: Translator, today: string): D
     monthNames,
     monthInitials: monthNames.map((name) => name.charAt(0).toUpperCase()),
   };
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }

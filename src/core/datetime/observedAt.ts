@@ -45,6 +45,10 @@ export function isValidDateTime({ year, month, day, time }: DateTimeParts): bool
   );
 }
 
+export function hasTimeOfDay(observedAt: string): boolean {
+  return observedAt.includes('T');
+}
+
 /** Returns `YYYY-MM-DD`. */
 export function getDatePart(observedAt: string): string {
   return observedAt.slice(0, 10);

@@ -1,11 +1,10 @@
 import type { SightingTime } from '@/types/sighting';
 
+import { HOUR_MS, MINUTE_MS } from './durations';
 import { convertToDeviceDate, convertToUtcDate, createObservedAt, getDatePart } from './observedAt';
 
-const MINUTE_MS = 60_000;
-
 /** The span from UTC−12 to UTC+14. */
-const UNKNOWN_OFFSET_TOLERANCE_MS = 26 * 60 * MINUTE_MS;
+const UNKNOWN_OFFSET_TOLERANCE_MS = 26 * HOUR_MS;
 
 /** Returns what the device's clock reads at `date`. */
 export function getSightingTime(date = new Date()): SightingTime {

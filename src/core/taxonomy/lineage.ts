@@ -1,5 +1,7 @@
 import type { LocalizedNames, Rank } from '@/types/taxon';
 
+import { collapseWhitespace } from '../text/whitespace';
+
 /** A lineage lists its entries from the highest rank to the lowest, and may skip ranks. */
 export interface LineageEntry {
   name: string;
@@ -20,7 +22,7 @@ const SUPRAGENERIC_SUFFIX = /(?:idae|inae|aceae|formes)$/;
 
 /** Returns the part of a lineage that `scientificName` itself states, without the authorship. */
 export function inferLineage(scientificName: string): LineageEntry[] {
-  const name = scientificName.trim().replace(/\s+/g, ' ');
+  const name = collapseWhitespace(scientificName);
 
   const [, groupName] = UNDETERMINED_SPECIES.exec(name) ?? [];
   if (groupName) {

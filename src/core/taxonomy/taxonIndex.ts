@@ -3,6 +3,7 @@ import { createNameKey } from '@/core/text/nameKey';
 import type { Taxon } from '@/types/taxon';
 
 import { findTreeViolation, isRanked, type TreeViolation } from './treeRules';
+import { addToGroup } from '../collections/groupByKey';
 
 /** A whole tree in memory, for planning bulk changes without a query per taxon. */
 export interface TaxonIndex {
@@ -65,12 +66,6 @@ export function createTaxonIndex(taxa: readonly Taxon[]): TaxonIndex {
   }
 
   return { getTaxon, getPath, findByName, findChild, findViolation, putTaxon };
-}
-
-function addToGroup<Key>(groups: Map<Key, Taxon[]>, key: Key, taxon: Taxon): void {
-  const group = groups.get(key) ?? [];
-  group.push(taxon);
-  groups.set(key, group);
 }
 
 function removeFromGroup<Key>(groups: Map<Key, Taxon[]>, key: Key, taxon: Taxon): void {

@@ -9,7 +9,7 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { AlbumChild } from '@/db/album/albumQueries';
-import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { getPathIcon } from '@/features/taxonomy/getGroupIcon';
 import { TaxonCaption } from '@/features/taxonomy/TaxonCaption';
 import { useMediaUri } from '@/services/useMediaUri';
 import type { TaxonSummary } from '@/types/taxon';
@@ -30,7 +30,7 @@ export function AlbumChildItem({ child, parentPath }: AlbumChildItemProps): Reac
   const { isNarrow } = useBreakpoint();
   const coverUri = useMediaUri(child.coverThumbUri);
   const { text, isItalic } = getTaxonDisplayName(child, language);
-  const icon = getGroupIcon([...parentPath, child].map(({ name }) => name));
+  const icon = getPathIcon([...parentPath, child]);
   const count = child.observationCount;
 
   const itemProps = {

@@ -6,7 +6,7 @@ import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import type { AlbumNode } from '@/db/album/albumQueries';
 import { ObservationGrid } from '@/features/observation/list/ObservationGrid';
-import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { getPathIcon } from '@/features/taxonomy/getGroupIcon';
 
 import { AlbumGroupList } from './AlbumGroupList';
 import { AlbumHeader } from './AlbumHeader';
@@ -57,7 +57,7 @@ function EmptyNode({ node }: { node: AlbumNode }): ReactNode {
   }
   return (
     <EmptyState
-      icon={getGroupIcon(node.path.map((taxon) => taxon.name))}
+      icon={getPathIcon(node.path)}
       title={t('album.emptyTitle')}
       message={t('album.emptyMessage', { name })}
     />

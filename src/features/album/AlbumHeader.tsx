@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,17 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LargeTitle } from '@/components/layout/LargeTitle';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { createFilterParams } from '@/core/observation/filterParams';
+import { preventLineBreaks } from '@/core/text/whitespace';
 import { spacing } from '@/core/theme/tokens';
 import type { AlbumNode } from '@/db/album/albumQueries';
+import { openDistribution } from '@/features/map/openDistribution';
 import { TaxonBreadcrumb } from '@/features/taxonomy/TaxonBreadcrumb';
 import { TaxonCaption } from '@/features/taxonomy/TaxonCaption';
 
 import { EditTreeButton } from './EditTreeButton';
 import { useAlbumNavigation } from './useAlbumNavigation';
 import { useAlbumTitle } from './useAlbumTitle';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface AlbumHeaderProps {
   node: AlbumNode;
@@ -33,13 +31,8 @@ export function AlbumHeader({ node, viewSwitch }: AlbumHeaderProps): ReactNode {
     taxon?.rank !== 'species' && t('common.speciesCount', { count: node.speciesCount }),
   ]
     .filter((text) => text !== false)
-    .map((text) => text.replace(' ', NO_BREAK_SPACE))
+    .map(preventLineBreaks)
     .join(' · ');
-
-  function openDistribution(): void {
-    const params = createFilterParams({ taxonId: taxon?.id });
-    router.navigate({ pathname: '/distribution', params });
-  }
 
   return (
     <View>
@@ -74,7 +67,7 @@ export function AlbumHeader({ node, viewSwitch }: AlbumHeaderProps): ReactNode {
           label={t('album.showDistribution')}
           icon={MapIcon}
           variant="tonal"
-          onPress={openDistribution}
+          onPress={() => openDistribution({ taxonId: taxon?.id })}
           style={styles.control}
         />
         {Boolean(viewSwitch) && <View style={styles.control}>{viewSwitch}</View>}

@@ -28,7 +28,7 @@ export function AlbumTaxonScreen(): ReactNode {
   return (
     <ObservationSplitView>
       <Screen>
-        <ScreenHeader onBack={() => router.back()} actions={<EditTreeButton taxonId={taxonId} />} />
+        <ScreenHeader onBack={router.back} actions={<EditTreeButton taxonId={taxonId} />} />
         <AlbumLevel taxonId={taxonId} />
       </Screen>
     </ObservationSplitView>
@@ -50,7 +50,7 @@ function AlbumLevel({ taxonId }: { taxonId: string | null }): ReactNode {
           <EmptyState
             title={t('album.missingTitle')}
             message={t('album.missingMessage')}
-            action={{ label: t('album.backToAlbum'), onPress: () => router.back() }}
+            action={{ label: t('album.backToAlbum'), onPress: router.back }}
           />
         )
       }

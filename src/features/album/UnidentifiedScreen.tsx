@@ -14,7 +14,7 @@ export function UnidentifiedScreen(): ReactNode {
   return (
     <ObservationSplitView>
       <Screen>
-        <ScreenHeader title={t('common.toIdentify')} onBack={() => router.back()} />
+        <ScreenHeader title={t('common.toIdentify')} onBack={router.back} />
         <ObservationGrid
           filter={{ isUnidentified: true }}
           emptyState={

@@ -1,4 +1,4 @@
-import { getSightingTime } from '@/core/datetime/sightingTime';
+import { convertToLocalTime } from '@/core/datetime/timestamp';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { formatByteCount } from '@/core/i18n/formatByteCount';
 import { useTranslation } from '@/core/i18n/I18nProvider';
@@ -24,8 +24,4 @@ export function useBackupFormatter(): BackupFormatter {
       return `${t(scopeKey)} · ${formatByteCount(byteCount, t)}`;
     },
   };
-}
-
-function convertToLocalTime(timestamp: string): string {
-  return getSightingTime(new Date(timestamp)).observedAt;
 }

@@ -11,8 +11,10 @@ import { spacing } from '@/core/theme/tokens';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import { createDraft } from '@/features/observation/draft/draft';
 import { useDraftRegistry } from '@/features/observation/draft/DraftProvider';
-import { MediaAccessBanner, useMediaAccess } from '@/features/observation/media/MediaAccessBanner';
+import { MediaAccessBanner } from '@/features/observation/media/MediaAccessBanner';
 import { useLibraryPicker } from '@/features/observation/media/useLibraryPicker';
+import { useMediaAccess } from '@/features/observation/media/useMediaAccess';
+import { openDraft } from '@/features/observation/navigation';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 import { createSightingForm } from '@/features/sighting/sightingForm';
 import type { MediaKind } from '@/types/media';
@@ -45,12 +47,12 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
     startImport(selection);
   }
 
-  function openEditor(): void {
+  function startPositionDraft(): void {
     const session = registry.startSession(
       createDraft({ sighting: createSightingForm(getFreshFix()) }),
     );
     onClose();
-    router.navigate({ pathname: '/editor', params: { draftId: session.id } });
+    openDraft(session.id);
   }
 
   return (
@@ -78,7 +80,11 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
           loading={isPicking}
           onPress={importFromLibrary}
         />
-        <CaptureChoice icon={MapPin} label={t('capture.positionOnly')} onPress={openEditor} />
+        <CaptureChoice
+          icon={MapPin}
+          label={t('capture.positionOnly')}
+          onPress={startPositionDraft}
+        />
       </View>
       <MediaAccessBanner {...access} />
     </>

@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useHasElapsed } from './useHasElapsed';
+import { useHasElapsed } from '@/components/useHasElapsed';
 
 export const DOUBLE_TAP_INTERVAL_MS = 400;
 

@@ -14,7 +14,7 @@ export function DistributionScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={title?.text} scientific={title?.isItalic} onBack={() => router.back()} />
+      <ScreenHeader title={title?.text} scientific={title?.isItalic} onBack={router.back} />
       <DistributionView filter={filter} />
     </Screen>
   );

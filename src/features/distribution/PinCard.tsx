@@ -1,13 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, FlatList, Platform, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { subscribeToBackPress } from '@/components/subscribeToBackPress';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
@@ -38,14 +39,7 @@ export function PinCard({ pinCount, observations, onClose }: PinCardProps): Reac
   const closeCard = useEffectEvent(onClose);
   useAnnouncement(title);
 
-  useEffect(() => {
-    if (!isFocused || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeCard();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused]);
+  useEffect(() => (isFocused ? subscribeToBackPress(() => closeCard()) : undefined), [isFocused]);
 
   if (query.isPending) return null;
 

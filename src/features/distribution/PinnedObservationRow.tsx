@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 
@@ -10,6 +9,7 @@ import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
 import type { PinnedObservation } from '@/db/distribution/pinQueries';
+import { openObservation } from '@/features/observation/navigation';
 import { useMediaUri } from '@/services/useMediaUri';
 
 interface PinnedObservationRowProps {
@@ -41,7 +41,7 @@ export function PinnedObservationRow({
           ? formatDateTime(observedAt)
           : t('distribution.lastSeen', { times: sightingCount, date: formatDayInline(observedAt) })
       }
-      onPress={() => router.push(`/observation/${id}`)}
+      onPress={() => openObservation(id)}
       trailing={
         <IconButton
           icon={ExternalLink}

@@ -1,8 +1,7 @@
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import type { Period } from '@/db/distribution/pinQueries';
-import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
-import { countObservations } from '@/db/observations/observationQueries';
+import { useObservationCounts } from '@/features/observation/list/useObservationCounts';
 import type { ObservationFilter } from '@/types/observation';
 
 import { findPeakIndex, restrictToYear } from './chartSummary';
@@ -15,11 +14,7 @@ export function useChartSummary(
 ): string {
   const { t } = useTranslation();
   const { monthNames } = useDateFormatter();
-  const { data } = useDatabaseQuery(
-    ['distributionSpeciesCount', filter, year],
-    (database) => countObservations(database, restrictToYear(filter, year)),
-    { keepsPreviousData: true },
-  );
+  const speciesCount = useObservationCounts(restrictToYear(filter, year))?.speciesCount ?? 0;
 
   if (month !== null) {
     return t('distribution.inMonth', {
@@ -28,7 +23,6 @@ export function useChartSummary(
     });
   }
 
-  const speciesCount = data?.speciesCount ?? 0;
   const sightings = t('common.sightingCount', {
     count: counts.reduce((sum, count) => sum + count, 0),
   });

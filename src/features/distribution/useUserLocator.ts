@@ -1,18 +1,18 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 
+import { useOpenSettingsAction } from '@/components/useOpenSettingsAction';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import type { Locator } from '@/features/map/controls/MapControls';
 import { isLocationBlocked } from '@/features/position/tracker/watchLocation';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
-import { useServices } from '@/services/useServices';
 import { useToast } from '@/stores/toastStore';
 import type { LocationFix } from '@/types/position';
 
 /** Neither asks for the permission nor uses the GPS before the own-position button is pressed. */
 export function useUserLocator(): { locator: Locator; fix: LocationFix | null } {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const { showToast } = useToast();
   const isFocused = useIsFocused();
   const [pressCount, setPressCount] = useState(0);
@@ -22,13 +22,12 @@ export function useUserLocator(): { locator: Locator; fix: LocationFix | null } 
 
   useEffect(() => {
     if (pressCount === 0 || !blockedAccess) return;
-    const action = { label: t('common.openSettings'), onPress: () => void linking.openSettings() };
     showToast({
       message: t(`position.notices.${blockedAccess}.title`),
       tone: 'info',
-      ...(blockedAccess === 'denied' && { action }),
+      ...(blockedAccess === 'denied' && { action: openSettingsAction }),
     });
-  }, [linking, pressCount, blockedAccess, showToast, t]);
+  }, [openSettingsAction, pressCount, blockedAccess, showToast, t]);
 
   // Otherwise a return to this screen would ask for the permission again.
   if (!isFocused && pressCount > 0) setPressCount(0);

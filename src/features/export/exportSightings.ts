@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '@/core/collections/splitIntoChunks';
-import { getSightingTime } from '@/core/datetime/sightingTime';
+import { getFileNameTimestamp } from '@/core/datetime/timestamp';
 import type { Translator } from '@/core/i18n/createTranslator';
 import type { ReportProgress } from '@/core/progress';
 import { createTaxonIndex } from '@/core/taxonomy/taxonIndex';
@@ -65,6 +65,5 @@ export function exportSightings(
 
 /** The `-5km` suffix distinguishes a rounded export from an exact one. */
 function createFileName(precision: PositionPrecision, extension: string): string {
-  const localTime = getSightingTime().observedAt.replace('T', '-').replace(/:/g, '');
-  return `dryas-${localTime}${precision === 'grid' ? '-5km' : ''}.${extension}`;
+  return `dryas-${getFileNameTimestamp()}${precision === 'grid' ? '-5km' : ''}.${extension}`;
 }

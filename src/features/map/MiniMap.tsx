@@ -1,16 +1,15 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { QueryContent } from '@/components/QueryContent';
 import { Touchable } from '@/components/Touchable';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { createFilterParams } from '@/core/observation/filterParams';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import type { ObservationFilter } from '@/types/observation';
 import type { Position } from '@/types/position';
 
 import { MapView } from './MapView';
+import { openDistribution } from './openDistribution';
 import type { MapContent } from './page/useMapState';
 import { PositionMapOverlay } from './PositionMapOverlay';
 import { usePins } from './usePins';
@@ -54,13 +53,9 @@ function PositionMiniMap({ position, accuracyM = null }: PositionProps): ReactNo
 function FilterMiniMap({ filter }: FilterProps): ReactNode {
   const pinsQuery = usePins(filter);
 
-  function openDistribution(): void {
-    router.push({ pathname: '/distribution', params: createFilterParams(filter) });
-  }
-
   return (
     <QueryContent query={pinsQuery}>
-      {(pins) => <StaticMap pins={pins} onPress={openDistribution} />}
+      {(pins) => <StaticMap pins={pins} onPress={() => openDistribution(filter)} />}
     </QueryContent>
   );
 }

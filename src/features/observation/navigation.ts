@@ -1,5 +1,13 @@
 import { router } from 'expo-router';
 
+export function openObservation(observationId: string): void {
+  router.navigate({ pathname: '/observation/[observationId]', params: { observationId } });
+}
+
+export function openDraft(draftId: string): void {
+  router.navigate({ pathname: '/editor', params: { draftId } });
+}
+
 export function openEditor(observationId: string): void {
   router.navigate({ pathname: '/editor', params: { observationId } });
 }

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/Banner';
 import type { ButtonAction } from '@/components/Button';
+import { useOpenSettingsAction } from '@/components/useOpenSettingsAction';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { useServices } from '@/services/useServices';
 
 import type { PositionNotice } from './positionNotice';
 
@@ -21,12 +21,12 @@ export function PositionBanner({
   onKeepAsDraft,
 }: PositionBannerProps): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
 
   const actions: ButtonAction[] = [];
   // The app's settings page has no switch for the device's location services.
   if (notice === 'denied' || notice === 'approximate') {
-    actions.push({ label: t('common.openSettings'), onPress: () => void linking.openSettings() });
+    actions.push(openSettingsAction);
   }
   if (onRestartSearch) {
     const label = t(notice === 'expired' ? 'position.useCurrent' : 'position.locateAgain');

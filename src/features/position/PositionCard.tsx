@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { SupportingText } from '@/components/SupportingText';
 import { formatPosition } from '@/core/coordinates/formatPosition';
 import { usePositionFormatter } from '@/core/coordinates/usePositionFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
@@ -82,9 +83,9 @@ function PositionSummary({ position }: { position: SightingPosition }): ReactNod
   return (
     <>
       <AppText variant="mono">{text}</AppText>
-      <AppText variant="secondary" color="onSurfaceVariant">
+      <SupportingText>
         {position.accuracyM === null ? source : `${source}, ${formatAccuracy(position.accuracyM)}`}
-      </AppText>
+      </SupportingText>
       {isFallback && (
         <AppText variant="caption" color="onSurfaceVariant">
           {t('position.lv95Fallback')}

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { positionSchema } from '@/core/coordinates/positionSchema';
+import { MINUTE_MS } from '@/core/datetime/durations';
 import {
   type LocationFix,
   type Position,
@@ -13,13 +15,12 @@ const TARGET_ACCURACY_M = 10;
 export const REFINEMENT_TIMEOUT_MS = 15_000;
 
 /** The longest interval over which a fix is assumed to describe the same place. */
-export const MAX_FIX_OFFSET_MS = 10 * 60_000;
+export const MAX_FIX_OFFSET_MS = 10 * MINUTE_MS;
 
 export const positionValueSchema = v.object({
   position: v.nullable(
     v.object({
-      lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-      lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+      ...positionSchema.entries,
       accuracyM: v.nullable(v.number()),
       source: v.picklist(POSITION_SOURCES),
     }),

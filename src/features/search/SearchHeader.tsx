@@ -15,8 +15,6 @@ import { GroupChip } from './filters/GroupChip';
 import { ToIdentifyChip } from './filters/ToIdentifyChip';
 import { isFilterEmpty, type SearchAction, type SearchState } from './searchState';
 
-const MAX_TEXT_LENGTH = 100;
-
 interface SearchHeaderProps {
   search: SearchState;
   dispatch: Dispatch<SearchAction>;
@@ -37,7 +35,6 @@ export function SearchHeader({ search, dispatch }: SearchHeaderProps): ReactNode
       <View style={styles.controls}>
         <SearchField
           placeholder={t('search.placeholder')}
-          maxLength={MAX_TEXT_LENGTH}
           value={filter.text ?? ''}
           onChangeText={(text) => changeFilter({ text })}
         />

@@ -103,7 +103,7 @@ function SightingEditor({ observation, sighting, onClose }: SightingSheetProps):
       <WereYouHereDialog {...checks.dialogProps} />
       <DiscardDialog
         visible={isDiscardVisible}
-        title={t('sighting.discardTitle')}
+        title={t('common.discardChanges')}
         onDiscard={onClose}
         onClose={() => setIsDiscardVisible(false)}
       />

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { HighlightedText } from '@/components/HighlightedText';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName, isItalicRank } from '@/core/observation/displayName';
-import { findMatchRanges } from '@/core/text/findMatchRanges';
 import type { TaxonSummary } from '@/types/taxon';
 
 interface TaxonCaptionProps {
@@ -22,11 +21,7 @@ export function TaxonCaption({ taxon, query = '', showRank }: TaxonCaptionProps)
 
   return (
     <>
-      <HighlightedText
-        text={taxon.name}
-        ranges={findMatchRanges(taxon.name, query)}
-        scientific={isItalicRank(taxon.rank)}
-      />
+      <HighlightedText text={taxon.name} query={query} scientific={isItalicRank(taxon.rank)} />
       {showRank && ` · ${t(`taxonomy.inlineRank.${taxon.rank}`)}`}
     </>
   );

@@ -26,6 +26,7 @@ import {
   FungusIcon,
   SpiderIcon,
 } from '@/components/icons/groupIcons';
+import type { TaxonSummary } from '@/types/taxon';
 
 const ICONS_BY_NAME = new Map<string, IconComponent>([
   ['animalia', PawPrint],
@@ -66,4 +67,8 @@ const ICONS_BY_NAME = new Map<string, IconComponent>([
 export function getGroupIcon(pathNames: readonly string[]): IconComponent {
   const icons = pathNames.map((name) => ICONS_BY_NAME.get(name.toLowerCase()));
   return icons.findLast((icon) => icon !== undefined) ?? Shapes;
+}
+
+export function getPathIcon(path: readonly TaxonSummary[]): IconComponent {
+  return getGroupIcon(path.map(({ name }) => name));
 }

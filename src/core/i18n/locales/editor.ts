@@ -78,7 +78,6 @@ export const editor = defineMessages({
       hint: 'Markdown: **bold**, *italic*, - list',
       preview: 'Preview',
       write: 'Write',
-      linkFailed: 'No app on this device can open that link.',
     },
   },
   de: {
@@ -160,7 +159,6 @@ export const editor = defineMessages({
       hint: 'Markdown: **fett**, *kursiv*, - Liste',
       preview: 'Vorschau',
       write: 'Schreiben',
-      linkFailed: 'Keine App auf diesem Gerät kann den Link öffnen.',
     },
   },
   fr: {
@@ -243,7 +241,6 @@ export const editor = defineMessages({
       hint: 'Markdown : **gras**, *italique*, - liste',
       preview: 'Aperçu',
       write: 'Écrire',
-      linkFailed: 'Aucune app de cet appareil ne peut ouvrir ce lien.',
     },
   },
   it: {
@@ -324,7 +321,6 @@ export const editor = defineMessages({
       hint: 'Markdown: **grassetto**, *corsivo*, - elenco',
       preview: 'Anteprima',
       write: 'Scrivi',
-      linkFailed: 'Nessuna app su questo dispositivo può aprire il link.',
     },
   },
 });

@@ -33,7 +33,6 @@ export const map = defineMessages({
       copy: 'Copy coordinates',
       copied: 'Coordinates copied',
       copyFailed: 'The coordinates could not be copied. Please try again.',
-      noApp: 'No app on this device can open this link.',
     },
   },
   de: {
@@ -69,7 +68,6 @@ export const map = defineMessages({
       copy: 'Koordinaten kopieren',
       copied: 'Koordinaten kopiert',
       copyFailed: 'Die Koordinaten konnten nicht kopiert werden. Bitte versuche es erneut.',
-      noApp: 'Keine App auf diesem Gerät kann diesen Link öffnen.',
     },
   },
   fr: {
@@ -104,7 +102,6 @@ export const map = defineMessages({
       copy: 'Copier les coordonnées',
       copied: 'Coordonnées copiées',
       copyFailed: 'Les coordonnées n’ont pas pu être copiées. Veuillez réessayer.',
-      noApp: 'Aucune application de cet appareil ne peut ouvrir ce lien.',
     },
   },
   it: {
@@ -139,7 +136,6 @@ export const map = defineMessages({
       copy: 'Copia le coordinate',
       copied: 'Coordinate copiate',
       copyFailed: 'Impossibile copiare le coordinate. Riprova.',
-      noApp: 'Nessuna app su questo dispositivo può aprire questo link.',
     },
   },
 });

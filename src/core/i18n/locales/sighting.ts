@@ -12,7 +12,6 @@ export const sighting = defineMessages({
     noVideoDate: 'Videos are imported without their date, so check this time',
     save: 'Save sighting',
     saved: 'Sighting saved',
-    discardTitle: 'Discard your changes?',
     errors: {
       positionRequired: 'A sighting needs a position. Without GPS, enter it by hand.',
       futureTime: 'This time is in the future. Choose an earlier one.',
@@ -37,7 +36,6 @@ export const sighting = defineMessages({
     noVideoDate: 'Videos werden ohne ihr Datum importiert, prüfe daher diese Zeit',
     save: 'Sichtung speichern',
     saved: 'Sichtung gespeichert',
-    discardTitle: 'Änderungen verwerfen?',
     errors: {
       positionRequired:
         'Eine Sichtung braucht eine Position. Gib sie von Hand ein, wenn das GPS keine liefert.',
@@ -63,7 +61,6 @@ export const sighting = defineMessages({
     noVideoDate: 'Les vidéos sont importées sans leur date : vérifiez celle-ci',
     save: 'Enregistrer le relevé',
     saved: 'Relevé enregistré',
-    discardTitle: 'Abandonner vos modifications ?',
     errors: {
       positionRequired: 'Un relevé nécessite une position. Sans GPS, saisissez-la à la main.',
       futureTime: 'Ce moment est dans le futur. Choisissez un moment antérieur.',
@@ -88,7 +85,6 @@ export const sighting = defineMessages({
     noVideoDate: 'I video vengono importati senza data: controlla quella indicata',
     save: 'Salva avvistamento',
     saved: 'Avvistamento salvato',
-    discardTitle: 'Scartare le modifiche?',
     errors: {
       positionRequired: 'Un avvistamento richiede una posizione. Senza GPS, inseriscila a mano.',
       futureTime: 'Questo momento è nel futuro. Scegline uno precedente.',

@@ -66,7 +66,6 @@ export const taxonomy = defineMessages({
       addAndUse: 'Add and use',
       nameRequired: 'Enter a name.',
       parentRequired: 'Choose the group that it belongs to.',
-      discardTitle: 'Discard your changes?',
     },
     violation: {
       title: 'That is not possible',
@@ -172,7 +171,6 @@ export const taxonomy = defineMessages({
       addAndUse: 'Hinzufügen und verwenden',
       nameRequired: 'Gib einen Namen ein.',
       parentRequired: 'Wähle die Gruppe, zu der der Eintrag gehört.',
-      discardTitle: 'Änderungen verwerfen?',
     },
     violation: {
       title: 'Das ist nicht möglich',
@@ -280,7 +278,6 @@ export const taxonomy = defineMessages({
       addAndUse: 'Ajouter et utiliser',
       nameRequired: 'Saisissez un nom.',
       parentRequired: 'Choisissez le groupe auquel cette entrée appartient.',
-      discardTitle: 'Abandonner vos modifications ?',
     },
     violation: {
       title: 'Ce n’est pas possible',
@@ -388,7 +385,6 @@ export const taxonomy = defineMessages({
       addAndUse: 'Aggiungi e usa',
       nameRequired: 'Inserisci un nome.',
       parentRequired: 'Scegli il gruppo a cui appartiene.',
-      discardTitle: 'Scartare le modifiche?',
     },
     violation: {
       title: 'Non è possibile',

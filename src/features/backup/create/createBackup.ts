@@ -1,6 +1,6 @@
-import { format } from 'date-fns/format';
 import { strToU8 } from 'fflate';
 
+import { getFileNameTimestamp } from '@/core/datetime/timestamp';
 import { type ReportProgress, scaleProgress } from '@/core/progress';
 import type { Database } from '@/db/database';
 import {
@@ -11,10 +11,10 @@ import {
 } from '@/services/outputFile';
 import type { Services } from '@/services/services';
 
-import { assertFreeSpace } from '../assertFreeSpace';
 import { type BackupScope, estimateBackupSize } from './estimateBackupSize';
 import { writeMediaFiles } from './writeMediaFiles';
 import { writeRecords } from './writeRecords';
+import { assertFreeSpace } from '../assertFreeSpace';
 import { MANIFEST_NAME } from '../format/entryNames';
 import { assertEntriesWithinLimits } from '../format/limits';
 import { FORMAT_NAME, FORMAT_VERSION, type Manifest } from '../format/manifest';
@@ -52,7 +52,7 @@ export async function createBackup(
   reportProgress: ReportProgress,
 ): Promise<CreatedBackup | null> {
   const { database, services } = context;
-  const fileName = `${FILE_NAME_PREFIXES[scope]}-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
+  const fileName = `${FILE_NAME_PREFIXES[scope]}-${getFileNameTimestamp()}.zip`;
 
   let content: ArchiveContent | undefined;
   const file = await writeOutputFile(

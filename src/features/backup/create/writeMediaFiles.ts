@@ -1,9 +1,9 @@
+import { collectMediaUris } from '@/core/media/collectMediaUris';
 import type { ReportProgress } from '@/core/progress';
 import type { FileSystem } from '@/services/fileSystem';
 import { resolveMediaUri } from '@/services/mediaFiles';
 import type { MediaFiles } from '@/types/media';
 
-import { collectMediaUris } from '../collectMediaUris';
 import { openByteSource, readInChunks } from '../zip/byteSource';
 import { CHUNK_BYTES } from '../zip/zipEntry';
 import type { ZipWriter } from '../zip/zipWriter';

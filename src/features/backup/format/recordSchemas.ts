@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { positionSchema } from '@/core/coordinates/positionSchema';
 import { parseObservedAt } from '@/core/datetime/observedAt';
 import type { RecordOfType, RecordType } from '@/db/backup/notebookRecords';
 import { MEDIA_KINDS } from '@/types/media';
@@ -48,8 +49,7 @@ const RECORD_SCHEMAS: { [Type in RecordType]: v.GenericSchema<unknown, RecordOfT
       v.check((text) => parseObservedAt(text) !== null),
     ),
     utcOffsetMinutes: v.nullable(v.number()),
-    lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-    lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+    ...positionSchema.entries,
     accuracyM: v.nullable(v.pipe(v.number(), v.gtValue(0))),
     source: v.picklist(POSITION_SOURCES),
     individualCount: v.nullable(v.pipe(v.number(), v.gtValue(0))),

@@ -1,9 +1,9 @@
+import { collectMediaUris } from '@/core/media/collectMediaUris';
 import type { ReportProgress } from '@/core/progress';
 import type { FileSystem } from '@/services/fileSystem';
 import { resolveMediaUri } from '@/services/mediaFiles';
 import type { Media } from '@/types/media';
 
-import { collectMediaUris } from '../collectMediaUris';
 import type { BackupArchive } from './openArchive';
 import type { ZipEntry } from '../zip/zipEntry';
 

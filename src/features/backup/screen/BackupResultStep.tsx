@@ -7,13 +7,13 @@ import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconHeading } from '@/components/IconHeading';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ListRow } from '@/components/ListRow';
 import { SupportingText } from '@/components/SupportingText';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 
-import { StepHeading } from './StepHeading';
 import type { CreatedBackup } from '../create/createBackup';
 import { useBackupFormatter } from '../useBackupFormatter';
 
@@ -32,7 +32,7 @@ export function BackupResultStep({ backup, onConfirm, onClose }: BackupResultSte
   return (
     <>
       <ScrollBody contentContainerStyle={styles.content}>
-        <StepHeading
+        <IconHeading
           icon={isShared ? Share : ShieldCheck}
           title={t(`backup.result.${file.destination}.title`)}
           message={t(`backup.result.${file.destination}.message`)}

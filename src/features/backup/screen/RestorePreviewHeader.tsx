@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
+import { IconHeading } from '@/components/IconHeading';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslation } from '@/core/i18n/I18nProvider';
@@ -13,7 +14,6 @@ import { spacing } from '@/core/theme/tokens';
 
 import { ChangeTable } from './ChangeTable';
 import { FailureBanner } from './FailureBanner';
-import { StepHeading } from './StepHeading';
 import type { RestorePreview } from '../restore/previewRestore';
 import { useBackupFormatter } from '../useBackupFormatter';
 
@@ -36,7 +36,7 @@ export function RestorePreviewHeader({
       {error ? (
         <FailureBanner operation="restore" error={error} />
       ) : (
-        <StepHeading
+        <IconHeading
           icon={hasChanges ? ArchiveRestore : Check}
           title={t(`backup.preview.${outcome}.title`)}
           message={t(`backup.preview.${outcome}.message`)}

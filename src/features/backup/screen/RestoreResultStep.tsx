@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { IconHeading } from '@/components/IconHeading';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 
 import { ChangeTable } from './ChangeTable';
-import { StepHeading } from './StepHeading';
 import type { RestoreResult } from '../restore/applyRestore';
 
 export function RestoreResultStep({ result }: { result: RestoreResult }): ReactNode {
@@ -20,7 +20,7 @@ export function RestoreResultStep({ result }: { result: RestoreResult }): ReactN
   return (
     <>
       <ScrollBody contentContainerStyle={styles.content}>
-        <StepHeading
+        <IconHeading
           icon={Check}
           title={t('backup.restored.title')}
           message={t('backup.restored.message')}

@@ -34,7 +34,7 @@ function BatchImportFlow({ selection }: { selection: ValidatedSelection }): Reac
     <>
       <ScreenHeader
         title={itemCount > 0 ? t('batchImport.title', { count: itemCount }) : undefined}
-        onClose={() => router.back()}
+        onClose={router.back}
       />
       {phase === 'preparing' && (
         <TaskProgress

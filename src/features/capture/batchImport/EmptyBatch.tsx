@@ -12,7 +12,7 @@ export function EmptyBatch(): ReactNode {
       icon={Images}
       title={t('batchImport.empty.title')}
       message={t('batchImport.empty.message')}
-      action={{ label: t('common.back'), onPress: () => router.back() }}
+      action={{ label: t('common.back'), onPress: router.back }}
     />
   );
 }

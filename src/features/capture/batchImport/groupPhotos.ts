@@ -1,11 +1,12 @@
 import { splitIntoChunks } from '@/core/collections/splitIntoChunks';
 import { getDistanceM } from '@/core/coordinates/distance';
+import { MINUTE_MS } from '@/core/datetime/durations';
 import { getEpochMs } from '@/core/datetime/sightingTime';
 import { MAX_MEDIA_COUNT } from '@/core/media/limits';
 import { parseExif, type PickerExif } from '@/core/media/parseExif';
 import type { Position } from '@/types/position';
 
-const MAX_INTERVAL_MS = 2 * 60_000;
+const MAX_INTERVAL_MS = 2 * MINUTE_MS;
 const MAX_DISTANCE_M = 50;
 
 interface CapturePoint {

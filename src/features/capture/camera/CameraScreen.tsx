@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useOpenSettingsAction } from '@/components/useOpenSettingsAction';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { ThemeProvider } from '@/core/theme/ThemeProvider';
 import { useServices } from '@/services/useServices';
@@ -15,7 +16,8 @@ import { useRequestedAccess } from './useRequestedAccess';
 
 export function CameraScreen(): ReactNode {
   const { t } = useTranslation();
-  const { camera, linking } = useServices();
+  const { camera } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const { draftId, mode } = useLocalSearchParams<{ draftId?: string; mode?: string }>();
   const access = useRequestedAccess(camera.permission, true);
 
@@ -33,7 +35,7 @@ export function CameraScreen(): ReactNode {
             icon={CameraOff}
             title={t('capture.camera.deniedTitle')}
             message={t('capture.denied.camera')}
-            action={{ label: t('common.openSettings'), onPress: () => void linking.openSettings() }}
+            action={openSettingsAction}
           />
         )}
       </Screen>

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
+import { useOpenSettingsAction } from '@/components/useOpenSettingsAction';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { MAX_VIDEO_SECONDS } from '@/core/media/limits';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, spacing } from '@/core/theme/tokens';
-import { useServices } from '@/services/useServices';
 
 const TICK_INTERVAL_MS = 250;
 
@@ -19,16 +19,12 @@ interface VideoStatusProps {
 
 export function VideoStatus({ isRecording, isMuted }: VideoStatusProps): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   if (isRecording) return <RecordingTimer />;
   if (!isMuted) return null;
 
   return (
-    <Banner
-      icon={MicOff}
-      message={t('capture.denied.microphone')}
-      actions={[{ label: t('common.openSettings'), onPress: () => void linking.openSettings() }]}
-    />
+    <Banner icon={MicOff} message={t('capture.denied.microphone')} actions={[openSettingsAction]} />
   );
 }
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -11,6 +10,7 @@ import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { appendNames } from '@/core/observation/appendContent';
 import { useObservationName } from '@/core/observation/useObservationName';
+import { openDraft } from '@/features/observation/navigation';
 import { useMediaUri } from '@/services/useMediaUri';
 
 import type { DraftSummary } from './listDraftSummaries';
@@ -59,7 +59,7 @@ export function DraftListRow({ summary, onDiscard }: DraftListRowProps): ReactNo
         .filter(Boolean)
         .join(', ')}
       trailing={discardButton}
-      onPress={() => router.navigate({ pathname: '/editor', params: { draftId: id } })}
+      onPress={() => openDraft(id)}
     >
       {warning !== null && (
         <AppText variant="secondary" color="warning">

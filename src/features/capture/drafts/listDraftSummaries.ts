@@ -1,4 +1,4 @@
-import { getSightingTime } from '@/core/datetime/sightingTime';
+import { convertToLocalTime } from '@/core/datetime/timestamp';
 import type { Database } from '@/db/database';
 import { type DraftRow, listDraftRows } from '@/db/drafts/draftRows';
 import { getTaxon } from '@/db/taxa/taxonQueries';
@@ -29,6 +29,6 @@ async function createSummary(database: Database, row: DraftRow): Promise<DraftSu
     id: row.id,
     draft,
     taxon: draft?.taxonId ? await getTaxon(database, draft.taxonId) : null,
-    time: (draft?.sighting ?? getSightingTime(new Date(row.updatedAt))).observedAt,
+    time: draft?.sighting?.observedAt ?? convertToLocalTime(row.updatedAt),
   };
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import { BottomSheet } from '@/components/overlay/BottomSheet';
+import { MINUTE_MS } from '@/core/datetime/durations';
 import { getEpochMs } from '@/core/datetime/sightingTime';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
@@ -12,11 +13,11 @@ import type { LocationFix, SightingPosition } from '@/types/position';
 import type { SightingInput, SightingTime } from '@/types/sighting';
 import type { TaxonSummary } from '@/types/taxon';
 
-import { PositionChoices } from '../PositionChoices';
 import type { ListPosition } from './useListPosition';
+import { PositionChoices } from '../PositionChoices';
 
 /** The user must confirm a later fix, because they may have moved since the tap. */
-export const MAX_FIX_DELAY_MS = 60_000;
+export const MAX_FIX_DELAY_MS = MINUTE_MS;
 
 /** A taxon that was tapped without a usable fix, as happens right after unlocking the device. */
 export interface PendingEntry {

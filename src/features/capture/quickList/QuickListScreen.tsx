@@ -11,17 +11,16 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 import { AccuracyBadge } from '@/features/position/AccuracyBadge';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
-import { MAX_NAME_LENGTH } from '@/features/taxonomy/form/useTaxonForm';
 import type { SightingPosition } from '@/types/position';
 import type { TaxonSummary } from '@/types/taxon';
 
-import { createInstantSighting } from '../instantSighting';
 import { EntryList } from './EntryList';
 import { ListPositionStatus } from './ListPositionStatus';
 import { type PendingEntry, PendingEntrySheet } from './PendingEntrySheet';
 import { QuickListResults } from './QuickListResults';
 import { useListPosition } from './useListPosition';
 import { useQuickList } from './useQuickList';
+import { createInstantSighting } from '../instantSighting';
 
 export function QuickListScreen(): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +49,7 @@ export function QuickListScreen(): ReactNode {
     <Screen>
       <ScreenHeader
         title={t('quickRecord.list.title')}
-        onClose={() => router.back()}
+        onClose={router.back}
         actions={
           fix &&
           !listPosition.manualPosition && (
@@ -67,7 +66,6 @@ export function QuickListScreen(): ReactNode {
             value={searchText}
             onChangeText={setSearchText}
             placeholder={t('taxonomy.picker.search')}
-            maxLength={MAX_NAME_LENGTH}
             autoFocus
           />
         </View>

@@ -1,4 +1,5 @@
 import { getDistanceM } from '@/core/coordinates/distance';
+import { HOUR_MS } from '@/core/datetime/durations';
 import { getDatePart } from '@/core/datetime/observedAt';
 import { getEpochMs } from '@/core/datetime/sightingTime';
 import type { SightingIds } from '@/db/observations/taxonSightings';
@@ -7,7 +8,7 @@ import type { TaxonSummary } from '@/types/taxon';
 
 /** Positions within this distance belong to one site. */
 export const SITE_RADIUS_M = 250;
-const MAX_REPEAT_INTERVAL_MS = 60 * 60_000;
+const MAX_REPEAT_INTERVAL_MS = HOUR_MS;
 
 export interface EntryContent {
   /** Unlike `sightingId`, it stays the same when Undo restores a removed entry. */

@@ -10,13 +10,14 @@ import { usePositionFormatter } from '@/core/coordinates/usePositionFormatter';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
+import { NO_BREAK_SPACE } from '@/core/text/whitespace';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, sizes, spacing } from '@/core/theme/tokens';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { SeenAgainItem } from '@/db/observations/listSeenAgain';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 import { useSaveSighting } from '@/features/sighting/useSaveSighting';
-import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { getPathIcon } from '@/features/taxonomy/getGroupIcon';
 import { useTaxonPath } from '@/features/taxonomy/useTaxonPath';
 import { useMediaUri } from '@/services/useMediaUri';
 
@@ -84,7 +85,7 @@ export function SeenAgainRow({ item, onSaved, onPositionRequired }: SeenAgainRow
         <Thumbnail
           uri={thumbnailUri}
           size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
-          fallbackIcon={getGroupIcon(taxonPath.map((taxon) => taxon.name))}
+          fallbackIcon={getPathIcon(taxonPath)}
         />
       )}
       <View accessible style={styles.textColumn}>
@@ -116,8 +117,8 @@ export function SeenAgainPlaceholder(): ReactNode {
       <View style={[styles.placeholder, styles.thumbnailPlaceholder]} />
       <View style={styles.textColumn}>
         {/* Blank text gives the row its final height at any font scale. */}
-        <AppText style={[styles.placeholder, styles.titlePlaceholder]}>{'\u00a0'}</AppText>
-        <AppText variant="secondary">{'\u00a0'}</AppText>
+        <AppText style={[styles.placeholder, styles.titlePlaceholder]}>{NO_BREAK_SPACE}</AppText>
+        <AppText variant="secondary">{NO_BREAK_SPACE}</AppText>
       </View>
       <View style={[styles.placeholder, styles.buttonPlaceholder]} />
     </View>

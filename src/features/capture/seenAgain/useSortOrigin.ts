@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { useHasElapsed } from '@/components/useHasElapsed';
 import { getDistanceM } from '@/core/coordinates/distance';
 import { isLocationBlocked } from '@/features/position/tracker/watchLocation';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
 import type { Position } from '@/types/position';
 
 import { getAccuratePosition } from '../instantSighting';
-import { useHasElapsed } from '../useHasElapsed';
 
 export const FIRST_FIX_TIMEOUT_MS = 1000;
 const MAX_ORIGIN_DISTANCE_M = 100;

@@ -1,3 +1,4 @@
+import { hasTimeOfDay } from '@/core/datetime/observedAt';
 import type { SightingTime } from '@/types/sighting';
 
 import type { Occurrence } from '../occurrence';
@@ -18,7 +19,7 @@ export function formatDecimal(value: number): string {
 
 /** ISO 8601: the local time, followed by its UTC offset when that is known. */
 export function formatIsoTime({ observedAt, utcOffsetMinutes }: SightingTime): string {
-  if (utcOffsetMinutes === null || !observedAt.includes('T')) return observedAt;
+  if (utcOffsetMinutes === null || !hasTimeOfDay(observedAt)) return observedAt;
   const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
   const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
   return `${observedAt}${utcOffsetMinutes < 0 ? '-' : '+'}${hours}:${minutes}`;

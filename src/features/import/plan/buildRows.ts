@@ -3,7 +3,7 @@ import type { Observation } from '@/types/observation';
 import type { Sighting } from '@/types/sighting';
 import type { Taxon } from '@/types/taxon';
 
-import { createCommonNameKey } from './taxonResolver';
+import { createCommonNameKey } from './commonNameLookup';
 import type { ImportRecord } from '../rows/importRecord';
 
 /** Authors contain an abbreviation or a year, which `(Feral Pigeon)` does not. */

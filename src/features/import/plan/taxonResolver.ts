@@ -1,10 +1,9 @@
-import { groupByKey } from '@/core/collections/groupByKey';
 import { resolveLineage } from '@/core/taxonomy/resolveLineage';
 import { createTaxonIndex, type TaxonIndex } from '@/core/taxonomy/taxonIndex';
 import { isRanked } from '@/core/taxonomy/treeRules';
-import { HYPHENS, transliterateText } from '@/core/text/foldText';
 import type { LocalizedNames, Taxon } from '@/types/taxon';
 
+import { createCommonNameLookup } from './commonNameLookup';
 import type { Identification } from '../rows/importRecord';
 
 /** The name is the same in every language, so that later imports find the root again. */
@@ -92,25 +91,4 @@ export function createTaxonResolver(taxa: readonly Taxon[]): TaxonResolver {
 
 function isUnplacedRoot({ parentId, name }: Taxon): boolean {
   return parentId === null && name === UNPLACED_ROOT_NAME;
-}
-
-/** The lookup returns null for a name that several taxa have, unless only one is a species. */
-function createCommonNameLookup(taxa: readonly Taxon[]): (name: string) => Taxon | null {
-  const entries = taxa.flatMap((taxon) =>
-    Object.values(taxon.commonNames).map((name) => ({ name, taxon })),
-  );
-  const entriesByKey = groupByKey(entries, ({ name }) => createCommonNameKey(name));
-
-  return (name) => {
-    const matches = [
-      ...new Set(entriesByKey.get(createCommonNameKey(name))?.map(({ taxon }) => taxon)),
-    ];
-    const [match, otherMatch] =
-      matches.length > 1 ? matches.filter(({ rank }) => rank === 'species') : matches;
-    return match && !otherMatch ? match : null;
-  };
-}
-
-export function createCommonNameKey(name: string): string {
-  return transliterateText(name).replace(HYPHENS, '').replace(/ /g, '');
 }

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@/core/text/whitespace';
+
 import type { Layout, ReadField } from '../table/layout';
 import { splitNamePair, startsWithEpithet } from '../values/scientificName';
 
@@ -25,9 +27,6 @@ function readScientificName(readField: ReadField): string {
 }
 
 function normalizeName(text: string): string {
-  const name = text
-    .normalize('NFC')
-    .replace(/[\s\0]+/g, ' ')
-    .trim();
+  const name = collapseWhitespace(text.normalize('NFC').replaceAll('\0', ' '));
   return UNKNOWN_NAME.test(name) ? '' : name;
 }

@@ -1,4 +1,5 @@
 import { unescapeFormula } from '@/core/csv/formulaEscape';
+import { hasTimeOfDay } from '@/core/datetime/observedAt';
 import { POSITION_SOURCES, type PositionSource } from '@/types/position';
 import type { SightingInput } from '@/types/sighting';
 
@@ -42,7 +43,7 @@ export function readSighting(row: RowContent, notation: Notation): SightingInput
 
   // An optional value that cannot be stored, such as the count "10-20", is kept as text.
   const noteLines = [readNote(row, 'note')];
-  if (!time.observedAt.includes('T')) {
+  if (!hasTimeOfDay(time.observedAt)) {
     noteLines.push(quoteField(row, 'time'), quoteField(row, 'instant'));
   }
   if (!count && !PRESENT.test(readField('count'))) noteLines.push(quoteField(row, 'count'));

@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@/core/datetime/durations';
 import { convertToUtcDate, createObservedAt } from '@/core/datetime/observedAt';
 import { getEpochMs, isFutureTime } from '@/core/datetime/sightingTime';
 import type { SightingTime } from '@/types/sighting';
@@ -18,7 +19,7 @@ const EMBEDDED_TIME = /\d{1,2}:\d{2}(?::\d{2})?(?:\s?[ap]\.?\s?m)?/i;
 /** A spreadsheet's day number, which counts from either 1900 or 1904. */
 const SERIAL_DATE = /^\d{5}(?:[.,]\d+)?$/;
 const UTC_OFFSET_STEP_MINUTES = 15;
-const RECENT_INTERVAL_MS = 2 * 24 * 60 * 60_000;
+const RECENT_INTERVAL_MS = 2 * DAY_MS;
 
 interface TimeOptions {
   dateOrder: DateOrder;
@@ -75,7 +76,8 @@ function recoverLocalTime(
   if (localTime) {
     const wallClockMs = convertToUtcDate(createSightingTime(date, localTime).observedAt).getTime();
     const instantMs = getEpochMs(createSightingTime(instantDate, instantTime));
-    const utcOffsetMinutes = Math.floor(wallClockMs / 60_000) - Math.floor(instantMs / 60_000);
+    const utcOffsetMinutes =
+      Math.floor(wallClockMs / MINUTE_MS) - Math.floor(instantMs / MINUTE_MS);
     if (isPossibleUtcOffset(utcOffsetMinutes)) return { ...localTime, utcOffsetMinutes };
   }
   const isInstantLocal = instantTime.utcOffsetMinutes !== 0 && instantDate.day === date.day;

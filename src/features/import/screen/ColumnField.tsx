@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SelectField } from '@/components/form/SelectField';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { collapseWhitespace } from '@/core/text/whitespace';
 import { sizes, spacing } from '@/core/theme/tokens';
 
 import type { ColumnSamples } from '../table/suggestMapping';
@@ -34,7 +35,7 @@ export function ColumnField({
   const sampleText = samples
     .get(columnName)
     ?.slice(0, SHOWN_SAMPLE_COUNT)
-    .map((value) => value.slice(0, MAX_SAMPLE_LENGTH).replace(/\s+/g, ' '))
+    .map((value) => collapseWhitespace(value.slice(0, MAX_SAMPLE_LENGTH)))
     .join('  ·  ');
 
   return (

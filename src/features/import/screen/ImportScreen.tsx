@@ -7,9 +7,8 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { TaskProgress } from '@/components/task/TaskProgress';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 
+import { AmbiguityStep } from './AmbiguityStep';
 import { ChooseFileStep } from './ChooseFileStep';
-import { DateOrderStep } from './DateOrderStep';
-import { HemisphereStep } from './HemisphereStep';
 import { MappingStep } from './MappingStep';
 import { PreviewStep } from './PreviewStep';
 import { ResultStep } from './ResultStep';
@@ -65,11 +64,10 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
           onContinue={() => flow.previewTask.start(step.source)}
         />
       );
-    case 'question': {
+    case 'ambiguity': {
       const { source, ambiguity } = step;
-      const QuestionStep = ambiguity.code === 'ambiguousDateOrder' ? DateOrderStep : HemisphereStep;
       return (
-        <QuestionStep
+        <AmbiguityStep
           ambiguity={ambiguity}
           onAnswer={(notation) =>
             flow.previewTask.start({ ...source, mapping: { ...source.mapping, ...notation } })

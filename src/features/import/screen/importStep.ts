@@ -22,7 +22,7 @@ export interface ImportSource {
 /** The steps after the choice of a file. */
 export type ImportStep =
   | { name: 'mapping'; source: ImportSource; samples: ColumnSamples }
-  | { name: 'question'; source: ImportSource; ambiguity: Ambiguity }
+  | { name: 'ambiguity'; source: ImportSource; ambiguity: Ambiguity }
   | { name: 'preview'; source: ImportSource; preview: ImportPreview }
   | { name: 'result'; sightingCount: number; unplacedNameCount: number };
 
@@ -67,6 +67,6 @@ export async function previewSource(
 
   const { error } = result;
   return error.code === 'ambiguousDateOrder' || error.code === 'ambiguousHemisphere'
-    ? { ok: true, step: { name: 'question', source, ambiguity: error } }
+    ? { ok: true, step: { name: 'ambiguity', source, ambiguity: error } }
     : { ok: false, errorCode: error.code };
 }

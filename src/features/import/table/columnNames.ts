@@ -1,4 +1,5 @@
 import { foldText } from '@/core/text/foldText';
+import { collapseWhitespace } from '@/core/text/whitespace';
 
 /** `Geogr. Länge (E)` becomes `geogrlangee`. */
 export function createColumnKey(columnName: string): string {
@@ -9,7 +10,7 @@ export function createColumnKey(columnName: string): string {
 export function createColumnNames(headerCells: readonly string[]): string[] {
   const seenNames = new Set(['']);
   return headerCells.map((cell, index) => {
-    const name = cell.trim().replace(/\s+/g, ' ');
+    const name = collapseWhitespace(cell);
     const uniqueName = seenNames.has(name) ? `${name} (${index + 1})`.trim() : name;
     seenNames.add(uniqueName);
     return uniqueName;

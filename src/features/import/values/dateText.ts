@@ -1,5 +1,6 @@
 import { isValidDateTime } from '@/core/datetime/observedAt';
 import { foldText } from '@/core/text/foldText';
+import { collapseWhitespace } from '@/core/text/whitespace';
 
 import type { DateOrder } from '../table/fields';
 
@@ -88,7 +89,7 @@ export function detectDateOrder(rawText: string): DateOrder | 'ambiguous' | null
 }
 
 function normalizeDateText(text: string): string {
-  return foldText(text).replace(/\s+/g, ' ');
+  return collapseWhitespace(foldText(text));
 }
 
 /** Returns 0 for an unknown name. */

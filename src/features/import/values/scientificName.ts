@@ -1,3 +1,5 @@
+import { capitalizeText } from '@/core/text/capitalizeText';
+
 const WORD = /^[a-zë]{2,}$/i;
 /** A stray digit or punctuation mark after the epithet is a typing error. */
 const EPITHET = /^([a-zë][a-zë-]*[a-zë])[\d.,;]*$/i;
@@ -26,7 +28,7 @@ export function reduceScientificName(name: string): string {
     .split(/[\s_]+/);
   if (!WORD.test(firstWord) || secondWord === '/') return name;
 
-  const genus = firstWord.charAt(0).toUpperCase() + firstWord.slice(1).toLowerCase();
+  const genus = capitalizeText(firstWord.toLowerCase());
   if (UNDETERMINED.test(secondWord) || secondWord.endsWith('?') || thirdWord === '?')
     return `${genus} sp.`;
   if (HYBRID_SIGN.test(secondWord)) {

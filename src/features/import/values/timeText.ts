@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@/core/text/whitespace';
+
 /** Groups: hour, minute, second, A or P, zone. */
 const TIME_PATTERN =
   /^(\d{1,2})(?:(?:[:.]| ?(?:h|uhr) ?)(\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?|(?= ?(?:[ap]\.?m|h|uhr)))(?: ?(?:([ap])\.? ?m\.?|h|uhr))? ?(z|utc|gmt|[+-]\d{2}(?::?\d{2})?|[a-z]{2,3}t)?$/;
@@ -17,7 +19,7 @@ export interface TimeOfDay {
 
 /** Reads `16:05`, `4:05 PM`, `16h05`, `16.05 Uhr` and `16:05:30+02:00`. */
 export function parseTimeText(text: string): TimeOfDay | null {
-  const match = TIME_PATTERN.exec(text.toLowerCase().replace(/\s+/g, ' ').replace(PREPOSITION, ''));
+  const match = TIME_PATTERN.exec(collapseWhitespace(text.toLowerCase()).replace(PREPOSITION, ''));
   if (!match) return null;
   const hour = convertTo24Hours(Number(match[1]), match[4]);
   const minute = Number(match[2] ?? 0);

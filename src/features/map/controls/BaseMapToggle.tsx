@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { SegmentedControl } from '@/components/form/SegmentedControl';
-import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { useChangeSettings } from '@/components/useChangeSettings';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { useSettings, useUpdateSettings } from '@/stores/settingsStore';
+import { useSettings } from '@/stores/settingsStore';
 import { BASE_MAPS } from '@/types/settings';
 
 /** Edits the base map setting, which every map shares. */
 export function BaseMapToggle(): ReactNode {
   const { t } = useTranslation();
   const { baseMap } = useSettings();
-  const updateSettings = useUpdateSettings();
-  const { showSaveError } = useSaveFeedback();
+  const changeSettings = useChangeSettings();
 
   return (
     <SegmentedControl
@@ -19,7 +18,7 @@ export function BaseMapToggle(): ReactNode {
       accessibilityLabel={t('map.baseMap.label')}
       options={BASE_MAPS.map((value) => ({ value, label: t(`map.baseMap.${value}`) }))}
       value={baseMap}
-      onChange={(value) => updateSettings({ baseMap: value }).catch(showSaveError)}
+      onChange={(value) => changeSettings({ baseMap: value })}
     />
   );
 }

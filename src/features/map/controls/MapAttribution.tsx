@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
+import { useOpenUrl } from '@/components/useOpenUrl';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { spacing } from '@/core/theme/tokens';
 import type { BaseMap } from '@/types/settings';
 
-import { useOpenUrl } from '../links/useOpenUrl';
 import { TILE_PROVIDERS } from '../tiles/tileProviders';
 
 export function MapAttribution({ baseMap }: { baseMap: BaseMap }): ReactNode {

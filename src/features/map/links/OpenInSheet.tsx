@@ -10,6 +10,7 @@ import { AppText } from '@/components/AppText';
 import type { IconComponent } from '@/components/Icon';
 import { ActionSheet } from '@/components/overlay/ActionSheet';
 import type { OverlayProps } from '@/components/overlay/Portal';
+import { useOpenUrl } from '@/components/useOpenUrl';
 import { formatPosition } from '@/core/coordinates/formatPosition';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useServices } from '@/services/useServices';
@@ -18,7 +19,6 @@ import { useToast } from '@/stores/toastStore';
 import type { Position } from '@/types/position';
 
 import { listMapLinks, type MapLink } from './mapLinks';
-import { useOpenUrl } from './useOpenUrl';
 
 const ICONS: Record<MapLink['app'], IconComponent> = {
   appleMaps: MapIcon,

@@ -1,17 +1,14 @@
 // The messages between the app and the map page. Each side validates what it receives.
 import * as v from 'valibot';
 
+import { positionSchema } from '@/core/coordinates/positionSchema';
 import { BASE_MAPS } from '@/types/settings';
 
 const index = v.pipe(v.number(), v.integer(), v.minValue(0));
 const baseMap = v.picklist(BASE_MAPS);
-const position = v.object({
-  lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
-  lon: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
-});
-const point = v.object({ ...position.entries, accuracyM: v.nullable(v.number()) });
+const point = v.object({ ...positionSchema.entries, accuracyM: v.nullable(v.number()) });
 const marker = v.object({ ...point.entries, label: v.string() });
-const viewport = v.object({ center: position, zoom: v.number() });
+const viewport = v.object({ center: positionSchema, zoom: v.number() });
 const tileFailure = v.picklist(['offline', 'unavailable']);
 const tileResult = v.variant('ok', [
   v.object({ ok: v.literal(true), dataUri: v.pipe(v.string(), v.startsWith('data:image/')) }),
@@ -39,7 +36,7 @@ const commandSchema = v.variant('type', [
     marker: v.nullable(marker),
   }),
   /** Ignored once the user has moved the map. */
-  v.object({ type: v.literal('setInitialCenter'), position }),
+  v.object({ type: v.literal('setInitialCenter'), position: positionSchema }),
   v.object({ type: v.literal('centerOn'), point }),
   v.object({ type: v.literal('setViewport'), viewport }),
   v.object({ type: v.literal('zoomBy'), delta: v.number() }),
@@ -60,7 +57,7 @@ const eventSchema = v.variant('type', [
   v.object({ type: v.literal('coverageChanged'), hasSwissCoverage: v.boolean() }),
   v.object({ type: v.literal('viewportChanged'), viewport }),
   /** A tap on the map, or the end of a drag of the position marker. */
-  v.object({ type: v.literal('positionPicked'), position }),
+  v.object({ type: v.literal('positionPicked'), position: positionSchema }),
   v.object({ type: v.literal('pinsSelected'), pinIds: v.array(index) }),
 ]);
 

@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@/core/datetime/durations';
+
 const INITIAL_DELAY_MS = 5000;
-const MAX_DELAY_MS = 15 * 60_000;
+const MAX_DELAY_MS = 15 * MINUTE_MS;
 
 export interface Backoff {
   isWaiting: () => boolean;

@@ -1,5 +1,6 @@
 import { Semaphore } from 'async-mutex';
 
+import { DAY_MS } from '@/core/datetime/durations';
 import type { TileResponse, TileSource } from '@/services/tileSource';
 
 import { createBackoff } from './backoff';
@@ -15,7 +16,7 @@ import type { TileFailure } from '../page/protocol';
 
 const MAX_CONCURRENT_REQUESTS = 6;
 const TIMEOUT_MS = 15_000;
-const BLOCKED_DELAY_MS = 86_400_000;
+const BLOCKED_DELAY_MS = DAY_MS;
 
 export type DownloadResult =
   { ok: true; tile: Tile; isCacheable: boolean } | { ok: false; failure: TileFailure };

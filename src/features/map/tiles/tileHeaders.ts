@@ -1,3 +1,4 @@
+import { DAY_MS } from '@/core/datetime/durations';
 import type { TileResponse } from '@/services/tileSource';
 
 import type { Tile } from './tileStore';
@@ -5,7 +6,7 @@ import type { Tile } from './tileStore';
 type ResponseHeaders = TileResponse['headers'];
 
 /** OpenStreetMap's policy asks for seven days; swisstopo's one hour would waste mobile data. */
-const MIN_LIFETIME_MS = 7 * 86_400_000;
+const MIN_LIFETIME_MS = 7 * DAY_MS;
 
 export function createConditionalHeaders(cachedTile: Tile | null): Record<string, string> {
   return {

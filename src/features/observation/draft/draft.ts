@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { createId } from '@/core/createId';
+import { collectMediaUris } from '@/core/media/collectMediaUris';
 import { sightingFormSchema } from '@/features/sighting/sightingForm';
 import { MEDIA_KINDS } from '@/types/media';
 
@@ -57,5 +58,5 @@ export function createDraft(values: Partial<Draft> = {}): Draft {
 
 /** The relative URIs of all files that `draft` refers to. */
 export function listDraftUris({ media, removedMedia }: Draft): string[] {
-  return [...media, ...removedMedia].flatMap((item) => [item.fileUri, item.thumbUri]);
+  return [...collectMediaUris([...media, ...removedMedia])];
 }

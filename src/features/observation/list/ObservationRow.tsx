@@ -6,7 +6,6 @@ import { Thumbnail } from '@/components/Thumbnail';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
-import { findMatchRanges } from '@/core/text/findMatchRanges';
 import { useMediaUri } from '@/services/useMediaUri';
 import type { ObservationSummary } from '@/types/observation';
 
@@ -32,13 +31,7 @@ export function ObservationRow({
   return (
     <ListRow
       leading={<Thumbnail uri={thumbnailUri} />}
-      title={
-        <HighlightedText
-          text={text}
-          ranges={findMatchRanges(text, searchText)}
-          scientific={isItalic}
-        />
-      }
+      title={<HighlightedText text={text} query={searchText} scientific={isItalic} />}
       subtitle={`${formatRecent(observation.lastObservedAt)} · ${countText}`}
       onPress={onPress}
     />

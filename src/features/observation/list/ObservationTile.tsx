@@ -6,7 +6,6 @@ import { PhotoTile } from '@/components/PhotoTile';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
-import { findMatchRanges } from '@/core/text/findMatchRanges';
 import { useMediaUri } from '@/services/useMediaUri';
 import type { ObservationSummary } from '@/types/observation';
 
@@ -32,7 +31,7 @@ export function ObservationTile({ observation, searchText = '' }: ObservationTil
     <PhotoTile
       uri={thumbnailUri}
       title={name.text}
-      titleRanges={findMatchRanges(name.text, searchText)}
+      query={searchText}
       scientific={name.isItalic}
       subtitle={dateText}
       badge={

@@ -1,16 +1,13 @@
-import { router } from 'expo-router';
 import { createContext, use } from 'react';
+
+import { openObservation } from '../navigation';
 
 interface ObservationSelection {
   selectedId: string | null;
   openObservation: (observationId: string) => void;
 }
 
-export const ROUTE_SELECTION: ObservationSelection = {
-  selectedId: null,
-  openObservation: (observationId) =>
-    router.navigate({ pathname: '/observation/[observationId]', params: { observationId } }),
-};
+export const ROUTE_SELECTION: ObservationSelection = { selectedId: null, openObservation };
 
 export const ObservationSelectionContext = createContext(ROUTE_SELECTION);
 

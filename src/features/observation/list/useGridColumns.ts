@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
+import { useMeasuredSize } from '@/components/layout/useMeasuredSize';
 import { spacing } from '@/core/theme/tokens';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
@@ -13,18 +13,12 @@ interface GridColumns {
 }
 
 export function useGridColumns(): GridColumns {
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const { hasLargeFont } = useBreakpoint();
-  const [containerWidth, setContainerWidth] = useState(windowWidth);
+  const { size, onLayout } = useMeasuredSize();
   const fittingCount = Math.floor(
-    (containerWidth - spacing.lg) / (MIN_COLUMN_WIDTH * Math.max(1, fontScale)),
+    (size.width - spacing.lg) / (MIN_COLUMN_WIDTH * Math.max(1, fontScale)),
   );
 
-  return {
-    columnCount: Math.max(fittingCount, hasLargeFont ? 1 : 2),
-    onLayout: ({ nativeEvent: { layout } }) => {
-      // A hidden screen can report a width of 0, which would lose the scroll position.
-      if (layout.width > 0) setContainerWidth(layout.width);
-    },
-  };
+  return { columnCount: Math.max(fittingCount, hasLargeFont ? 1 : 2), onLayout };
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { DAY_MS } from '@/core/datetime/durations';
 import { listDraftRows } from '@/db/drafts/draftRows';
 import { findUnreferencedUris } from '@/db/media/mediaReferences';
 import { countObservations } from '@/db/observations/observationQueries';
@@ -10,7 +11,7 @@ import { listDraftUris } from '../draft/draft';
 import { type DraftStorage, parseDraftRow } from '../draft/draftStorage';
 
 const STORAGE_KEY = 'mediaCleanUp';
-const SCAN_INTERVAL_MS = 7 * 24 * 60 * 60 * 1000;
+const SCAN_INTERVAL_MS = 7 * DAY_MS;
 
 const scanSchema = v.object({
   scannedAt: v.number(),

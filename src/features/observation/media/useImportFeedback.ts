@@ -1,7 +1,7 @@
+import { useOpenSettingsAction } from '@/components/useOpenSettingsAction';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { isStorageFullError } from '@/core/isStorageFullError';
 import { MAX_VIDEO_SECONDS } from '@/core/media/limits';
-import { useServices } from '@/services/useServices';
 import { useToast } from '@/stores/toastStore';
 
 import type { ImportProblems } from './validateSelection';
@@ -16,7 +16,7 @@ interface ImportFeedback {
 
 export function useImportFeedback(): ImportFeedback {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const { showToast } = useToast();
 
   function showProblems(problems: ImportProblems): void {
@@ -35,7 +35,7 @@ export function useImportFeedback(): ImportFeedback {
       message: sentences.join(' '),
       tone: 'error',
       ...(problems.isPositionRedacted && {
-        action: { label: t('common.openSettings'), onPress: () => void linking.openSettings() },
+        action: openSettingsAction,
       }),
     });
   }

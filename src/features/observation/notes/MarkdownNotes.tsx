@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
-import { useTranslation } from '@/core/i18n/I18nProvider';
-import { useServices } from '@/services/useServices';
-import { useToast } from '@/stores/toastStore';
+import { useOpenUrl } from '@/components/useOpenUrl';
 
 import { useMarkdownStyles } from './useMarkdownStyles';
 
@@ -18,20 +16,12 @@ markdownParser.linkify.set({ fuzzyLink: false });
 markdownParser.validateLink = (url: string) => ALLOWED_LINK_PATTERN.test(url);
 
 export function MarkdownNotes({ markdown }: { markdown: string }): ReactNode {
-  const { t } = useTranslation();
-  const { linking } = useServices();
-  const { showToast } = useToast();
   const styles = useMarkdownStyles();
-
-  function openLink(url: string): void {
-    linking
-      .openUrl(url)
-      .catch(() => showToast({ message: t('editor.notes.linkFailed'), tone: 'error' }));
-  }
+  const openUrl = useOpenUrl();
 
   const rules: RenderRules = {
     link: (node, children) => (
-      <Text key={node.key} role="link" onPress={() => openLink(node.attributes.href)}>
+      <Text key={node.key} role="link" onPress={() => openUrl(node.attributes.href)}>
         {children}
       </Text>
     ),

@@ -2,19 +2,16 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { type ReactNode, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { SupportingText } from '@/components/SupportingText';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import { PickerMap } from '@/features/map/PickerMap';
 import type { LocationFix, Position } from '@/types/position';
 
-import { PositionBanner } from '../PositionBanner';
-import { isLocationBlocked } from '../tracker/watchLocation';
-import { useCurrentPosition } from '../useCurrentPosition';
 import { CoordinateFields } from './CoordinateFields';
 import {
   type CoordinateFieldName,
@@ -22,6 +19,9 @@ import {
   type ManualPositionValues,
   readPosition,
 } from './manualPositionForm';
+import { PositionBanner } from '../PositionBanner';
+import { isLocationBlocked } from '../tracker/watchLocation';
+import { useCurrentPosition } from '../useCurrentPosition';
 
 interface ManualPositionBodyProps {
   values: ManualPositionValues;
@@ -67,9 +67,7 @@ export function ManualPositionBody({
         values={values}
         onChange={onChange}
       />
-      <AppText variant="secondary" color="onSurfaceVariant">
-        {t('position.manual.hint')}
-      </AppText>
+      <SupportingText>{t('position.manual.hint')}</SupportingText>
       {fix && onSelectFix && (
         <Button
           variant="text"

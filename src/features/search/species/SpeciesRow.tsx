@@ -9,10 +9,10 @@ import { Thumbnail } from '@/components/Thumbnail';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
-import { findMatchRanges } from '@/core/text/findMatchRanges';
+import { preventLineBreaks } from '@/core/text/whitespace';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { TaxonTotals } from '@/db/search/taxonTotals';
-import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { getPathIcon } from '@/features/taxonomy/getGroupIcon';
 import { TaxonCaption } from '@/features/taxonomy/TaxonCaption';
 import { useMediaUri } from '@/services/useMediaUri';
 
@@ -36,27 +36,17 @@ export function SpeciesRow({ entry, searchText = '', onPress }: SpeciesRowProps)
   const countText = t('common.sightingCount', { count: entry.sightingCount });
   // No-break spaces let the line wrap only between the two dates.
   const dateText = formatDateSpan(entry.firstObservedAt, entry.lastObservedAt, (observedAt) =>
-    formatDate(observedAt).replace(/ /g, '\u00a0'),
+    preventLineBreaks(formatDate(observedAt)),
   );
 
   return (
     <ListRow
       leading={
         !hasLargeFont && (
-          <Thumbnail
-            uri={coverUri}
-            size={56}
-            fallbackIcon={getGroupIcon(entry.path.map(({ name }) => name))}
-          />
+          <Thumbnail uri={coverUri} size={56} fallbackIcon={getPathIcon(entry.path)} />
         )
       }
-      title={
-        <HighlightedText
-          text={text}
-          ranges={findMatchRanges(text, searchText)}
-          scientific={isItalic}
-        />
-      }
+      title={<HighlightedText text={text} query={searchText} scientific={isItalic} />}
       subtitle={
         taxon && (
           <TaxonCaption taxon={taxon} query={searchText} showRank={taxon.rank !== 'species'} />

@@ -14,9 +14,9 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SupportingText } from '@/components/SupportingText';
+import { useOpenUrl } from '@/components/useOpenUrl';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
-import { useOpenUrl } from '@/features/map/links/useOpenUrl';
 import { useServices } from '@/services/useServices';
 
 import { type Credit, DATA_CREDITS, SOFTWARE_CREDITS } from './credits';

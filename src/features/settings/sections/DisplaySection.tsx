@@ -5,11 +5,10 @@ import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { SelectField } from '@/components/form/SelectField';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionLabel } from '@/components/SectionLabel';
+import { useChangeSettings } from '@/components/useChangeSettings';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useSettings } from '@/stores/settingsStore';
 import { type Language, LANGUAGES, type Settings, THEMES } from '@/types/settings';
-
-import { useChangeSettings } from '../useChangeSettings';
 
 /** Not translated, so that users recognize their language whichever one is active. */
 const LANGUAGE_NAMES: Record<Language, string> = {

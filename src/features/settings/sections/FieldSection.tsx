@@ -6,17 +6,17 @@ import { SegmentedControl } from '@/components/form/SegmentedControl';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { ListGroup } from '@/components/ListGroup';
 import { SectionLabel } from '@/components/SectionLabel';
+import { useChangeSettings } from '@/components/useChangeSettings';
+import { useOpenSettingsAction } from '@/components/useOpenSettingsAction';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { useServices } from '@/services/useServices';
 import { useSettings } from '@/stores/settingsStore';
 import { type BaseMap, COORDINATE_FORMATS } from '@/types/settings';
 
-import { useChangeSettings } from '../useChangeSettings';
 import { useSaveToLibrarySetting } from './useSaveToLibrarySetting';
 
 export function FieldSection(): ReactNode {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const openSettingsAction = useOpenSettingsAction();
   const settings = useSettings();
   const changeSettings = useChangeSettings();
   const { setSaveToLibrary, isBlocked } = useSaveToLibrarySetting();
@@ -56,9 +56,7 @@ export function FieldSection(): ReactNode {
         <Banner
           title={t('settings.saveToLibrary.deniedTitle')}
           message={t('settings.saveToLibrary.deniedMessage')}
-          actions={[
-            { label: t('common.openSettings'), onPress: () => void linking.openSettings() },
-          ]}
+          actions={[openSettingsAction]}
         />
       )}
     </>

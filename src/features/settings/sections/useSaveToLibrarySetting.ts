@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
+import { useChangeSettings } from '@/components/useChangeSettings';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
 import { usePermissionStatus } from '@/services/usePermissionStatus';
 import { useServices } from '@/services/useServices';
 import { useSettings } from '@/stores/settingsStore';
-
-import { useChangeSettings } from '../useChangeSettings';
 
 interface SaveToLibrarySetting {
   /** Switching on takes effect only when the permission is granted. */

@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { Field } from '@/components/form/Field';
 import { PickerField } from '@/components/form/PickerField';
 import { SwitchRow } from '@/components/form/SwitchRow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { SupportingText } from '@/components/SupportingText';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName, isItalicRank } from '@/core/observation/displayName';
 import type { Taxon } from '@/types/taxon';
 
-import { getGroupIcon } from '../getGroupIcon';
 import type { ParentSelection } from './useParentSelection';
+import { getPathIcon } from '../getGroupIcon';
 import { ParentPicker } from '../picker/ParentPicker';
 
 interface ParentFieldProps {
@@ -33,7 +33,7 @@ export function ParentField({ selection, error }: ParentFieldProps): ReactNode {
     return (
       <ListRow
         key={taxonId}
-        icon={getGroupIcon(path.map(({ name }) => name))}
+        icon={getPathIcon(path)}
         title={names[0]}
         subtitle={names.slice(1).slice(-2).join(' › ')}
         selected={taxonId === parentId}
@@ -51,16 +51,14 @@ export function ParentField({ selection, error }: ParentFieldProps): ReactNode {
             selection.isParentRequired ? 'taxonomy.form.chooseParent' : 'taxonomy.topLevel',
           )}
           value={parent?.name}
-          icon={parent && getGroupIcon(parentPath.map(({ name }) => name))}
+          icon={parent && getPathIcon(parentPath)}
           scientific={parent && isItalicRank(parent.rank)}
           onPress={() => setIsPickerOpen(true)}
         />
       </Field>
       {homonymName !== undefined && (
         <>
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {t('taxonomy.form.homonymGenus', { name: homonymName })}
-          </AppText>
+          <SupportingText>{t('taxonomy.form.homonymGenus', { name: homonymName })}</SupportingText>
           <ListGroup>{homonymPaths.map(renderHomonym)}</ListGroup>
         </>
       )}

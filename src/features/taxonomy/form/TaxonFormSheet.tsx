@@ -3,7 +3,7 @@ import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { BottomSheet } from '@/components/overlay/BottomSheet';
-import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
+import { DiscardDialog } from '@/components/overlay/DiscardDialog';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import type { TaxonFields } from '@/db/taxa/treeEdits';
 
@@ -31,7 +31,7 @@ export function TaxonFormSheet({
 }: TaxonFormSheetProps): ReactNode {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const submitForm = form.handleSubmit((fields) => onSubmit(fields));
 
   return (
@@ -39,17 +39,16 @@ export function TaxonFormSheet({
       <BottomSheet
         visible
         title={title}
-        onClose={isDirty ? () => setIsDiscardDialogOpen(true) : onClose}
+        onClose={isDirty ? () => setIsDiscardVisible(true) : onClose}
         footer={<Button label={submitLabel} loading={isSaving} onPress={() => void submitForm()} />}
       >
         <TaxonFormFields control={form.control}>{children}</TaxonFormFields>
       </BottomSheet>
-      <ConfirmDialog
-        visible={isDiscardDialogOpen}
-        title={t('taxonomy.form.discardTitle')}
-        actions={[{ label: t('common.discard'), variant: 'destructive', onPress: onClose }]}
-        cancelLabel={t('common.keepEditing')}
-        onClose={() => setIsDiscardDialogOpen(false)}
+      <DiscardDialog
+        visible={isDiscardVisible}
+        title={t('common.discardChanges')}
+        onDiscard={onClose}
+        onClose={() => setIsDiscardVisible(false)}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { type ResolverResult, useForm, type UseFormReturn } from 'react-hook-form';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { collapseWhitespace } from '@/core/text/whitespace';
 import type { TaxonFields } from '@/db/taxa/treeEdits';
 import type { LocalizedNames } from '@/types/taxon';
 
@@ -28,11 +29,7 @@ export function useTaxonForm({ name, rank, commonNames }: TaxonFields): TaxonFor
 
 function normalizeFields({ name, rank, commonNames }: TaxonFields): TaxonFields {
   const filledNames = Object.entries(commonNames)
-    .map(([language, commonName]) => [language, collapseSpaces(commonName)])
+    .map(([language, commonName]) => [language, collapseWhitespace(commonName)])
     .filter(([, commonName]) => commonName !== '');
-  return { name: collapseSpaces(name), rank, commonNames: Object.fromEntries(filledNames) };
-}
-
-function collapseSpaces(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
+  return { name: collapseWhitespace(name), rank, commonNames: Object.fromEntries(filledNames) };
 }

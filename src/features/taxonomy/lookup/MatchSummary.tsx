@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { SupportingText } from '@/components/SupportingText';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { isItalicRank } from '@/core/observation/displayName';
@@ -25,24 +26,22 @@ export function MatchSummary({ match, plan }: MatchSummaryProps): ReactNode {
   return (
     <>
       <View>
-        <AppText variant="secondary" color="onSurfaceVariant">
-          {relationLabel}
-        </AppText>
+        <SupportingText>{relationLabel}</SupportingText>
         <AppText variant="title" accessibilityRole="header" scientific={isItalicRank(rank)}>
           {name}
         </AppText>
-        <AppText variant="secondary" color="onSurfaceVariant">
+        <SupportingText>
           {match.authorship
             ? `${match.authorship} · ${t(`taxonomy.inlineRank.${rank}`)}`
             : t(`taxonomy.rank.${rank}`)}
-        </AppText>
+        </SupportingText>
       </View>
       <LineageTable plan={plan} />
-      <AppText variant="secondary" color="onSurfaceVariant">
+      <SupportingText>
         {count > 0
           ? t('lookup.newEntryCount', { count })
           : t('lookup.alreadyInTree', { name: plan.taxon.name })}
-      </AppText>
+      </SupportingText>
     </>
   );
 }

@@ -8,7 +8,6 @@ import { spacing } from '@/core/theme/tokens';
 
 import { TaxonChildList, type TaxonSelectionProps } from './TaxonChildList';
 import { TaxonSearchResults } from './TaxonSearchResults';
-import { MAX_NAME_LENGTH } from '../form/useTaxonForm';
 
 interface TaxonBrowserProps extends TaxonSelectionProps {
   /** The open group, which covers the search results. Undefined until the user opens one. */
@@ -42,7 +41,6 @@ export function TaxonBrowser({
           value={searchText}
           onChangeText={changeSearchText}
           placeholder={t('taxonomy.picker.search')}
-          maxLength={MAX_NAME_LENGTH}
           autoFocus
         />
       </View>

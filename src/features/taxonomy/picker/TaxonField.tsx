@@ -9,10 +9,10 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import type { TaxonSummary } from '@/types/taxon';
 
-import { getGroupIcon } from '../getGroupIcon';
+import { TaxonPicker } from './TaxonPicker';
+import { getPathIcon } from '../getGroupIcon';
 import { useRecentTaxa } from '../useRecentTaxa';
 import { useTaxonPath } from '../useTaxonPath';
-import { TaxonPicker } from './TaxonPicker';
 
 const RECENT_TAXON_COUNT = 8;
 
@@ -51,7 +51,7 @@ export function TaxonField({ value, onChange }: TaxonFieldProps): ReactNode {
         placeholder={t('taxonomy.picker.placeholder')}
         value={displayName?.text}
         scientific={displayName?.isItalic}
-        icon={taxon ? getGroupIcon(path.map(({ name }) => name)) : Search}
+        icon={taxon ? getPathIcon(path) : Search}
         onPress={() => setIsPickerOpen(true)}
       />
       {recentTaxa.length > 0 && <ChipGroup scrollable>{recentTaxa.map(renderChip)}</ChipGroup>}

@@ -9,7 +9,6 @@ import { Thumbnail } from '@/components/Thumbnail';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { findOtherLanguageMatch } from '@/core/taxonomy/nameMatching';
-import { findMatchRanges } from '@/core/text/findMatchRanges';
 import { spacing } from '@/core/theme/tokens';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { TaxonListItem } from '@/db/taxa/taxonListItems';
@@ -45,19 +44,14 @@ export function TaxonRow({ taxon, query = '', ...rowProps }: TaxonRowProps): Rea
     <ListRow
       {...rowProps}
       leading={<Thumbnail uri={coverUri} fallbackIcon={getGroupIcon(taxon.pathNames)} />}
-      title={
-        <HighlightedText text={text} ranges={findMatchRanges(text, query)} scientific={isItalic} />
-      }
+      title={<HighlightedText text={text} query={query} scientific={isItalic} />}
       subtitle={<TaxonCaption taxon={taxon} query={query} showRank={taxon.rank !== 'species'} />}
       accessory={!isBadgeBelow && seenBadge}
     >
       {otherMatch && (
         <AppText variant="caption" color="onSurfaceVariant">
           {t(`taxonomy.languagePrefix.${otherMatch.language}`)}{' '}
-          <HighlightedText
-            text={otherMatch.name}
-            ranges={findMatchRanges(otherMatch.name, query)}
-          />
+          <HighlightedText text={otherMatch.name} query={query} />
         </AppText>
       )}
       {isBadgeBelow && seenBadge}

@@ -29,7 +29,7 @@ export function TreeEditorScreen(): ReactNode {
     <Screen>
       <ScreenHeader
         title={t('taxonomy.tree.title')}
-        onBack={() => router.back()}
+        onBack={router.back}
         actions={
           <>
             <IconButton

@@ -47,5 +47,5 @@ test('reports a link that no app can open', async () => {
 
   await user.press(screen.getByRole('link'));
 
-  expect(await screen.findByText('No app on this device can open that link.')).toBeOnTheScreen();
+  expect(await screen.findByText('No app on this device can open this link.')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { spacing } from '@/core/theme/tokens';
-import { getGroupIcon } from '@/features/taxonomy/getGroupIcon';
+import { getPathIcon } from '@/features/taxonomy/getGroupIcon';
 import type { TaxonSummary } from '@/types/taxon';
 
 import { ContourLines } from './ContourLines';
@@ -22,7 +22,7 @@ interface NoMediaHeroProps {
 export function NoMediaHero({ taxonPath, height, onAddPhotos }: NoMediaHeroProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const icon = taxonPath.length > 0 ? getGroupIcon(taxonPath.map(({ name }) => name)) : MapPin;
+  const icon = taxonPath.length > 0 ? getPathIcon(taxonPath) : MapPin;
 
   return (
     <View style={[styles.hero, { minHeight: height }]}>

@@ -5,11 +5,13 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
+import { SupportingText } from '@/components/SupportingText';
 import { Touchable } from '@/components/Touchable';
 import { formatPosition } from '@/core/coordinates/formatPosition';
 import { usePositionFormatter } from '@/core/coordinates/usePositionFormatter';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { preventLineBreaks } from '@/core/text/whitespace';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { sizes, spacing } from '@/core/theme/tokens';
 import { useSettings } from '@/stores/settingsStore';
@@ -45,18 +47,14 @@ export function SightingRow({ sighting, onPress }: SightingRowProps): ReactNode 
           )}
         </View>
         <AppText variant="monoSmall" color="onSurfaceVariant">
-          {`${position.text} · ${formatOrigin(sighting).replaceAll(' ', '\u00A0')}`}
+          {`${position.text} · ${preventLineBreaks(formatOrigin(sighting))}`}
         </AppText>
         {position.isFallback && (
           <AppText variant="caption" color="warning">
             {t('position.lv95Fallback')}
           </AppText>
         )}
-        {Boolean(sighting.note) && (
-          <AppText variant="secondary" color="onSurfaceVariant">
-            {sighting.note}
-          </AppText>
-        )}
+        <SupportingText>{sighting.note}</SupportingText>
       </View>
       <Icon icon={Ellipsis} color="onSurfaceVariant" />
     </Touchable>

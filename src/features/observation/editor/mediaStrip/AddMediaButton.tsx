@@ -21,8 +21,9 @@ import type { MediaKind } from '@/types/media';
 
 import { TILE_SIZE } from './tileLayout';
 import type { DraftSession } from '../../draft/draftSession';
-import { MediaAccessBanner, useMediaAccess } from '../../media/MediaAccessBanner';
+import { MediaAccessBanner } from '../../media/MediaAccessBanner';
 import { useLibraryPicker } from '../../media/useLibraryPicker';
+import { useMediaAccess } from '../../media/useMediaAccess';
 
 interface AddMediaButtonProps {
   session: DraftSession;

@@ -8,6 +8,6 @@ export function useOpenUrl(): (url: string) => void {
   const { linking } = useServices();
   const { showToast } = useToast();
   return (url) => {
-    linking.openUrl(url).catch(() => showToast({ message: t('map.openIn.noApp'), tone: 'error' }));
+    linking.openUrl(url).catch(() => showToast({ message: t('common.linkFailed'), tone: 'error' }));
   };
 }

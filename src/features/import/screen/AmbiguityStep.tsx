@@ -1,3 +1,5 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 
@@ -14,18 +16,23 @@ import type { Ambiguity } from '../table/scanRows';
 import { parseDateText } from '../values/dateText';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
+const HEMISPHERES = [
+  { hemisphere: 'west', icon: ArrowLeft },
+  { hemisphere: 'east', icon: ArrowRight },
+] as const;
 
-interface DateOrderStepProps {
+interface AmbiguityStepProps {
   ambiguity: Ambiguity;
   onAnswer: (notation: Partial<Notation>) => void;
 }
 
-export function DateOrderStep({
-  ambiguity: { line, value },
+export function AmbiguityStep({
+  ambiguity: { code, line, value },
   onAnswer,
-}: DateOrderStepProps): ReactNode {
+}: AmbiguityStepProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
+  const subject = code === 'ambiguousDateOrder' ? 'dateOrder' : 'hemisphere';
 
   function formatExample(dateOrder: DateOrder): string {
     const date = parseDateText(value, dateOrder);
@@ -34,22 +41,30 @@ export function DateOrderStep({
       : t('importRecords.skipReasons.invalidDate');
   }
 
+  const answers =
+    subject === 'dateOrder'
+      ? DATE_ORDERS.map((dateOrder) => ({
+          icon: Calendar,
+          title: formatExample(dateOrder),
+          subtitle: t(`importRecords.dateOrder.${dateOrder}`),
+          onPress: () => onAnswer({ dateOrder }),
+        }))
+      : HEMISPHERES.map(({ hemisphere, icon }) => ({
+          icon,
+          title: t(`importRecords.hemisphere.${hemisphere}.title`),
+          subtitle: t(`importRecords.hemisphere.${hemisphere}.example`),
+          onPress: () => onAnswer({ letterOHemisphere: hemisphere }),
+        }));
+
   return (
     <ScrollBody>
       <StepIntroduction
-        title={t('importRecords.dateOrder.title')}
-        message={t('importRecords.dateOrder.message', { line, value })}
+        title={t(`importRecords.${subject}.title`)}
+        message={t(`importRecords.${subject}.message`, { line, value })}
       />
       <ListGroup>
-        {DATE_ORDERS.map((dateOrder) => (
-          <ListRow
-            key={dateOrder}
-            icon={Calendar}
-            title={formatExample(dateOrder)}
-            subtitle={t(`importRecords.dateOrder.${dateOrder}`)}
-            showChevron
-            onPress={() => onAnswer({ dateOrder })}
-          />
+        {answers.map((answer) => (
+          <ListRow key={answer.subtitle} {...answer} showChevron />
         ))}
       </ListGroup>
     </ScrollBody>

@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon, type IconComponent } from '@/components/Icon';
-import { useAnnouncement } from '@/components/useAnnouncement';
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, spacing } from '@/core/theme/tokens';
 
-interface StepHeadingProps {
+import { AppText } from './AppText';
+import { Icon, type IconComponent } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
+
+interface IconHeadingProps {
   icon: IconComponent;
   title: string;
   message: string;
 }
 
-export function StepHeading({ icon, title, message }: StepHeadingProps): ReactNode {
+export function IconHeading({ icon, title, message }: IconHeadingProps): ReactNode {
   const styles = useStyles();
   useAnnouncement(title);
 
