@@ -1,5 +1,5 @@
+import { getErrorMessageKey } from '@/core/i18n/getErrorMessageKey';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { isStorageFullError } from '@/core/isStorageFullError';
 import { useServices } from '@/services/useServices';
 import { useToast } from '@/stores/toastStore';
 
@@ -24,7 +24,7 @@ export function useSaveFeedback(): SaveFeedback {
       });
     },
     showSaveError: (error) => {
-      const message = isStorageFullError(error) ? t('common.storageFull') : t('common.saveFailed');
+      const message = t(getErrorMessageKey(error, 'common.saveFailed'));
       showToast({ message, tone: 'error' });
     },
   };

@@ -1,9 +1,9 @@
-import type { ImageSize } from '@/core/media/thumbnailSize';
+import type { Size } from '@/types/size';
 
 /** An upright bitmap in native memory. The caller must release it. */
-export interface DecodedImage extends ImageSize {
+export interface DecodedImage extends Size {
   /** Writes a resized copy into the cache directory and returns its URI. */
-  saveJpeg: (size: ImageSize, quality: number) => Promise<string>;
+  saveJpeg: (size: Size, quality: number) => Promise<string>;
   release: () => void;
 }
 

@@ -96,7 +96,7 @@ export const DATA_SCENES: Scene[] = [
     name: 'import-preview',
     url: '/import',
     steps: [CHOOSE_DARWIN_CORE],
-    expectedText: 'importRecords.figures.observations',
+    expectedText: 'importRecords.counts.observations',
   },
   {
     name: 'import-done',

@@ -3,10 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { breakpoints, spacing } from '@/core/theme/tokens';
 
-import { Divider } from '../Divider';
 import { FormColumn } from './FormColumn';
 import { useBottomPadding } from './useBottomPadding';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+import { Divider } from '../Divider';
 import { useToastClearance } from '../overlay/useToastClearance';
 
 interface BottomBarProps {
@@ -19,7 +19,7 @@ export function BottomBar({ children, showDivider = true }: BottomBarProps): Rea
   const [height, setHeight] = useState(0);
   useToastClearance({ bottom: height });
   const { height: windowHeight } = useWindowDimensions();
-  // On a phone in landscape, the keyboard and this bar would leave no room for the focused field.
+  // On a phone in landscape, the keyboard and this bar would leave no height for the focused field.
   const isHidden = useIsKeyboardVisible() && windowHeight < breakpoints.short;
 
   return (

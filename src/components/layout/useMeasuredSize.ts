@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
+import type { Size } from '@/types/size';
+
 interface MeasuredSize {
   /** The window's size until the first layout. */
-  size: { width: number; height: number };
+  size: Size;
   onLayout: (event: LayoutChangeEvent) => void;
 }
 
 export function useMeasuredSize(): MeasuredSize {
   const windowSize = useWindowDimensions();
-  const [layoutSize, setLayoutSize] = useState<MeasuredSize['size'] | null>(null);
+  const [layoutSize, setLayoutSize] = useState<Size | null>(null);
   const { width, height } = layoutSize ?? windowSize;
 
   return {

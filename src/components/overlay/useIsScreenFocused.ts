@@ -1,7 +1,7 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { createContext, use, useSyncExternalStore } from 'react';
 
-/** Whether the enclosing overlay is active. Its content has no route of its own to ask. */
+/** Whether the enclosing overlay is active. Its content has no route of its own. */
 export const IsLayerActiveContext = createContext(true);
 
 /** Like the router's `useIsFocused`, but also valid inside an overlay and outside a navigator. */

@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
+import type { Task } from './useTask';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { DryasMark } from '../DryasMark';
 import { ScrollBody } from '../layout/ScrollBody';
 import { ProgressBar } from '../ProgressBar';
 import { useAnnouncement } from '../useAnnouncement';
-import type { Task } from './useTask';
 
 interface TaskProgressProps {
-  task: Pick<Task<unknown>, 'progress' | 'cancel'>;
+  task: Pick<Task<unknown>, 'progress' | 'cancelTask'>;
   title: string;
   message?: string;
 }
@@ -43,7 +43,7 @@ export function TaskProgress({ task, title, message }: TaskProgressProps): React
       <Button
         label={t('common.cancel')}
         variant="outline"
-        onPress={task.cancel}
+        onPress={task.cancelTask}
         style={styles.cancelButton}
       />
     </ScrollBody>

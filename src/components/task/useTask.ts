@@ -10,8 +10,8 @@ class TaskCancelledError extends Error {}
 
 export interface Task<Variables> {
   /** Ignored while the task is running. */
-  start: (variables: Variables) => void;
-  cancel: () => void;
+  startTask: (variables: Variables) => void;
+  cancelTask: () => void;
   isRunning: boolean;
   progress: number;
 }
@@ -56,13 +56,13 @@ export function useTask<Result, Variables = void>(
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   return {
-    start: (variables) => {
+    startTask: (variables) => {
       if (controllerRef.current) return;
       controllerRef.current = new AbortController();
       setProgress(0);
       mutation.mutate({ variables, signal: controllerRef.current.signal });
     },
-    cancel: () => controllerRef.current?.abort(),
+    cancelTask: () => controllerRef.current?.abort(),
     isRunning: mutation.isPending,
     progress,
   };

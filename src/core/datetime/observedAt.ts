@@ -36,12 +36,12 @@ export function isValidDateTime({ year, month, day, time }: DateTimeParts): bool
   const { hour, minute, second } = time ?? MIDNIGHT;
   const monthDayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
   return (
-    isBetween(year, 1000, 9999) &&
-    isBetween(month, 1, 12) &&
-    isBetween(day, 1, monthDayCount) &&
-    isBetween(hour, 0, 23) &&
-    isBetween(minute, 0, 59) &&
-    isBetween(second, 0, 59)
+    isInRange(year, 1000, 9999) &&
+    isInRange(month, 1, 12) &&
+    isInRange(day, 1, monthDayCount) &&
+    isInRange(hour, 0, 23) &&
+    isInRange(minute, 0, 59) &&
+    isInRange(second, 0, 59)
   );
 }
 
@@ -82,7 +82,7 @@ export function convertToDeviceDate(observedAt: string): Date {
   );
 }
 
-function isBetween(value: number, min: number, max: number): boolean {
+function isInRange(value: number, min: number, max: number): boolean {
   return value >= min && value <= max;
 }
 

@@ -1,12 +1,9 @@
+import type { Size } from '@/types/size';
+
 import { THUMBNAIL_LONG_EDGE_PX } from './limits';
 
-export interface ImageSize {
-  width: number;
-  height: number;
-}
-
 /** Keeps the aspect ratio, and never enlarges a smaller image. */
-export function getThumbnailSize({ width, height }: ImageSize): ImageSize {
+export function getThumbnailSize({ width, height }: Size): Size {
   const scale = Math.min(1, THUMBNAIL_LONG_EDGE_PX / Math.max(width, height));
   return {
     width: Math.max(1, Math.round(width * scale)),

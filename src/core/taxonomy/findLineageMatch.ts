@@ -20,18 +20,19 @@ export function findLineageMatch(
   index: TaxonIndex,
   lineage: readonly LineageEntry[],
 ): Taxon | null {
-  const [best, runnerUp] = findByEntry(index, lineage.at(-1))
+  const [best, secondBest] = findTaxaByEntry(index, lineage.at(-1))
     .map((taxon) => createCandidate(index, taxon, lineage))
     .filter((candidate) => isInLineageKingdom(index, candidate, lineage))
     .sort((left, right) => right.sharedAncestorCount - left.sharedAncestorCount);
   if (!best) return null;
 
   const isAmbiguous =
-    runnerUp?.sharedAncestorCount === best.sharedAncestorCount && runnerUp.kingdom !== best.kingdom;
+    secondBest?.sharedAncestorCount === best.sharedAncestorCount &&
+    secondBest.kingdom !== best.kingdom;
   return isAmbiguous ? null : best.taxon;
 }
 
-function findByEntry(index: TaxonIndex, entry: LineageEntry | undefined): Taxon[] {
+function findTaxaByEntry(index: TaxonIndex, entry: LineageEntry | undefined): Taxon[] {
   if (!entry) return [];
   return index.findByName(entry.name).filter(({ rank }) => rank === entry.rank || !isRanked(entry));
 }
@@ -62,12 +63,12 @@ function isInLineageKingdom(
   // A taxon that was moved out of every kingdom matches, unless its ancestors contradict `lineage`.
   if (!kingdom) return sharedAncestorCount > 0 || !hasRankedAncestor;
 
-  const namedKingdoms = findByEntry(index, kingdomEntry);
+  const namedKingdoms = findTaxaByEntry(index, kingdomEntry);
   if (namedKingdoms.length > 0) return namedKingdoms.includes(kingdom);
 
   // A renamed kingdom is recognized by the phylum that it contains.
   const phylumEntry = lineage.find(({ rank }) => rank === 'phylum');
-  return findByEntry(index, phylumEntry).some(({ id }) => index.getPath(id).includes(kingdom));
+  return findTaxaByEntry(index, phylumEntry).some(({ id }) => index.getPath(id).includes(kingdom));
 }
 
 function isKingdom({ rank }: LineageEntry): boolean {

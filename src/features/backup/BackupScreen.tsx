@@ -33,7 +33,7 @@ export function BackupScreen(): ReactNode {
 
   // The back button, the iOS back gesture and Android's back action all go back by one step.
   usePreventRemove(runningStep !== undefined || restoreFlow.preview !== null, () =>
-    runningStep ? runningStep.task.cancel() : restoreFlow.closePreview(),
+    runningStep ? runningStep.task.cancelTask() : restoreFlow.closePreview(),
   );
 
   function renderStep(): ReactNode {
@@ -46,7 +46,7 @@ export function BackupScreen(): ReactNode {
         <RestorePreviewStep
           preview={restoreFlow.preview}
           error={restoreFlow.applyError}
-          onRestore={restoreFlow.applyTask.start}
+          onRestore={restoreFlow.applyTask.startTask}
           onClose={restoreFlow.closePreview}
         />
       );
@@ -55,7 +55,7 @@ export function BackupScreen(): ReactNode {
       return (
         <BackupResultStep
           backup={backupFlow.backup}
-          onConfirm={backupFlow.confirmShared}
+          onConfirm={backupFlow.confirmSharedBackup}
           onClose={backupFlow.closeResult}
         />
       );
@@ -65,8 +65,8 @@ export function BackupScreen(): ReactNode {
         failure={failure}
         scope={scope}
         onScopeChange={setScope}
-        onBackUp={backupFlow.task.start}
-        onChooseFile={() => restoreFlow.previewTask.start()}
+        onBackUp={backupFlow.task.startTask}
+        onChooseFile={() => restoreFlow.previewTask.startTask()}
       />
     );
   }

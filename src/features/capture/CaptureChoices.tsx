@@ -38,7 +38,7 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
     router.navigate({ pathname: '/camera', params: { mode } });
   }
 
-  async function importFromLibrary(): Promise<void> {
+  async function importLibraryMedia(): Promise<void> {
     setIsPicking(true);
     const selection = await pickMedia(MAX_SELECTION_COUNT);
     setIsPicking(false);
@@ -78,7 +78,7 @@ export function CaptureChoices({ onClose }: { onClose: () => void }): ReactNode 
           label={t('capture.library')}
           disabled={access.isLibraryDenied}
           loading={isPicking}
-          onPress={importFromLibrary}
+          onPress={importLibraryMedia}
         />
         <CaptureChoice
           icon={MapPin}

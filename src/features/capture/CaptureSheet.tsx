@@ -13,7 +13,7 @@ import { usePendingSelection } from './usePendingSelection';
 
 export function CaptureSheet({ visible, onClose }: OverlayProps): ReactNode {
   const { t } = useTranslation();
-  const [sightedObservation, setSightedObservation] = useState<ObservationSummary | null>(null);
+  const [selectedObservation, setSelectedObservation] = useState<ObservationSummary | null>(null);
   const dismissToast = useToastStore((state) => state.dismissToast);
   usePendingSelection();
 
@@ -24,7 +24,7 @@ export function CaptureSheet({ visible, onClose }: OverlayProps): ReactNode {
 
   function openSightingSheet(observation: ObservationSummary): void {
     onClose();
-    setSightedObservation(observation);
+    setSelectedObservation(observation);
   }
 
   return (
@@ -33,11 +33,11 @@ export function CaptureSheet({ visible, onClose }: OverlayProps): ReactNode {
         <CaptureChoices onClose={onClose} />
         <SeenAgainSection onClose={onClose} onPositionRequired={openSightingSheet} />
       </BottomSheet>
-      {sightedObservation && (
+      {selectedObservation && (
         <SightingSheet
           visible
-          observation={sightedObservation}
-          onClose={() => setSightedObservation(null)}
+          observation={selectedObservation}
+          onClose={() => setSelectedObservation(null)}
         />
       )}
     </>

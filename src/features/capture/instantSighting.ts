@@ -9,7 +9,6 @@ export function getAccuratePosition(fix: LocationFix | null): SightingPosition |
   return fix && !isPoorAccuracy(fix.accuracyM) ? createGpsPosition(fix) : null;
 }
 
-/** A sighting without a count or a note. */
 export function createInstantSighting(
   position: SightingPosition,
   time: SightingTime = getSightingTime(),

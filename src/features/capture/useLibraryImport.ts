@@ -17,7 +17,7 @@ type StartImport = (selection: ValidatedSelection, existingSession?: DraftSessio
 /** Several groups open the batch import. One opens the editor, which shows each item once stored. */
 export function useLibraryImport(): StartImport {
   const registry = useDraftRegistry();
-  const { addToDraft } = useLibraryPicker();
+  const { addSelectionToDraft } = useLibraryPicker();
   const { setSelection } = useBatchSelection();
 
   return (selection, existingSession) => {
@@ -27,7 +27,7 @@ export function useLibraryImport(): StartImport {
       return;
     }
     const session = existingSession ?? registry.startSession(createDraft());
-    void addToDraft(session, selection);
+    void addSelectionToDraft(session, selection);
     router.push({ pathname: '/editor', params: { draftId: session.id } });
   };
 }

@@ -32,6 +32,6 @@ export function usePendingSelection(): void {
     if (selection) startImport(selection, session);
   }
 
-  const onMount = useEffectEvent(() => void resumeImport().catch(showPickerError));
-  useEffect(() => onMount(), []);
+  const handleMount = useEffectEvent(() => void resumeImport().catch(showPickerError));
+  useEffect(() => handleMount(), []);
 }

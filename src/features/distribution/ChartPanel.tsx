@@ -10,7 +10,7 @@ import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { MonthCount } from '@/db/distribution/monthCounts';
 import type { Period } from '@/db/distribution/pinQueries';
 import { MonthChart } from '@/features/map/chart/MonthChart';
-import { sumByMonth } from '@/features/map/chart/sumByMonth';
+import { sumMonthCounts } from '@/features/map/chart/sumMonthCounts';
 import type { ObservationFilter } from '@/types/observation';
 
 import { useChartSummary } from './useChartSummary';
@@ -36,7 +36,7 @@ export function ChartPanel({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const largeChartSize = useBreakpoint().isWide ? 'extraLarge' : 'large';
-  const counts = sumByMonth(monthCounts, period.year);
+  const counts = sumMonthCounts(monthCounts, period.year);
   const summary = useChartSummary(filter, period, counts);
   const years = [...new Set(monthCounts.map(({ year }) => year))].reverse();
 

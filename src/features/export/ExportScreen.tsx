@@ -61,7 +61,12 @@ export function ExportScreen(): ReactNode {
       </>
     );
     return (
-      <ExportForm header={header} choices={choices} onChange={setChoices} onExport={task.start} />
+      <ExportForm
+        header={header}
+        choices={choices}
+        onChange={setChoices}
+        onExport={task.startTask}
+      />
     );
   }
 

@@ -30,7 +30,7 @@ export function createOccurrence(
   { precision, language }: { precision: PositionPrecision; language: Language },
 ): Occurrence {
   const { lat, lon, accuracyM, source, note, notesMd, commonNames } =
-    precision === 'exact' ? sighting : concealPosition(sighting);
+    precision === 'exact' ? sighting : generalizePosition(sighting);
   return {
     sightingId: sighting.id,
     observationId: sighting.observationId,
@@ -51,7 +51,7 @@ export function createOccurrence(
 }
 
 /** Free text is withheld too: a name such as "Orchid behind the old mill" reveals the site. */
-function concealPosition(sighting: ExportedSighting): SensitiveFields {
+function generalizePosition(sighting: ExportedSighting): SensitiveFields {
   return {
     ...snapToGrid(sighting),
     accuracyM: GRID_UNCERTAINTY_M + Math.ceil(sighting.accuracyM ?? 0),

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { type Task, useTask } from '@/components/task/useTask';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
+import { getErrorMessageKey } from '@/core/i18n/getErrorMessageKey';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { isStorageFullError } from '@/core/isStorageFullError';
 import { useDatabase } from '@/db/hooks/useDatabase';
 import { useServices } from '@/services/useServices';
 import type { ObservationFilter } from '@/types/observation';
@@ -34,10 +34,7 @@ export function useExport(filter: ObservationFilter): {
           showSaved(t('exportRecords.saved', { fileName: file.fileName }));
         }
       },
-      onError: (error) =>
-        setErrorMessage(
-          t(isStorageFullError(error) ? 'common.storageFull' : 'exportRecords.failed'),
-        ),
+      onError: (error) => setErrorMessage(t(getErrorMessageKey(error, 'exportRecords.failed'))),
     },
   );
   return { task, errorMessage };

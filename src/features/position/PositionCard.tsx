@@ -39,7 +39,7 @@ export function PositionCard({
       {position ? (
         <MiniMap position={position} accuracyM={position.accuracyM} style={styles.map} />
       ) : (
-        // As high as the map, so that the first fix moves no control under the user's thumb.
+        // As high as the map, so that the first fix causes no layout shift.
         <View aria-hidden style={[styles.map, styles.placeholder]}>
           {isSearching ? (
             <ActivityIndicator color={colors.primary} />

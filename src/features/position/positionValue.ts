@@ -14,7 +14,7 @@ import { getErrorRadiusM } from './tracker/fixSelection';
 const TARGET_ACCURACY_M = 10;
 export const REFINEMENT_TIMEOUT_MS = 15_000;
 
-/** The longest interval over which a fix is assumed to describe the same place. */
+/** The longest interval over which a fix is assumed to describe the same position. */
 export const MAX_FIX_OFFSET_MS = 10 * MINUTE_MS;
 
 export const positionValueSchema = v.object({

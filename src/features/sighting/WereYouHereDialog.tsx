@@ -20,10 +20,10 @@ export interface WereYouHereDialogProps extends OverlayProps {
 }
 
 export function WereYouHereDialog(props: WereYouHereDialogProps): ReactNode {
-  return props.visible ? <PositionChoices {...props} /> : null;
+  return props.visible ? <WereYouHereChoices {...props} /> : null;
 }
 
-function PositionChoices({
+function WereYouHereChoices({
   value,
   previousPosition,
   onAnswer,

@@ -1,7 +1,7 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
-import type { ImageSize } from '@/core/media/thumbnailSize';
+import type { Size } from '@/types/size';
 
 import type { DecodedImage, ImageProcessor } from '../imageProcessor';
 
@@ -44,7 +44,7 @@ function wrapImage(image: NativeImage): DecodedImage {
   };
 }
 
-async function renderImage(source: string | NativeImage, size?: ImageSize): Promise<ImageRef> {
+async function renderImage(source: string | NativeImage, size?: Size): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
   try {
     if (size) context.resize(size);

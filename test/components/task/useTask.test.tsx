@@ -21,7 +21,7 @@ async function startTwoStepTask() {
     const task = useTask(runTask, callbacks);
     return (
       <>
-        <Button label="Start" onPress={() => task.start()} />
+        <Button label="Start" onPress={() => task.startTask()} />
         {task.isRunning && <TaskProgress task={task} title="Working" />}
       </>
     );

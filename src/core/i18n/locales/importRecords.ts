@@ -109,7 +109,7 @@ export const importRecords = defineMessages({
       },
       goBack: 'Go back',
     },
-    figures: {
+    counts: {
       species: 'Species',
       observations: 'New observations',
       unidentified: 'Of these, to identify',
@@ -256,7 +256,7 @@ export const importRecords = defineMessages({
       },
       goBack: 'Zurückgehen',
     },
-    figures: {
+    counts: {
       species: 'Arten',
       observations: 'Neue Beobachtungen',
       unidentified: 'Davon zu bestimmen',
@@ -402,7 +402,7 @@ export const importRecords = defineMessages({
       },
       goBack: 'Revenir en arrière',
     },
-    figures: {
+    counts: {
       species: 'Espèces',
       observations: 'Nouvelles observations',
       unidentified: 'Dont à identifier',
@@ -548,7 +548,7 @@ export const importRecords = defineMessages({
       },
       goBack: 'Torna indietro',
     },
-    figures: {
+    counts: {
       species: 'Specie',
       observations: 'Nuove osservazioni',
       unidentified: 'Di cui da identificare',

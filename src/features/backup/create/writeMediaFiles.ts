@@ -4,7 +4,7 @@ import type { FileSystem } from '@/services/fileSystem';
 import { resolveMediaUri } from '@/services/mediaFiles';
 import type { MediaFiles } from '@/types/media';
 
-import { openByteSource, readInChunks } from '../zip/byteSource';
+import { openByteSource, readChunks } from '../zip/byteSource';
 import { CHUNK_BYTES } from '../zip/zipEntry';
 import type { ZipWriter } from '../zip/zipWriter';
 
@@ -28,7 +28,7 @@ export async function writeMediaFiles(
     }
     const range = { offset: 0, byteCount: source.byteCount, chunkBytes: CHUNK_BYTES };
     await zip.addStoredEntry(uri, (appendBytes) =>
-      readInChunks(source, range, async (chunk) => {
+      readChunks(source, range, async (chunk) => {
         await appendBytes(chunk);
         await reportProgress(progress);
       }),

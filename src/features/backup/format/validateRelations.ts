@@ -2,8 +2,8 @@ import type { Steps } from '@/core/progress';
 import { sortParentsFirst } from '@/core/taxonomy/sortParentsFirst';
 import { type NotebookRecords, RECORD_TYPES } from '@/db/backup/notebookRecords';
 
-import { ArchiveError } from '../errors';
 import { isMediaName } from './entryNames';
+import { ArchiveError } from '../errors';
 
 /** Checks the invariants that the restore planner relies on. */
 export function* validateRelations(records: NotebookRecords): Steps<void> {
@@ -36,7 +36,7 @@ export function* validateRelations(records: NotebookRecords): Steps<void> {
     throw new ArchiveError('corrupt', 'taxa.parentId forms a cycle or refers to a missing taxon.');
   }
   const observationIds = observations.map(({ id }) => id);
-  const sightedIds = sightings.map(({ observationId }) => observationId);
+  const sightingObservationIds = sightings.map(({ observationId }) => observationId);
   assertSubset(
     'observations.taxonId',
     observations.flatMap(({ taxonId }) => taxonId ?? []),
@@ -47,8 +47,8 @@ export function* validateRelations(records: NotebookRecords): Steps<void> {
     media.map(({ observationId }) => observationId),
     observationIds,
   );
-  assertSubset('sightings.observationId', sightedIds, observationIds);
-  assertSubset('observations.id', observationIds, sightedIds);
+  assertSubset('sightings.observationId', sightingObservationIds, observationIds);
+  assertSubset('observations.id', observationIds, sightingObservationIds);
 }
 
 function assertUnique(field: string, values: readonly string[]): void {

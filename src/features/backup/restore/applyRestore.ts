@@ -3,18 +3,18 @@ import { setLastBackup } from '@/db/backup/backupStatus';
 import { writeChanges } from '@/db/backup/restoreWrites';
 import { MEDIA_DIRECTORY, resolveMediaUri } from '@/services/mediaFiles';
 
-import { assertFreeSpace } from '../assertFreeSpace';
-import { ArchiveError } from '../errors';
 import { extractEntry } from './extractEntry';
 import type { BackupArchive } from './openArchive';
 import { type NotebookStorage, prepareRestore } from './prepareRestore';
 import { type RestoreSummary, summarizeRestore } from './summarizeRestore';
 import { discardFile } from './workingFiles';
+import { assertFreeSpace } from '../assertFreeSpace';
+import { ArchiveError } from '../errors';
 import { sumByteCounts, type ZipEntry } from '../zip/zipEntry';
 
 export interface RestoreRequest {
   archive: BackupArchive;
-  /** The user's choice after a `corruptMedia` error, so that one bad photo cannot cost the notebook. */
+  /** The user's choice after a `corruptMedia` error, so that one file cannot block the restore. */
   skipsCorruptMedia: boolean;
 }
 

@@ -12,8 +12,8 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useObservationName } from '@/core/observation/useObservationName';
 import { spacing } from '@/core/theme/tokens';
 
-import { ArchiveError } from '../errors';
 import { RestorePreviewHeader } from './RestorePreviewHeader';
+import { ArchiveError } from '../errors';
 import type { RestoreRequest } from '../restore/applyRestore';
 import type { SkippedChange } from '../restore/plan/changes';
 import type { RestorePreview } from '../restore/previewRestore';
@@ -71,8 +71,8 @@ export function RestorePreviewStep({
 
 function SkippedChangeRow({ reason, subject }: SkippedChange): ReactNode {
   const { t } = useTranslation();
-  const getName = useObservationName();
-  const { text, isItalic } = getName(subject);
+  const getObservationName = useObservationName();
+  const { text, isItalic } = getObservationName(subject);
 
   return (
     <ListRow

@@ -13,7 +13,7 @@ interface BackupFlow {
   task: Task<BackupRequest>;
   backup: CreatedBackup | null;
   /** The share sheet also resolves when it is cancelled, so only the user knows that a copy exists. */
-  confirmShared: (backup: CreatedBackup) => void;
+  confirmSharedBackup: (backup: CreatedBackup) => void;
   closeResult: () => void;
 }
 
@@ -47,7 +47,7 @@ export function useBackupFlow(onErrorChange: (error: Error | null) => void): Bac
   return {
     task,
     backup,
-    confirmShared: ({ manifest }) => confirmation.mutate(manifest),
+    confirmSharedBackup: ({ manifest }) => confirmation.mutate(manifest),
     closeResult: () => setBackup(null),
   };
 }

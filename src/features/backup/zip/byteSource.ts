@@ -37,7 +37,7 @@ export async function openByteSource(
   };
 }
 
-export async function readInChunks(
+export async function readChunks(
   source: ByteSource,
   { offset, byteCount, chunkBytes }: { offset: number; byteCount: number; chunkBytes: number },
   onChunk: (chunk: Uint8Array) => Promise<void>,

@@ -1,10 +1,10 @@
 import { Inflate, ZipPassThrough } from 'fflate';
 
-import { ArchiveError } from '../errors';
-import { type ByteSource, readInChunks, readView } from './byteSource';
+import { type ByteSource, readChunks, readView } from './byteSource';
 import { concatenateBytes } from './concatenateBytes';
 import { CHUNK_BYTES, type ZipEntry } from './zipEntry';
 import { LOCAL_HEADER } from './zipLayout';
+import { ArchiveError } from '../errors';
 
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
@@ -31,7 +31,7 @@ export async function streamEntry(
   const checksum = new ZipPassThrough(entry.name);
   checksum.ondata = () => undefined;
 
-  await readInChunks(
+  await readChunks(
     source,
     { offset, byteCount: entry.compressedByteCount, chunkBytes },
     async (chunk) => {

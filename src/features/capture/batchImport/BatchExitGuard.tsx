@@ -18,8 +18,8 @@ export function BatchExitGuard({ batchImport }: { batchImport: BatchImport }): R
   const [isExitRequested, setIsExitRequested] = useState(false);
 
   usePreventRemove(phase !== 'closed' && (hasGroups || pendingCount > 0), () => {
-    prepareTask.cancel();
-    saveTask.cancel();
+    prepareTask.cancelTask();
+    saveTask.cancelTask();
     setIsExitRequested(true);
   });
 

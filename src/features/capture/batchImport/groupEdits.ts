@@ -33,7 +33,7 @@ export function canJoinGroups(previous: BatchGroup, group: BatchGroup): boolean 
 }
 
 /** Returns `groups` unchanged when the result would exceed `MAX_MEDIA_COUNT`. */
-export function joinWithPrevious(groups: BatchGroup[], groupId: string): BatchGroup[] {
+export function joinPreviousGroup(groups: BatchGroup[], groupId: string): BatchGroup[] {
   const index = groups.findIndex(({ id }) => id === groupId);
   const previous = groups[index - 1];
   const group = groups[index];

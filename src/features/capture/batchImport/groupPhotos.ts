@@ -15,7 +15,7 @@ interface CapturePoint {
 }
 
 /**
- * Proposes one group per find, oldest first. A photo continues a group when it was taken within
+ * Proposes one group per observation, oldest first. A photo continues a group when it is within
  * `MAX_INTERVAL_MS` of the previous photo and `MAX_DISTANCE_M` of the group's first position.
  * An item without a date, such as a video, is a group of its own, unless no item has a date.
  */

@@ -69,8 +69,8 @@ export function useBatchImport(selection: ValidatedSelection): BatchImport {
   const keepMutation = useDatabaseMutation(() => dropPendingItems(batch), closeOptions);
   const discardMutation = useDatabaseMutation(() => discardBatch(batch), closeOptions);
 
-  const onMount = useEffectEvent(() => prepareTask.start(batch));
-  useEffect(() => onMount(), []);
+  const handleMount = useEffectEvent(() => prepareTask.startTask(batch));
+  useEffect(() => handleMount(), []);
 
   function getPhase(): BatchImport['phase'] {
     if (isClosed) return 'closed';

@@ -40,10 +40,10 @@ export function CameraContent({ draftId, initialMode }: CameraContentProps): Rea
 
   // The system shows one permission prompt at a time.
   const microphoneAccess = useRequestedAccess(camera.microphonePermission, mode === 'video');
-  const isPrompting = mode === 'video' && microphoneAccess === 'pending';
-  useRequestedAccess(photoLibrary.permission, saveToLibrary && !isPrompting);
+  const isPromptVisible = mode === 'video' && microphoneAccess === 'pending';
+  useRequestedAccess(photoLibrary.permission, saveToLibrary && !isPromptVisible);
 
-  const { session, isOpenedByEditor, saveAsTaxon } = useCameraSession(draftId);
+  const { session, isOpenedByEditor, saveDraftAsTaxon } = useCameraSession(draftId);
   const hasShots = useStore(session.store, (state) => getMediaCount(state) > 0);
   const sighting = useStore(session.store, ({ draft }) => draft.sighting);
   const { isCapturing, pressShutter, finishCapture } = useShutter(cameraRef, session, mode);
@@ -69,7 +69,7 @@ export function CameraContent({ draftId, initialMode }: CameraContentProps): Rea
         <CameraHeader mode={mode} flash={flash} onChangeFlash={setFlash} />
         <Viewfinder
           cameraProps={
-            isPrompting
+            isPromptVisible
               ? null
               : { ref: cameraRef, mode, flash, isMuted: microphoneAccess !== 'granted' }
           }
@@ -85,7 +85,7 @@ export function CameraContent({ draftId, initialMode }: CameraContentProps): Rea
           <AutosaveBanner session={session} />
           <QuickSaveChips
             visible={hasShots && !isRecording && !isOpenedByEditor}
-            onSelect={saveAsTaxon}
+            onSelect={saveDraftAsTaxon}
           />
         </Viewfinder>
       </View>

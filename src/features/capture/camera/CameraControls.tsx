@@ -14,7 +14,7 @@ import { MEDIA_KINDS, type MediaKind } from '@/types/media';
 import { LastShot } from './LastShot';
 import { ShutterButton } from './ShutterButton';
 
-/** The zoom buttons and the chips, which a toast from the previous find must not cover. */
+/** The zoom buttons and the chips, which the previous save's toast must not cover. */
 const VIEWFINDER_FOOTER_HEIGHT = sizes.primaryAction + sizes.chip + spacing.md;
 
 interface CameraControlsProps {

@@ -9,7 +9,8 @@ import { spacing } from '@/core/theme/tokens';
 import type { CameraViewProps } from '@/services/camera';
 import { useServices } from '@/services/useServices';
 
-import { clampZoom, ZOOM_STEP, ZoomButtons } from './ZoomButtons';
+import { clampZoom, ZOOM_STEP } from './zoom';
+import { ZoomButtons } from './ZoomButtons';
 
 /** iOS crops a photo to its preview, so the preview has the shape of the sensor. */
 const SENSOR_ASPECT_RATIO = 4 / 3;

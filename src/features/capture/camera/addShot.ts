@@ -30,13 +30,13 @@ export async function addShot(
   await session.addMedia(async () => {
     const source = await shot.file;
     const item = await storeShot(services, source, source.kind === 'photo' ? shot.fix : null);
-    savedToLibrary = shot.saveToLibrary && (await copyToLibrary(services, item.fileUri));
+    savedToLibrary = shot.saveToLibrary && (await copyFileToLibrary(services, item.fileUri));
     return { ...item, savedToLibrary };
   });
   return { savedToLibrary };
 }
 
-async function copyToLibrary(
+async function copyFileToLibrary(
   { fileSystem, photoLibrary }: ShotServices,
   relativeUri: string,
 ): Promise<boolean> {

@@ -12,7 +12,7 @@ interface CameraExitOptions {
   finishCapture: () => Promise<void>;
 }
 
-/** Delays any exit until a running capture has ended. Shots that no editor takes over stay a draft. */
+/** Delays any exit until a running capture has ended. Without an editor, the draft stays stored. */
 export function useCameraExit({
   session,
   isOpenedByEditor,

@@ -12,7 +12,7 @@ interface CameraSession {
   session: DraftSession;
   isOpenedByEditor: boolean;
   /** Saves the current draft and starts the next one. */
-  saveAsTaxon: (taxon: TaxonSummary | null) => void;
+  saveDraftAsTaxon: (taxon: TaxonSummary | null) => void;
 }
 
 /** `draftId` is the open draft of the editor below the camera, if there is one. */
@@ -23,15 +23,15 @@ export function useCameraSession(draftId = ''): CameraSession {
   );
   const saveDraft = useQuickSave(resumeSession);
 
-  /** When the next find already has a shot, the earlier draft stays in the gallery's list. */
+  /** When the next draft already has a shot, the earlier draft stays in the gallery's list. */
   function resumeSession(earlierSession: DraftSession): void {
     setSession((current) => (isBlankDraft(current.store.getState()) ? earlierSession : current));
   }
 
-  function saveAsTaxon(taxon: TaxonSummary | null): void {
+  function saveDraftAsTaxon(taxon: TaxonSummary | null): void {
     saveDraft({ session, taxon });
     setSession(registry.startSession(createDraft()));
   }
 
-  return { session, isOpenedByEditor: session.id === draftId, saveAsTaxon };
+  return { session, isOpenedByEditor: session.id === draftId, saveDraftAsTaxon };
 }

@@ -24,7 +24,7 @@ export function useDeferredSave(
   const { fix } = useCurrentPosition();
   const queueRef = useRef<QuickSaveRequest[]>([]);
 
-  async function saveWithFix(request: QuickSaveRequest): Promise<void> {
+  async function saveDraftWithFix(request: QuickSaveRequest): Promise<void> {
     const session = await registry.openSession(request.session.id);
     const storedSighting = session?.store.getState().draft.sighting;
     const sighting = storedSighting && applyFix(storedSighting, fix);
@@ -34,7 +34,7 @@ export function useDeferredSave(
   }
 
   const drainQueue = useEffectEvent(() => {
-    Promise.all(queueRef.current.splice(0).map(saveWithFix)).catch(showSaveError);
+    Promise.all(queueRef.current.splice(0).map(saveDraftWithFix)).catch(showSaveError);
   });
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { type RefObject, useRef, useState } from 'react';
 
+import { getErrorMessageKey } from '@/core/i18n/getErrorMessageKey';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { isStorageFullError } from '@/core/isStorageFullError';
 import { MAX_MEDIA_COUNT, MAX_VIDEO_SECONDS } from '@/core/media/limits';
 import { type DraftSession, getMediaCount } from '@/features/observation/draft/draftSession';
 import { useCurrentPosition } from '@/features/position/useCurrentPosition';
@@ -54,10 +54,7 @@ export function useShutter(
       ({ savedToLibrary }) => {
         if (saveToLibrary && !savedToLibrary) showError(t('capture.camera.libraryFailed'));
       },
-      (error: unknown) =>
-        showError(
-          t(isStorageFullError(error) ? 'common.storageFull' : 'capture.camera.shotFailed'),
-        ),
+      (error: unknown) => showError(t(getErrorMessageKey(error, 'capture.camera.shotFailed'))),
     );
   }
 

@@ -24,7 +24,7 @@ export function DraftListRow({ summary, onDiscard }: DraftListRowProps): ReactNo
   const { id, draft, taxon, time } = summary;
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter();
-  const getName = useObservationName();
+  const getObservationName = useObservationName();
   const thumbUri = useMediaUri(draft?.media[0]?.thumbUri ?? null);
   const discardButton = (
     <IconButton
@@ -46,7 +46,10 @@ export function DraftListRow({ summary, onDiscard }: DraftListRowProps): ReactNo
     );
   }
 
-  const name = getName({ commonNames: appendNames(draft.commonNames, [draft.pendingName]), taxon });
+  const name = getObservationName({
+    commonNames: appendNames(draft.commonNames, [draft.pendingName]),
+    taxon,
+  });
   const description = draft.base ? t('capture.drafts.unsavedChanges') : formatDateTime(time);
   const warning = draft.sighting?.position === null ? t('capture.drafts.noPosition') : null;
 

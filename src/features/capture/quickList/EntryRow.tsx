@@ -15,7 +15,7 @@ import { isPoorAccuracy } from '@/features/position/positionNotice';
 
 import type { QuickListEntry } from './quickListEntry';
 
-/** With less room than this, the stepper wraps below the name. */
+/** Below this width, the stepper wraps below the name. */
 const MIN_LABEL_WIDTH = 168;
 
 interface EntryRowProps {

@@ -47,8 +47,8 @@ export function PendingEntrySheet({
 
   const handleFix = useEffectEvent(({ timestamp }: LocationFix) => {
     const position = listPosition.resolvePosition(getFreshFix());
-    const isInTime = timestamp - getEpochMs(entry.time) <= MAX_FIX_DELAY_MS;
-    if (position && isInTime && !isMapVisible) onResolve(position);
+    const isWithinMaxDelay = timestamp - getEpochMs(entry.time) <= MAX_FIX_DELAY_MS;
+    if (position && isWithinMaxDelay && !isMapVisible) onResolve(position);
   });
   useEffect(() => {
     if (fix) handleFix(fix);

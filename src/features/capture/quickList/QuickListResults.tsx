@@ -4,7 +4,6 @@ import { type ReactNode, useState } from 'react';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { suggestRank } from '@/core/taxonomy/lineage';
 import { AddTaxonSheet } from '@/features/taxonomy/form/AddTaxonSheet';
 import { formatTypedName } from '@/features/taxonomy/picker/formatTypedName';
 import { TaxonSearchResults } from '@/features/taxonomy/picker/TaxonSearchResults';
@@ -45,8 +44,6 @@ export function QuickListResults({ query, onSelect }: QuickListResultsProps): Re
       {isAddSheetVisible && (
         <AddTaxonSheet
           initialName={name}
-          initialRank={suggestRank(name)}
-          submitLabel={t('taxonomy.form.addAndUse')}
           onAdded={selectAddedTaxon}
           onClose={() => setIsAddSheetVisible(false)}
         />

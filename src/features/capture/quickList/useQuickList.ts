@@ -22,7 +22,7 @@ export function useQuickList(): QuickListState {
   const [store] = useState(() => createQuickListStore(database));
   const list = useStore(store);
 
-  function settleWrite(write: Promise<void>): Promise<void> {
+  function handleWriteResult(write: Promise<void>): Promise<void> {
     return write.then(() => queryClient.invalidateQueries(), showSaveError);
   }
 
@@ -36,9 +36,10 @@ export function useQuickList(): QuickListState {
   return {
     ...list,
     recordTaxon: (taxon, sighting) =>
-      settleWrite(list.recordTaxon(taxon, sighting).then(() => confirmRecord(taxon))),
-    changeCount: (entry, individualCount) => settleWrite(list.changeCount(entry, individualCount)),
-    removeEntry: (entryId) => settleWrite(list.removeEntry(entryId)),
-    undoLastChange: () => settleWrite(list.undoLastChange()),
+      handleWriteResult(list.recordTaxon(taxon, sighting).then(() => confirmRecord(taxon))),
+    changeCount: (entry, individualCount) =>
+      handleWriteResult(list.changeCount(entry, individualCount)),
+    removeEntry: (entryId) => handleWriteResult(list.removeEntry(entryId)),
+    undoLastChange: () => handleWriteResult(list.undoLastChange()),
   };
 }

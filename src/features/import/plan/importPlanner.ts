@@ -9,7 +9,6 @@ import { createObservationResolver } from './observationResolver';
 import { createTaxonResolver } from './taxonResolver';
 import type { ImportRecord } from '../rows/importRecord';
 
-/** What the planner needs to know about the notebook. */
 export interface NotebookSnapshot {
   taxa: readonly Taxon[];
   observations: readonly ExistingObservation[];

@@ -29,7 +29,7 @@ interface TaxonResolver {
 
 export function createTaxonResolver(taxa: readonly Taxon[]): TaxonResolver {
   const index = createTaxonIndex(taxa);
-  const findByCommonName = createCommonNameLookup(taxa);
+  const findTaxonByCommonName = createCommonNameLookup(taxa);
   const createdTaxa: Taxon[] = [];
   // Rows with the same names share one `lineage` array.
   const placements = new Map<Identification['lineage'], Placement>();
@@ -53,7 +53,7 @@ export function createTaxonResolver(taxa: readonly Taxon[]): TaxonResolver {
     const hasKingdom = lineage[0]?.rank === 'kingdom';
     // A column of scientific names often holds a few common names too.
     if (scientificName === null || isNewName) {
-      const namedTaxon = findByCommonName(scientificName ?? commonNames[0] ?? '');
+      const namedTaxon = findTaxonByCommonName(scientificName ?? commonNames[0] ?? '');
       if (namedTaxon && !hasKingdom) return namedTaxon;
     }
     if (lineage.length === 0) return null;

@@ -3,7 +3,7 @@ import { collapseWhitespace } from '@/core/text/whitespace';
 import type { Layout, ReadField } from '../table/layout';
 import { splitNamePair, startsWithEpithet } from '../values/scientificName';
 
-/** How people write that they have no name for a find. */
+/** Placeholders for a missing identification, in English, German, French and Italian. */
 const UNKNOWN_NAME =
   /^(?:\?+|indet\.?|unknown|unidentified|unbekannt|unbestimmt|inconnue?|indéterminée?|sconosciut[oa]|indeterminat[oa])$/i;
 

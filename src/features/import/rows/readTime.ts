@@ -39,7 +39,7 @@ export function readTime(readField: ReadField, options: TimeOptions): SightingTi
   }
 
   const hasAttachedTime =
-    attachedTime && !(options.isMidnightDateOnly && isBareMidnight(attachedTime));
+    attachedTime && !(options.isMidnightDateOnly && isMidnightWithoutOffset(attachedTime));
   const timeOfDay = hasAttachedTime
     ? attachedTime
     : (parseTimeCell(readField('time')) ?? recoverLocalTime(readField, date, options.dateOrder));
@@ -47,7 +47,7 @@ export function readTime(readField: ReadField, options: TimeOptions): SightingTi
   return isRecentOrLater(date) && isFutureTime(time) ? { reason: 'futureDate', value } : time;
 }
 
-/** An earlier date is past in every time zone, which spares most rows the slower exact check. */
+/** An earlier date is past in every time zone, so most rows skip the slower `isFutureTime`. */
 function isRecentOrLater({ year, month, day }: WrittenDate): boolean {
   return Date.UTC(year, month - 1, day) > Date.now() - RECENT_INTERVAL_MS;
 }
@@ -88,7 +88,7 @@ function isPossibleUtcOffset(minutes: number): boolean {
   return Math.abs(minutes) <= MAX_UTC_OFFSET_MINUTES && minutes % UTC_OFFSET_STEP_MINUTES === 0;
 }
 
-function isBareMidnight({ hour, minute, second, utcOffsetMinutes }: TimeOfDay): boolean {
+function isMidnightWithoutOffset({ hour, minute, second, utcOffsetMinutes }: TimeOfDay): boolean {
   return hour === 0 && minute === 0 && second === 0 && utcOffsetMinutes === null;
 }
 

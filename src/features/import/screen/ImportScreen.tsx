@@ -23,7 +23,7 @@ export function ImportScreen(): ReactNode {
 
   // The back button, the iOS back gesture and Android's back action all go back by one step.
   usePreventRemove(flow.step !== undefined && flow.step.name !== 'result', () =>
-    runningTask ? runningTask.cancel() : flow.popStep(),
+    runningTask ? runningTask.cancelTask() : flow.popStep(),
   );
 
   return (
@@ -61,7 +61,7 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
           samples={step.samples}
           mapping={step.source.mapping}
           onChange={(mapping) => flow.replaceStep({ ...step, source: { ...step.source, mapping } })}
-          onContinue={() => flow.previewTask.start(step.source)}
+          onContinue={() => flow.previewTask.startTask(step.source)}
         />
       );
     case 'ambiguity': {
@@ -70,7 +70,7 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
         <AmbiguityStep
           ambiguity={ambiguity}
           onAnswer={(notation) =>
-            flow.previewTask.start({ ...source, mapping: { ...source.mapping, ...notation } })
+            flow.previewTask.startTask({ ...source, mapping: { ...source.mapping, ...notation } })
           }
         />
       );
@@ -80,7 +80,7 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactNode {
         <PreviewStep
           source={step.source}
           preview={step.preview}
-          onImport={() => flow.writeTask.start(step.preview.plan)}
+          onImport={() => flow.writeTask.startTask(step.preview.plan)}
           onBack={flow.popStep}
         />
       );

@@ -11,9 +11,9 @@ import { SupportingText } from '@/components/SupportingText';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
-import type { ImportPreview } from '../previewImport';
 import type { ImportSource } from './importStep';
 import { StepIntroduction } from './StepIntroduction';
+import type { ImportPreview } from '../previewImport';
 
 interface PreviewSummaryProps {
   source: ImportSource;
@@ -29,7 +29,7 @@ export function PreviewSummary({
   const formatName = source.table.format?.name ?? t('importRecords.ownSheet');
   // On Android, the picker can give a document id such as `msf:1042` instead of a name.
   const hasFileName = source.fileName.includes('.');
-  const figures = (
+  const counts = (
     [
       { key: 'skipped', count: skippedRows.length },
       { key: 'duplicates', count: plan.duplicateCount },
@@ -54,14 +54,14 @@ export function PreviewSummary({
       {plan.obscuredCount > 0 && (
         <Banner message={t('importRecords.preview.obscured', { count: plan.obscuredCount })} />
       )}
-      {figures.length > 0 && (
+      {counts.length > 0 && (
         <ListGroup>
-          {figures.map(({ key, count }) => (
+          {counts.map(({ key, count }) => (
             <ListRow
               key={key}
-              title={t(`importRecords.figures.${key}`)}
+              title={t(`importRecords.counts.${key}`)}
               accessory={<AppText variant="bodyStrong">{formatNumber(count)}</AppText>}
-              accessibilityLabel={`${t(`importRecords.figures.${key}`)}: ${count}`}
+              accessibilityLabel={`${t(`importRecords.counts.${key}`)}: ${count}`}
             />
           ))}
         </ListGroup>

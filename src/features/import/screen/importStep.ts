@@ -31,7 +31,7 @@ export type ImportErrorCode =
 
 export type StepResult = { ok: true; step: ImportStep } | { ok: false; errorCode: ImportErrorCode };
 
-/** A recognized format goes straight on to its preview, and any other sheet to the mapping. */
+/** Returns the preview step for a recognized format, and the mapping step for any other table. */
 export async function openFile(
   { database, fileSystem }: { database: Database; fileSystem: FileSystem },
   file: PickedFile,

@@ -79,7 +79,7 @@ export function useImportFlow(): ImportFlow {
     mutationFn: () => documentPicker.pickFile(),
     onMutate: () => setErrorCode(null),
     onSuccess: (file) => {
-      if (file) openTask.start(file);
+      if (file) openTask.startTask(file);
     },
     onError: readCallbacks.onError,
   });

@@ -28,7 +28,7 @@ export function detectTable(text: string): Table | null {
         return { text, delimiter, headerLine: line, columnNames, format: findFormat(columnNames) };
       }),
   );
-  return candidates.find(({ format }) => format) ?? selectLikeliestTable(candidates);
+  return candidates.find(({ format }) => format) ?? selectBestTable(candidates);
 }
 
 export function* readDataRows({ text, delimiter, headerLine }: Table): Generator<Row, void, void> {
@@ -57,7 +57,7 @@ function findFormat(columnNames: readonly string[]): Format | null {
 }
 
 /** Prefers the most familiar column names, then the most columns, then the first row. */
-function selectLikeliestTable(candidates: readonly Table[]): Table | null {
+function selectBestTable(candidates: readonly Table[]): Table | null {
   const [best] = candidates
     .map((table) => ({
       table,

@@ -14,10 +14,10 @@ import {
 import type { Format } from './formats';
 import { sampleColumns, suggestMapping } from './suggestMapping';
 
-/** How R, databases and people write an empty cell. */
+/** Placeholders for a missing value, as in R and database exports. */
 const MISSING_VALUE = /^(?:NA|#?N\/A|n\/a|NULL|null|NaN|[-–—])$/;
 
-/** Where a table has each field. */
+/** The columns from which each field is read. */
 export interface Layout {
   format: Format | null;
   /** Its values are literal: no placeholder stands for a missing one. */

@@ -4,7 +4,7 @@ import { MAX_ROW_LENGTH } from '../limits';
 
 /** The text is parsed in chunks, so that the cells of a large file are never in memory at once. */
 const CHUNK_LENGTH = 16 * 1024;
-/** A stray quote wastes the rest of its chunk, and the next line can have one too. */
+/** After a stray quote the rest of the chunk is parsed again, and the next line can have one too. */
 const RECOVERY_CHUNK_LENGTH = 64;
 const BYTE_ORDER_MARK = '\uFEFF';
 const CELL_CONTENT = /[^\s,;|]/;

@@ -29,7 +29,10 @@ export function suggestMapping(samples: ColumnSamples): ColumnMapping {
   const { species, day, month, year, ...hints } = findColumnHints(columnNames);
   const mapping: ColumnMapping = hints.date ? hints : { ...hints, day, month, year };
 
-  function hasMostly(columnName: string | undefined, isMatch: (value: string) => boolean): boolean {
+  function hasMatchingMajority(
+    columnName: string | undefined,
+    isMatch: (value: string) => boolean,
+  ): boolean {
     const values = samples.get(columnName ?? '') ?? [];
     return (
       values.length > 0 && values.map(expandExponent).filter(isMatch).length >= values.length / 2
@@ -38,8 +41,8 @@ export function suggestMapping(samples: ColumnSamples): ColumnMapping {
 
   const hasEpithets =
     GENUS_COLUMN_NAMES.some((name) => findColumnIndex(columnNames, name) !== -1) &&
-    hasMostly(species, startsWithEpithet);
-  if (mapping.commonName || hasEpithets || hasMostly(species, containsBinomial)) {
+    hasMatchingMajority(species, startsWithEpithet);
+  if (mapping.commonName || hasEpithets || hasMatchingMajority(species, containsBinomial)) {
     mapping.scientificName ??= species;
   } else {
     mapping.commonName = species;
@@ -52,8 +55,8 @@ export function suggestMapping(samples: ColumnSamples): ColumnMapping {
     { north: east, east: north },
   ].find(
     (columns) =>
-      hasMostly(columns.north, (value) => parseNorthing(value).ok) &&
-      hasMostly(columns.east, (value) => parseEasting(value).ok),
+      hasMatchingMajority(columns.north, (value) => parseNorthing(value).ok) &&
+      hasMatchingMajority(columns.east, (value) => parseEasting(value).ok),
   );
   return { ...mapping, ...swissColumns, coordinateFormat: swissColumns ? 'lv95' : 'wgs84' };
 }

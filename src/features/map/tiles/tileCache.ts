@@ -8,7 +8,7 @@ import { getTileKey, getTileUrl, type TileAddress } from './tileProviders';
 import type { Tile, TileStore } from './tileStore';
 import type { TileResult } from '../page/protocol';
 
-export interface TileCache extends Pick<TileStore, 'getSizeBytes' | 'deleteAllTiles'> {
+export interface TileCache extends Pick<TileStore, 'getByteCount' | 'deleteAllTiles'> {
   /** Never rejects. A queued download is dropped when `isCancelled` returns true. */
   getTile: (address: TileAddress, isCancelled: () => boolean) => Promise<TileResult>;
 }
@@ -44,5 +44,5 @@ export function createTileCache(tileSource: TileSource, store: TileStore): TileC
     return result.ok ? createTileResult(result.tile) : result;
   }
 
-  return { getTile, getSizeBytes: store.getSizeBytes, deleteAllTiles: store.deleteAllTiles };
+  return { getTile, getByteCount: store.getByteCount, deleteAllTiles: store.deleteAllTiles };
 }

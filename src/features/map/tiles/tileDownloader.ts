@@ -30,7 +30,7 @@ export type DownloadTile = (
 
 const UNAVAILABLE: DownloadResult = { ok: false, failure: 'unavailable' };
 
-function rejectOnAbort(signal: AbortSignal): Promise<never> {
+function createAbortRejection(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
 }
 
@@ -74,7 +74,7 @@ export function createTileDownloader(tileSource: TileSource): DownloadTile {
       // On Android, Expo's fetch never settles a body that fails or is aborted midway.
       const response = await Promise.race([
         tileSource.fetchTile({ url, headers, signal }),
-        rejectOnAbort(signal),
+        createAbortRejection(signal),
       ]);
       return handleResponse(response, cachedTile);
     } catch {
@@ -86,7 +86,7 @@ export function createTileDownloader(tileSource: TileSource): DownloadTile {
 
   return (url, cachedTile, isCancelled) => {
     const weight = 1;
-    // A tile that is missing on screen goes ahead of revalidations.
+    // A tile that is missing on screen has priority over revalidations.
     const priority = cachedTile ? 0 : 1;
     return semaphore.runExclusive(
       () => (isCancelled() || backoff.isWaiting() ? UNAVAILABLE : sendRequest(url, cachedTile)),

@@ -27,7 +27,7 @@ export interface TileStore {
   writeTile: (key: string, tile: Tile) => void;
   /** Stores pending changes now instead of after the delay. Never rejects. */
   flushChanges: () => Promise<void>;
-  getSizeBytes: () => Promise<number>;
+  getByteCount: () => Promise<number>;
   deleteAllTiles: () => Promise<void>;
 }
 
@@ -112,7 +112,7 @@ export function createTileStore(
       pendingFiles.set(key, tile.bytes);
       recordUse(key, tile);
     },
-    getSizeBytes: async () => {
+    getByteCount: async () => {
       await flushChanges();
       return (await fileSystem.getFileInfo(sentinelUri)) ? getTotalTileBytes(database) : 0;
     },

@@ -8,7 +8,7 @@ import { useTileCache } from './TileCacheProvider';
 
 interface TileCacheUsage {
   /** Undefined until it has been read. */
-  sizeBytes: number | undefined;
+  byteCount: number | undefined;
   clearCache: () => void;
   isClearing: boolean;
 }
@@ -20,7 +20,7 @@ export function useTileCacheUsage(): TileCacheUsage {
   const isFocused = useIsFocused();
   const sizeQuery = useQuery({
     queryKey: ['tileCacheSize'],
-    queryFn: tileCache.getSizeBytes,
+    queryFn: tileCache.getByteCount,
     enabled: isFocused,
     // Viewing a map grows the cache without a mutation that would invalidate this query.
     staleTime: 0,
@@ -29,5 +29,5 @@ export function useTileCacheUsage(): TileCacheUsage {
     mutationFn: tileCache.deleteAllTiles,
     onError: () => showToast({ message: t('map.clearCacheFailed'), tone: 'error' }),
   });
-  return { sizeBytes: sizeQuery.data, clearCache: () => mutate(), isClearing: isPending };
+  return { byteCount: sizeQuery.data, clearCache: () => mutate(), isClearing: isPending };
 }

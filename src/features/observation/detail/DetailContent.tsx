@@ -38,7 +38,7 @@ export function DetailContent({
 }: DetailContentProps): ReactNode {
   const { t } = useTranslation();
   const { size: heroSize, onLayout: onHeroLayout } = useMeasuredSize();
-  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
   const [overlay, setOverlay] = useState<DetailOverlay | null>(null);
   const sightingPages = useDatabasePages(['sightings', observation.id], (database, cursor) =>
     listSightings(database, observation.id, cursor),
@@ -54,7 +54,7 @@ export function DetailContent({
       <DetailHeader
         observation={observation}
         topInset={topInset}
-        isSolid={isHeaderSolid}
+        isOpaque={isHeaderOpaque}
         onBack={onBack}
         onClose={onClose}
         onOpenMenu={() => setOverlay({ kind: 'observationMenu' })}
@@ -72,7 +72,9 @@ export function DetailContent({
             </FormColumn>
           </>
         }
-        onScroll={(offset) => setIsHeaderSolid(offset + topInset + HEADER_HEIGHT > heroSize.height)}
+        onScroll={(offset) =>
+          setIsHeaderOpaque(offset + topInset + HEADER_HEIGHT > heroSize.height)
+        }
         onSelect={(sighting) => setOverlay({ kind: 'sightingMenu', sighting })}
       />
       <BottomBar>

@@ -14,8 +14,8 @@ import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { motion, spacing } from '@/core/theme/tokens';
 import type { ObservationDetail } from '@/types/observation';
 
-import { openEditor } from '../navigation';
 import { PhotoStatusBar } from './hero/PhotoStatusBar';
+import { openEditor } from '../navigation';
 
 export const HEADER_HEIGHT = 56;
 
@@ -23,7 +23,7 @@ interface DetailHeaderProps {
   observation: ObservationDetail;
   /** Height of the status bar that overlaps the header. */
   topInset: number;
-  isSolid: boolean;
+  isOpaque: boolean;
   onBack?: () => void;
   onClose?: () => void;
   onOpenMenu: () => void;
@@ -33,7 +33,7 @@ interface DetailHeaderProps {
 export function DetailHeader({
   observation,
   topInset,
-  isSolid,
+  isOpaque,
   onBack,
   onClose,
   onOpenMenu,
@@ -42,7 +42,7 @@ export function DetailHeader({
   const styles = useStyles();
   const getObservationName = useObservationName();
   const backgroundStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isSolid ? 1 : 0, { duration: motion.shortMs }),
+    opacity: withTiming(isOpaque ? 1 : 0, { duration: motion.shortMs }),
   }));
   const name = getObservationName(observation);
   const hasMedia = observation.media.length > 0;
@@ -50,7 +50,7 @@ export function DetailHeader({
 
   const menuButton = (
     <IconButton
-      variant={isSolid ? 'plain' : floatingVariant}
+      variant={isOpaque ? 'plain' : floatingVariant}
       icon={Ellipsis}
       accessibilityLabel={t('detail.moreActions')}
       onPress={onOpenMenu}
@@ -59,16 +59,16 @@ export function DetailHeader({
 
   return (
     <View style={[styles.header, { paddingTop: topInset }]}>
-      {hasMedia && !isSolid && topInset > 0 && <PhotoStatusBar height={topInset} />}
+      {hasMedia && !isOpaque && topInset > 0 && <PhotoStatusBar height={topInset} />}
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
           styles.background,
-          !isSolid && styles.nonInteractive,
+          !isOpaque && styles.nonInteractive,
           backgroundStyle,
         ]}
       />
-      {isSolid ? (
+      {isOpaque ? (
         <ScreenHeader
           title={name.text}
           scientific={name.isItalic}

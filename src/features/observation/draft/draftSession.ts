@@ -46,7 +46,6 @@ export interface DraftSessionOptions {
   onAutosave?: () => void;
 }
 
-/** Includes pending media. */
 export function getMediaCount({ draft, pendingCount }: DraftSessionState): number {
   return draft.media.length + pendingCount;
 }
@@ -72,7 +71,7 @@ export function createDraftSession(
   const pendingMedia = new Set<Promise<unknown>>();
   let isAutosaveScheduled = false;
 
-  function runWhileOpen<Result>(task: (draft: Draft) => Promise<Result>): Promise<Result | null> {
+  function runTaskIfOpen<Result>(task: (draft: Draft) => Promise<Result>): Promise<Result | null> {
     return mutex.runExclusive(async () => {
       const { draft, isClosed } = store.getState();
       return isClosed ? null : task(draft);
@@ -80,8 +79,10 @@ export function createDraftSession(
   }
 
   /** The session stays open when `task` rejects. */
-  function closeAfter<Result>(task: (draft: Draft) => Promise<Result>): Promise<Result | null> {
-    return runWhileOpen(async (draft) => {
+  function closeSessionAfter<Result>(
+    task: (draft: Draft) => Promise<Result>,
+  ): Promise<Result | null> {
+    return runTaskIfOpen(async (draft) => {
       const result = await task(draft);
       store.setState({ isClosed: true });
       return result;
@@ -106,7 +107,7 @@ export function createDraftSession(
     isAutosaveScheduled = true;
     setTimeout(() => {
       isAutosaveScheduled = false;
-      void runWhileOpen(autosaveDraft);
+      void runTaskIfOpen(autosaveDraft);
     }, AUTOSAVE_DELAY_MS);
   }
 
@@ -135,26 +136,26 @@ export function createDraftSession(
     addMedia: async (storeFiles) => {
       assertMediaLimit(getMediaCount(store.getState()) + 1);
       store.setState(({ pendingCount }) => ({ pendingCount: pendingCount + 1 }));
-      const task = runWhileOpen(() => appendMedia(storeFiles));
+      const task = runTaskIfOpen(() => appendMedia(storeFiles));
       pendingMedia.add(task);
       await task.finally(() => pendingMedia.delete(task));
     },
     flushDraft: async () => {
-      await runWhileOpen(autosaveDraft);
+      await runTaskIfOpen(autosaveDraft);
     },
     saveDraft: async (existingObservationId) => {
       // Rejects when a pending photo fails, so that the observation is not saved without it.
       await Promise.all([...pendingMedia]);
-      return closeAfter((draft) =>
+      return closeSessionAfter((draft) =>
         existingObservationId === undefined
           ? saveDraft(storage, draft)
           : addDraftToObservation(storage, draft, existingObservationId),
       );
     },
     keepDraft: () =>
-      closeAfter(async (draft) => {
+      closeSessionAfter(async (draft) => {
         if (store.getState().hasChanges) await writeDraft(storage.database, draft);
       }),
-    discardDraft: () => closeAfter((draft) => discardDraft(storage, draft)),
+    discardDraft: () => closeSessionAfter((draft) => discardDraft(storage, draft)),
   };
 }

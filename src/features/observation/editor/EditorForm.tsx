@@ -15,13 +15,13 @@ import { TaxonField } from '@/features/taxonomy/picker/TaxonField';
 import { AutosaveBanner } from './AutosaveBanner';
 import { ExistingObservationOffer } from './ExistingObservationOffer';
 import { ExitGuard } from './ExitGuard';
-import type { DraftSession } from '../draft/draftSession';
 import { CommonNamesField } from './fields/CommonNamesField';
 import { NotesField } from './fields/NotesField';
 import { SightingSection, type SightingSectionHandle } from './fields/SightingSection';
 import { MediaStrip } from './mediaStrip/MediaStrip';
 import { useEditorActions } from './useEditorActions';
 import { useEditorForm } from './useEditorForm';
+import type { DraftSession } from '../draft/draftSession';
 
 export function EditorForm({ session }: { session: DraftSession }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
   const namesOffsetRef = useRef(0);
 
   /** When the keyboard shrinks the form, iOS leaves the focused field outside the visible part. */
-  function revealFocusedField(): void {
+  function scrollToFocusedField(): void {
     if (nameRef.current?.isFocused()) scrollRef.current?.scrollTo({ y: namesOffsetRef.current });
     if (notesRef.current?.isFocused()) scrollRef.current?.scrollToEnd();
   }
@@ -51,7 +51,7 @@ export function EditorForm({ session }: { session: DraftSession }): ReactNode {
         title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
         onClose={router.back}
       />
-      <ScrollBody ref={scrollRef} onLayout={revealFocusedField}>
+      <ScrollBody ref={scrollRef} onLayout={scrollToFocusedField}>
         <MediaStrip session={session} />
         <Controller
           control={control}

@@ -14,7 +14,7 @@ interface ExitGuardProps {
   actions: EditorActions;
 }
 
-/** Keeps the editor open for as long as its session, and asks before it leaves changes behind. */
+/** Keeps the editor open for as long as its session, and confirms an exit with unsaved changes. */
 export function ExitGuard({ session, actions }: ExitGuardProps): ReactNode {
   const { t } = useTranslation();
   const isClosed = useStore(session.store, (state) => state.isClosed);

@@ -45,7 +45,7 @@ export function useEditorActions(session: DraftSession): EditorActions {
   );
   const keepMutation = useDatabaseMutation(
     () => {
-      // Asking to keep a draft is a change: its time alone is then worth storing.
+      // Sets `hasChanges`, so that a draft with only a time is stored too.
       session.updateDraft({});
       return session.keepDraft();
     },

@@ -1,6 +1,6 @@
 import { useOpenSettingsAction } from '@/components/useOpenSettingsAction';
+import { getErrorMessageKey } from '@/core/i18n/getErrorMessageKey';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { isStorageFullError } from '@/core/isStorageFullError';
 import { MAX_VIDEO_SECONDS } from '@/core/media/limits';
 import { useToast } from '@/stores/toastStore';
 
@@ -41,7 +41,7 @@ export function useImportFeedback(): ImportFeedback {
   }
 
   function showPickerError(error: unknown): void {
-    const message = isStorageFullError(error) ? t('common.storageFull') : t('editor.import.failed');
+    const message = t(getErrorMessageKey(error, 'editor.import.failed'));
     showToast({ message, tone: 'error' });
   }
 

@@ -15,7 +15,7 @@ interface LibraryPicker {
   pickMedia: (maxCount: number, draftId?: string) => Promise<ValidatedSelection | null>;
   /** Returns null when no item is acceptable. */
   acceptSelection: (selection: MediaSelection, maxCount: number) => ValidatedSelection | null;
-  addToDraft: (session: DraftSession, selection: ValidatedSelection) => Promise<void>;
+  addSelectionToDraft: (session: DraftSession, selection: ValidatedSelection) => Promise<void>;
 }
 
 export function useLibraryPicker(): LibraryPicker {
@@ -37,9 +37,12 @@ export function useLibraryPicker(): LibraryPicker {
     return selection ? acceptSelection(selection, maxCount) : null;
   }
 
-  async function addToDraft(session: DraftSession, selection: ValidatedSelection): Promise<void> {
+  async function addSelectionToDraft(
+    session: DraftSession,
+    selection: ValidatedSelection,
+  ): Promise<void> {
     showProblems(await importSelection(services, session, selection));
   }
 
-  return { pickMedia, acceptSelection, addToDraft };
+  return { pickMedia, acceptSelection, addSelectionToDraft };
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 
 import type { Media } from '@/types/media';
+import type { Size } from '@/types/size';
 
 import { UnavailableMedia } from './UnavailableMedia';
 import { useMediaSource } from './useMediaSource';
 import { VideoPage } from './VideoPage';
 import { ZoomablePhoto } from './ZoomablePhoto';
-import type { Size } from './zoomTransform';
 
 interface ViewerPageProps {
   item: Media;

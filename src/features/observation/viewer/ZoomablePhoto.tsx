@@ -4,8 +4,10 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
+import type { Size } from '@/types/size';
+
 import { useZoomGesture } from './useZoomGesture';
-import { getFittedSize, getOversamplingFactor, type Size } from './zoomTransform';
+import { getFittedSize, getOversamplingFactor } from './zoomTransform';
 
 interface ZoomablePhotoProps {
   uri: string;

@@ -43,13 +43,13 @@ export function ManualPositionBody({
   const { access, fix } = useCurrentPosition(isLocateRequested);
   const [focusedName, setFocusedName] = useState<CoordinateFieldName | null>(null);
 
-  /** The fields lie below the map, which is the part that the keyboard cuts off. */
-  function revealFields(): void {
+  /** The fields are below the map, where the keyboard would cover them. */
+  function scrollToFields(): void {
     if (focusedName) scrollViewRef.current?.scrollToEnd();
   }
 
   return (
-    <ScrollBody ref={scrollViewRef} onLayout={revealFields}>
+    <ScrollBody ref={scrollViewRef} onLayout={scrollToFields}>
       {isLocationBlocked(access) && <PositionBanner notice={access} />}
       <Card style={[styles.map, !isTablet && !isLocationBlocked(access) && styles.fullWidthMap]}>
         <PickerMap

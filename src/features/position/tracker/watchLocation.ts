@@ -52,12 +52,12 @@ export function watchLocation(
     if (isLocationBlocked(access)) return;
 
     const stopWatch = await location.watchPosition(onFix, () => scheduleRetry(signal));
-    runOnAbort(signal, stopWatch);
+    addAbortListener(signal, stopWatch);
   }
 
   function scheduleRetry(signal: AbortSignal): void {
     const timeout = setTimeout(restartWatch, RETRY_DELAY_MS);
-    runOnAbort(signal, () => clearTimeout(timeout));
+    addAbortListener(signal, () => clearTimeout(timeout));
   }
 
   function restartWatch(): void {
@@ -76,7 +76,7 @@ export function watchLocation(
   };
 }
 
-function runOnAbort(signal: AbortSignal, callback: () => void): void {
+function addAbortListener(signal: AbortSignal, callback: () => void): void {
   if (signal.aborted) callback();
   else signal.addEventListener('abort', callback);
 }

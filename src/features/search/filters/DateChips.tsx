@@ -12,7 +12,7 @@ import { PickerChip } from './PickerChip';
 export function DateChips({ filter, onChange }: FilterControlProps): ReactNode {
   const { t } = useTranslation();
   const { today, formatDate } = useDateFormatter();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const preset = findPreset(filter, today);
 
   function renderBoundChip(bound: DateBound): ReactNode {
@@ -24,7 +24,7 @@ export function DateChips({ filter, onChange }: FilterControlProps): ReactNode {
           date ? t(`search.${bound}.value`, { date: formatDate(date) }) : t(`search.${bound}.label`)
         }
         isSet={date !== undefined}
-        onOpen={() => setIsSheetOpen(true)}
+        onOpen={() => setIsSheetVisible(true)}
         onRemove={() => onChange({ [bound]: undefined })}
       />
     );
@@ -36,15 +36,15 @@ export function DateChips({ filter, onChange }: FilterControlProps): ReactNode {
         <PickerChip
           label={t(`search.presets.${preset}`)}
           isSet
-          onOpen={() => setIsSheetOpen(true)}
+          onOpen={() => setIsSheetVisible(true)}
           onRemove={() => onChange({ fromDate: undefined, toDate: undefined })}
         />
       ) : (
         DATE_BOUNDS.map(renderBoundChip)
       )}
       <DateRangeSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
         filter={filter}
         onChange={onChange}
       />

@@ -10,7 +10,7 @@ import { PickerChip } from './PickerChip';
 
 export function GroupChip({ filter, onChange }: FilterControlProps): ReactNode {
   const { t, language } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const groupId = filter.taxonId ?? null;
   const group = useTaxon(groupId);
   const groupName = group && getTaxonDisplayName(group, language);
@@ -21,12 +21,12 @@ export function GroupChip({ filter, onChange }: FilterControlProps): ReactNode {
         label={groupName?.text ?? t('search.group.label')}
         scientific={groupName?.isItalic}
         isSet={groupId !== null}
-        onOpen={() => setIsPickerOpen(true)}
+        onOpen={() => setIsPickerVisible(true)}
         onRemove={() => onChange({ taxonId: undefined })}
       />
       <ExistingTaxonPicker
-        visible={isPickerOpen}
-        onClose={() => setIsPickerOpen(false)}
+        visible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
         clearLabel={t('search.group.all')}
         value={groupId}
         onChange={(taxon) => onChange({ taxonId: taxon?.id, isUnidentified: undefined })}

@@ -1,6 +1,6 @@
 import { groupByKey } from '@/core/collections/groupByKey';
 import type { TaxonTotals } from '@/db/search/taxonTotals';
-import type { Rank, TaxonSummary } from '@/types/taxon';
+import type { TaxonSummary } from '@/types/taxon';
 
 export interface SpeciesSection {
   /** Null for the last section, whose entries are not identified to species. */
@@ -56,7 +56,10 @@ function sortInTreeOrder(entries: readonly TaxonTotals[]): TaxonTotals[] {
 /** The class of a species, else its phylum, else its root. Null for an entry of another rank. */
 function findGroup({ path }: TaxonTotals): TaxonSummary | null {
   if (path.at(-1)?.rank !== 'species') return null;
-  const findByRank = (rank: Rank): TaxonSummary | undefined =>
-    path.find((taxon) => taxon.rank === rank);
-  return findByRank('class') ?? findByRank('phylum') ?? path[0] ?? null;
+  return (
+    path.find(({ rank }) => rank === 'class') ??
+    path.find(({ rank }) => rank === 'phylum') ??
+    path[0] ??
+    null
+  );
 }

@@ -13,7 +13,7 @@ import { canResetStarterTree, resetStarterTree } from '@/db/taxa/resetStarterTre
 export function ResetTreeRow(): ReactNode {
   const { t } = useTranslation();
   const { showSaved, showSaveError } = useSaveFeedback();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
   // While this is unknown the confirmation is shown; `resetStarterTree` enforces the rule itself.
   const isBlocked = useDatabaseQuery(['canResetStarterTree'], canResetStarterTree).data === false;
   const reset = useDatabaseMutation(resetStarterTree, {
@@ -22,7 +22,7 @@ export function ResetTreeRow(): ReactNode {
   });
 
   function closeDialog(): void {
-    setIsDialogOpen(false);
+    setIsDialogVisible(false);
   }
 
   function openTreeEditor(): void {
@@ -36,10 +36,10 @@ export function ResetTreeRow(): ReactNode {
         icon={RotateCcw}
         title={t('settings.resetTree.label')}
         subtitle={t('settings.resetTree.rule')}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       <ConfirmDialog
-        visible={isDialogOpen && !isBlocked}
+        visible={isDialogVisible && !isBlocked}
         onClose={closeDialog}
         title={t('settings.resetTree.confirmTitle')}
         message={t('settings.resetTree.confirmMessage')}
@@ -53,7 +53,7 @@ export function ResetTreeRow(): ReactNode {
         ]}
       />
       <ConfirmDialog
-        visible={isDialogOpen && isBlocked}
+        visible={isDialogVisible && isBlocked}
         onClose={closeDialog}
         title={t('settings.resetTree.blockedTitle')}
         message={t('settings.resetTree.blockedMessage')}

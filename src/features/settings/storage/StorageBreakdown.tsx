@@ -16,7 +16,7 @@ import type { StorageUsage } from './useStorageUsage';
 export function StorageBreakdown({ usage }: { usage: StorageUsage }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { sizeBytes: tileBytes = 0 } = useTileCacheUsage();
+  const { byteCount: tileBytes = 0 } = useTileCacheUsage();
   const categories = [
     { label: t('storage.media'), byteCount: usage.mediaBytes, color: colors.primary },
     { label: t('storage.records'), byteCount: usage.databaseBytes, color: colors.outline },

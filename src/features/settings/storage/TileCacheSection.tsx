@@ -10,11 +10,11 @@ import { useTileCacheUsage } from '@/features/map/tiles/useTileCacheUsage';
 
 export function TileCacheSection(): ReactNode {
   const { t } = useTranslation();
-  const { sizeBytes, clearCache, isClearing } = useTileCacheUsage();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const { byteCount, clearCache, isClearing } = useTileCacheUsage();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
 
-  function confirmClear(): void {
-    setIsDialogOpen(false);
+  function confirmCacheDeletion(): void {
+    setIsDialogVisible(false);
     clearCache();
   }
 
@@ -26,16 +26,18 @@ export function TileCacheSection(): ReactNode {
       <Button
         variant="outline"
         label={t('storage.clearMaps')}
-        disabled={sizeBytes === 0}
+        disabled={byteCount === 0}
         loading={isClearing}
-        onPress={() => setIsDialogOpen(true)}
+        onPress={() => setIsDialogVisible(true)}
       />
       <ConfirmDialog
-        visible={isDialogOpen}
-        onClose={() => setIsDialogOpen(false)}
+        visible={isDialogVisible}
+        onClose={() => setIsDialogVisible(false)}
         title={t('storage.clearTitle')}
         message={t('storage.clearMessage')}
-        actions={[{ label: t('storage.clear'), variant: 'destructive', onPress: confirmClear }]}
+        actions={[
+          { label: t('storage.clear'), variant: 'destructive', onPress: confirmCacheDeletion },
+        ]}
       />
     </>
   );

@@ -4,6 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
 import { useSubmitGuard } from '@/components/useSubmitGuard';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { suggestRank } from '@/core/taxonomy/lineage';
 import { TreeRuleError } from '@/core/taxonomy/treeRules';
 import { useDatabaseMutation } from '@/db/hooks/useDatabaseMutation';
 import { addTaxonWithGenus } from '@/db/taxa/lineages';
@@ -18,10 +19,10 @@ import { describeViolation } from '../describeViolation';
 
 interface AddTaxonSheetProps {
   initialName?: string;
-  initialRank: Rank;
+  initialRank?: Rank;
   /** Null is the top level. When undefined, the name suggests the parent. */
   initialParentId?: string | null;
-  submitLabel: string;
+  submitLabel?: string;
   onAdded: (taxon: Taxon) => void;
   onClose: () => void;
 }
@@ -36,7 +37,11 @@ export function AddTaxonSheet({
 }: AddTaxonSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showSaveError } = useSaveFeedback();
-  const form = useTaxonForm({ name: initialName, rank: initialRank, commonNames: {} });
+  const form = useTaxonForm({
+    name: initialName,
+    rank: initialRank ?? suggestRank(initialName),
+    commonNames: {},
+  });
   const { isSubmitted } = useFormState({ control: form.control });
   const selection = useParentSelection(form.control, initialParentId);
   const { parentId, missingGenusName, addsGenus } = selection;
@@ -66,7 +71,7 @@ export function AddTaxonSheet({
     <TaxonFormSheet
       form={form}
       title={t('taxonomy.form.addTitle')}
-      submitLabel={submitLabel}
+      submitLabel={submitLabel ?? t('taxonomy.form.addAndUse')}
       isSaving={mutation.isPending}
       onSubmit={submitFields}
       onClose={onClose}

@@ -21,7 +21,7 @@ interface ParentFieldProps {
 
 export function ParentField({ selection, error }: ParentFieldProps): ReactNode {
   const { t, language } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { parentId, parentPath, setParentId, homonymPaths, missingGenusName } = selection;
   const parent = parentPath.at(-1);
   const homonymName = homonymPaths[0]?.at(-1)?.name;
@@ -53,7 +53,7 @@ export function ParentField({ selection, error }: ParentFieldProps): ReactNode {
           value={parent?.name}
           icon={parent && getPathIcon(parentPath)}
           scientific={parent && isItalicRank(parent.rank)}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => setIsPickerVisible(true)}
         />
       </Field>
       {homonymName !== undefined && (
@@ -72,11 +72,11 @@ export function ParentField({ selection, error }: ParentFieldProps): ReactNode {
         </ListGroup>
       )}
       <ParentPicker
-        visible={isPickerOpen}
+        visible={isPickerVisible}
         title={label}
         value={parentId}
         onChange={(taxon) => setParentId(taxon?.id ?? null)}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => setIsPickerVisible(false)}
       />
     </>
   );

@@ -15,7 +15,7 @@ interface LookupFailure {
 
 export type LookupOutcome = (LookupAnswer | LookupFailure) & { isCached: boolean };
 
-/** Asks GBIF first, and uses the cached response only when the request fails. */
+/** Queries GBIF first, and uses the cached response only when the request fails. */
 export async function lookUpName(
   database: Database,
   speciesLookup: SpeciesLookup,

@@ -32,10 +32,10 @@ interface ExistingTaxonPickerProps extends TaxonPickerProps {
 
 /** Selects a taxon of any rank by searching or browsing. */
 export function ExistingTaxonPicker(props: ExistingTaxonPickerProps): ReactNode {
-  return props.visible && <OpenPicker {...props} />;
+  return props.visible && <PickerOverlay {...props} />;
 }
 
-function OpenPicker({
+function PickerOverlay({
   value,
   onChange,
   onClose,
@@ -61,7 +61,7 @@ function OpenPicker({
     );
   }
 
-  function goBack(): void {
+  function closeGroupOrPicker(): void {
     if (groupHistory.length === 0) onClose();
     else setGroupHistory(groupHistory.slice(0, -1));
   }
@@ -77,9 +77,9 @@ function OpenPicker({
   );
 
   return (
-    <FullScreenOverlay visible onClose={goBack}>
+    <FullScreenOverlay visible onClose={closeGroupOrPicker}>
       <Screen>
-        <ScreenHeader title={title ?? t('taxonomy.picker.title')} onBack={goBack} />
+        <ScreenHeader title={title ?? t('taxonomy.picker.title')} onBack={closeGroupOrPicker} />
         <TaxonBrowser
           groupId={groupHistory.at(-1)}
           selectedId={value}

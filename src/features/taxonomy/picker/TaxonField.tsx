@@ -24,7 +24,7 @@ interface TaxonFieldProps {
 
 export function TaxonField({ value, onChange }: TaxonFieldProps): ReactNode {
   const { t, language } = useTranslation();
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
   const recentTaxa = useRecentTaxa({ limit: RECENT_TAXON_COUNT });
   const path = useTaxonPath(value).data ?? [];
   const taxon = path.at(-1);
@@ -52,14 +52,14 @@ export function TaxonField({ value, onChange }: TaxonFieldProps): ReactNode {
         value={displayName?.text}
         scientific={displayName?.isItalic}
         icon={taxon ? getPathIcon(path) : Search}
-        onPress={() => setIsPickerOpen(true)}
+        onPress={() => setIsPickerVisible(true)}
       />
       {recentTaxa.length > 0 && <ChipGroup scrollable>{recentTaxa.map(renderChip)}</ChipGroup>}
       <TaxonPicker
-        visible={isPickerOpen}
+        visible={isPickerVisible}
         value={taxon?.id ?? null}
         onChange={(selectedTaxon) => onChange(selectedTaxon?.id ?? null)}
-        onClose={() => setIsPickerOpen(false)}
+        onClose={() => setIsPickerVisible(false)}
       />
     </Field>
   );

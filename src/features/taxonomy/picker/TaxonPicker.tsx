@@ -6,7 +6,6 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SectionLabel } from '@/components/SectionLabel';
 import { useTranslation } from '@/core/i18n/I18nProvider';
-import { suggestRank } from '@/core/taxonomy/lineage';
 import type { TaxonSummary } from '@/types/taxon';
 
 import { ExistingTaxonPicker, type TaxonPickerProps } from './ExistingTaxonPicker';
@@ -14,7 +13,7 @@ import { formatTypedName } from './formatTypedName';
 import { AddTaxonSheet } from '../form/AddTaxonSheet';
 import { LookupSheet } from '../lookup/LookupSheet';
 
-interface OpenSheet {
+interface ActiveSheet {
   kind: 'add' | 'lookup';
   name: string;
 }
@@ -22,7 +21,7 @@ interface OpenSheet {
 /** Selects a taxon, and can add a missing one manually or from GBIF. */
 export function TaxonPicker(props: TaxonPickerProps): ReactNode {
   const { t } = useTranslation();
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [sheet, setSheet] = useState<ActiveSheet | null>(null);
 
   function selectAddedTaxon(taxon: TaxonSummary): void {
     setSheet(null);
@@ -68,8 +67,6 @@ export function TaxonPicker(props: TaxonPickerProps): ReactNode {
       {sheet?.kind === 'add' && (
         <AddTaxonSheet
           initialName={sheet.name}
-          initialRank={suggestRank(sheet.name)}
-          submitLabel={t('taxonomy.form.addAndUse')}
           onAdded={selectAddedTaxon}
           onClose={() => setSheet(null)}
         />

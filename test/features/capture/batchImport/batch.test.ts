@@ -8,7 +8,7 @@ import {
 import {
   assignPosition,
   assignTime,
-  joinWithPrevious,
+  joinPreviousGroup,
   splitGroup,
 } from '@/features/capture/batchImport/groupEdits';
 import { prepareBatch } from '@/features/capture/batchImport/prepareBatch';
@@ -138,7 +138,7 @@ describe('editing', () => {
   test('a join past 20 items is refused', async () => {
     const batch = await createPreparedBatch(Array.from({ length: 21 }, () => buildPhoto(0)));
 
-    await editGroups(batch, (groups) => joinWithPrevious(groups, groups[1]!.id));
+    await editGroups(batch, (groups) => joinPreviousGroup(groups, groups[1]!.id));
 
     expect((await readStoredState(batch)).drafts).toEqual([1, 20]);
   });
@@ -167,7 +167,7 @@ describe('editing', () => {
     const batch = await createPreparedBatch([buildPhoto(0), buildPhoto(null, null)]);
     await editGroups(batch, (groups) => assignTime(groups, groups[1]!.id, '2026-06-01T12:00:00'));
 
-    await editGroups(batch, (groups) => joinWithPrevious(groups, groups[1]!.id));
+    await editGroups(batch, (groups) => joinPreviousGroup(groups, groups[1]!.id));
 
     expect(await readDrafts(batch.database)).toMatchObject([
       { sighting: { observedAt: '2026-06-13T09:00:00' } },
@@ -254,7 +254,7 @@ describe('a failure at any file or SQL step', () => {
     {
       name: 'Join',
       runOperation: (batch: Batch) =>
-        editGroups(batch, (groups) => joinWithPrevious(groups, groups[1]!.id)),
+        editGroups(batch, (groups) => joinPreviousGroup(groups, groups[1]!.id)),
       changes: { drafts: [1, 5] },
     },
     { name: 'Discard', runOperation: discardBatch, changes: { drafts: [] } },

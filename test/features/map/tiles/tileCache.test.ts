@@ -107,14 +107,14 @@ describe('download', () => {
     const { cache, fetchTile, getTile } = await setUpCache();
     fetchTile.mockResolvedValue(response);
     expect(await getTile()).toEqual(UNAVAILABLE);
-    expect(await cache.getSizeBytes()).toBe(0);
+    expect(await cache.getByteCount()).toBe(0);
   });
 
   test('shows a tile marked no-cache without storing it', async () => {
     const { cache, fetchTile, getTile } = await setUpCache();
     fetchTile.mockResolvedValue(buildResponse(200, { 'cache-control': 'no-cache' }));
     expect(await getTile()).toEqual(GREY_TILE);
-    expect(await cache.getSizeBytes()).toBe(0);
+    expect(await cache.getByteCount()).toBe(0);
   });
 });
 

@@ -65,7 +65,7 @@ test('keeps an old tile that was read recently', async () => {
 
 test('counts a replaced tile once', async () => {
   const { store } = await setUpStore(['a', 'b', 'a']);
-  expect(await store.getSizeBytes()).toBe(200);
+  expect(await store.getByteCount()).toBe(200);
 });
 
 test('treats a truncated file as absent', async () => {
@@ -84,7 +84,7 @@ test('stops counting tiles after the system has emptied the cache directory', as
   const { store, storeTile, fileSystem, directoryUri } = await setUpStore(['a', 'b']);
   await fileSystem.deleteDirectory(directoryUri);
   await storeTile('c');
-  expect(await store.getSizeBytes()).toBe(100);
+  expect(await store.getByteCount()).toBe(100);
 });
 
 test('stores tiles again after the disk was full', async () => {
@@ -100,6 +100,6 @@ test('deletes stored and pending tiles when cleared', async () => {
   const { store, fileSystem } = await setUpStore(['a']);
   store.writeTile('b', TILE);
   await store.deleteAllTiles();
-  expect(await store.getSizeBytes()).toBe(0);
+  expect(await store.getByteCount()).toBe(0);
   expect(fileSystem.files.size).toBe(0);
 });

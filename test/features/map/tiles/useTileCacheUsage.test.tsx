@@ -9,8 +9,8 @@ import { renderInApp } from '@test/support/renderApp';
 import { storeTestTile } from '@test/support/storeTestTile';
 
 function ClearButton() {
-  const { sizeBytes, clearCache } = useTileCacheUsage();
-  return <Button label={`Clear ${sizeBytes} bytes`} onPress={clearCache} />;
+  const { byteCount, clearCache } = useTileCacheUsage();
+  return <Button label={`Clear ${byteCount} bytes`} onPress={clearCache} />;
 }
 
 async function renderClearButton() {

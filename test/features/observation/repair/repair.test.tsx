@@ -46,7 +46,7 @@ async function openMovePicker(sourceId: string) {
 }
 
 async function pressTwice(name: string | RegExp) {
-  const button = await findButton(name);
+  const button = await screen.findByRole('button', { name });
   await act(async () => {
     fireEvent.press(button);
     fireEvent.press(button);

@@ -7,7 +7,7 @@ export interface SkippedChange {
   subject: Pick<ObservationSummary, 'commonNames' | 'taxon'>;
 }
 
-export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+export function indexRowsById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -24,7 +24,7 @@ export function diffRows<Row extends { id: string }>(
   localRows: readonly Row[],
   mergedRows: readonly Row[],
 ): RowChanges<Row> {
-  const localById = indexById(localRows);
+  const localById = indexRowsById(localRows);
   const changedRows = mergedRows.filter((row) => localById.get(row.id) !== row);
   return {
     inserts: changedRows.filter((row) => !localById.has(row.id)),
@@ -36,7 +36,7 @@ export function diffRows<Row extends { id: string }>(
  * Repeats `tryChange` on the rejected items until it accepts no more, because one change can make
  * another valid. Returns the items that stay rejected.
  */
-export function applyUntilStable<Item>(
+export function applyChangesUntilStable<Item>(
   items: readonly Item[],
   tryChange: (item: Item) => boolean,
 ): readonly Item[] {

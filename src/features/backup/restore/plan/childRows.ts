@@ -1,4 +1,4 @@
-import { indexById } from './changes';
+import { indexRowsById } from './changes';
 
 /** Sightings or media in memory, with a running count per observation. */
 export interface ChildRows<Row> {
@@ -12,7 +12,7 @@ export interface ChildRows<Row> {
 export function createChildRows<Row extends { id: string; observationId: string }>(
   rows: readonly Row[],
 ): ChildRows<Row> {
-  const rowsById = indexById(rows);
+  const rowsById = indexRowsById(rows);
   const countsByObservation = new Map<string, number>();
 
   function countRows(observationId: string): number {

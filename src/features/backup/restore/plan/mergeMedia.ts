@@ -2,7 +2,7 @@ import { groupByKey } from '@/core/collections/groupByKey';
 import { MAX_MEDIA_COUNT } from '@/core/media/limits';
 import type { Media } from '@/types/media';
 
-import { applyUntilStable, isNewOrNewer } from './changes';
+import { applyChangesUntilStable, isNewOrNewer } from './changes';
 import { createChildRows } from './childRows';
 
 /** `rejectedMedia` holds the backup items that would exceed `MAX_MEDIA_COUNT`. */
@@ -24,7 +24,7 @@ export function mergeMedia(
         : item;
     });
 
-  const rejectedMedia = applyUntilStable(candidates, (item) => {
+  const rejectedMedia = applyChangesUntilStable(candidates, (item) => {
     const localItem = rows.getRow(item.id);
     const isAddition = localItem?.observationId !== item.observationId;
     if (isAddition && rows.countRows(item.observationId) >= MAX_MEDIA_COUNT) return false;

@@ -1,7 +1,7 @@
 import { appendNames, appendNotes } from '@/core/observation/appendContent';
 import type { Observation } from '@/types/observation';
 
-import { indexById, isNewOrNewer } from './changes';
+import { indexRowsById, isNewOrNewer } from './changes';
 
 interface SubstituteIds {
   taxa: ReadonlyMap<string, string>;
@@ -13,7 +13,7 @@ export function mergeObservations(
   backupObservations: readonly Observation[],
   substituteIds: SubstituteIds,
 ): Map<string, Observation> {
-  const observationsById = indexById(localObservations);
+  const observationsById = indexRowsById(localObservations);
   const appendedContents: { targetId: string; source: Observation }[] = [];
 
   for (const backupObservation of backupObservations) {

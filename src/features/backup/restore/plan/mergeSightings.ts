@@ -1,6 +1,6 @@
 import type { Sighting } from '@/types/sighting';
 
-import { applyUntilStable, isNewOrNewer } from './changes';
+import { applyChangesUntilStable, isNewOrNewer } from './changes';
 import { createChildRows } from './childRows';
 
 interface MergedSightings {
@@ -26,7 +26,7 @@ export function mergeSightings(
     return rows.getRow(idsByImportKey.get(importKey) ?? id);
   }
 
-  const rejectedSightings = applyUntilStable(backupSightings, (backupSighting) => {
+  const rejectedSightings = applyChangesUntilStable(backupSightings, (backupSighting) => {
     const local = findCounterpart(backupSighting);
     const sighting = local ? selectVersion(local, backupSighting) : backupSighting;
     const isMove = local && local.observationId !== sighting.observationId;

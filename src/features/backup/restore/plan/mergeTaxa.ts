@@ -25,7 +25,7 @@ export function mergeTaxa(localTaxa: readonly Taxon[], backupTaxa: readonly Taxo
 
   let pass: Pass;
   do {
-    // Siblings merge only as a last resort: a pending rename or move may still free the name.
+    // Siblings merge last, because a pending rename or move may still free the name.
     pass = runPass(index, sortedTaxa, { mergesSiblings: false });
     if (!pass.hasChanges) pass = runPass(index, sortedTaxa, { mergesSiblings: true });
   } while (pass.hasChanges);

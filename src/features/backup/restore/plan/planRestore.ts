@@ -3,7 +3,7 @@ import type { NotebookRecords } from '@/db/backup/notebookRecords';
 import type { NotebookChanges } from '@/db/backup/restoreWrites';
 import type { Taxon } from '@/types/taxon';
 
-import { diffRows, indexById, type SkippedChange } from './changes';
+import { diffRows, indexRowsById, type SkippedChange } from './changes';
 import { mergeMedia } from './mergeMedia';
 import { mergeObservations } from './mergeObservations';
 import { mergeSightings } from './mergeSightings';
@@ -26,7 +26,7 @@ export function* planRestore(
   backup: NotebookRecords,
   starterTaxonCount: number,
 ): Steps<RestorePlan> {
-  const mode = isUntouched(notebook, starterTaxonCount) ? 'replace' : 'merge';
+  const mode = isInitialNotebook(notebook, starterTaxonCount) ? 'replace' : 'merge';
   const local = mode === 'replace' ? { ...notebook, taxa: [] } : notebook;
 
   const tree = mergeTaxa(local.taxa, backup.taxa);
@@ -45,7 +45,7 @@ export function* planRestore(
   const { media, rejectedMedia } = mergeMedia(local.media, backup.media, substituteIds);
   yield 0.8;
 
-  const taxaById: ReadonlyMap<string | null, Taxon> = indexById(tree.taxa);
+  const taxaById: ReadonlyMap<string | null, Taxon> = indexRowsById(tree.taxa);
   function describeSkip(reason: SkippedChange['reason'], observationId: string): SkippedChange {
     const { commonNames = [], taxonId = null } = observationsById.get(observationId) ?? {};
     return { reason, subject: { commonNames, taxon: taxaById.get(taxonId) ?? null } };
@@ -72,7 +72,10 @@ export function* planRestore(
 }
 
 /** True for a notebook without observations whose starter tree is complete and unedited. */
-function isUntouched({ observations, taxa }: NotebookRecords, starterTaxonCount: number): boolean {
+function isInitialNotebook(
+  { observations, taxa }: NotebookRecords,
+  starterTaxonCount: number,
+): boolean {
   return (
     observations.length === 0 &&
     taxa.length >= starterTaxonCount &&

@@ -9,16 +9,16 @@ import { FormColumn } from '@/components/layout/FormColumn';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
-import { useTapThrottle } from '../../doubleTap';
-import { countItems } from '../batch';
-import { type BatchGroup, isGroupComplete, type StoredItem } from '../batchGroup';
-import { EmptyBatch } from '../EmptyBatch';
-import { canJoinGroups, joinWithPrevious, splitGroup } from '../groupEdits';
-import type { BatchImport } from '../useBatchImport';
 import { GroupCard } from './GroupCard';
 import { GroupOverlay, type GroupOverlayKind } from './GroupOverlay';
 import { ItemPreview } from './ItemPreview';
 import { ReviewNotices } from './ReviewNotices';
+import { useTapThrottle } from '../../doubleTap';
+import { countItems } from '../batch';
+import { type BatchGroup, isGroupComplete, type StoredItem } from '../batchGroup';
+import { EmptyBatch } from '../EmptyBatch';
+import { canJoinGroups, joinPreviousGroup, splitGroup } from '../groupEdits';
+import type { BatchImport } from '../useBatchImport';
 
 export function BatchReview({ batchImport }: { batchImport: BatchImport }): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function BatchReview({ batchImport }: { batchImport: BatchImport }): Reac
   }
 
   function joinGroup(group: BatchGroup): void {
-    applyEdit((current) => joinWithPrevious(current, group.id));
+    applyEdit((current) => joinPreviousGroup(current, group.id));
   }
 
   function renderGroup(group: BatchGroup, index: number): ReactElement {
@@ -71,7 +71,7 @@ export function BatchReview({ batchImport }: { batchImport: BatchImport }): Reac
           keyExtractor={(group) => group.id}
           renderItem={({ item, index }) => renderGroup(item, index)}
           ListHeaderComponent={
-            <ReviewNotices state={state} onResume={() => prepareTask.start(batch)} />
+            <ReviewNotices state={state} onResume={() => prepareTask.startTask(batch)} />
           }
           ListEmptyComponent={countItems(state) === 0 ? <EmptyBatch /> : null}
           maintainVisibleContentPosition={{ disabled: true }}
@@ -80,7 +80,7 @@ export function BatchReview({ batchImport }: { batchImport: BatchImport }): Reac
       </FormColumn>
       {groups.length > 0 && (
         <BottomBar>
-          <Button label={getSaveLabel()} onPress={() => saveTask.start(batch)} />
+          <Button label={getSaveLabel()} onPress={() => saveTask.startTask(batch)} />
         </BottomBar>
       )}
       {overlay && (

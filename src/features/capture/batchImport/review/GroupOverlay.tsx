@@ -4,18 +4,18 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { DateTimeOverlay } from '@/features/sighting/DateTimeOverlay';
 import { TaxonPicker } from '@/features/taxonomy/picker/TaxonPicker';
 
+import { GroupMenu } from './GroupMenu';
+import { GroupPositionSheet } from './GroupPositionSheet';
+import { SplitSheet } from './SplitSheet';
 import type { GroupEdit } from '../batch';
 import { type BatchGroup, getGroupSighting } from '../batchGroup';
 import {
   assignPosition,
   assignTaxon,
   assignTime,
-  joinWithPrevious,
+  joinPreviousGroup,
   splitGroup,
 } from '../groupEdits';
-import { GroupMenu } from './GroupMenu';
-import { GroupPositionSheet } from './GroupPositionSheet';
-import { SplitSheet } from './SplitSheet';
 
 export type GroupOverlayKind = 'menu' | 'taxon' | 'position' | 'time' | 'split';
 
@@ -44,7 +44,7 @@ export function GroupOverlay({
         <GroupMenu
           group={group}
           groups={groups}
-          onJoin={() => onEdit((current) => joinWithPrevious(current, group.id))}
+          onJoin={() => onEdit((current) => joinPreviousGroup(current, group.id))}
           onChooseTaxon={() => onOpenOverlay('taxon')}
           onSetPosition={() => onOpenOverlay('position')}
           onSetTime={() => onOpenOverlay('time')}

@@ -17,7 +17,6 @@ interface GroupSummaryProps {
   onPress: () => void;
 }
 
-/** The species, time and position source of a group. */
 export function GroupSummary({ group, onPress }: GroupSummaryProps): ReactNode {
   const { t, language } = useTranslation();
   const { formatShortDateTime } = useDateFormatter();

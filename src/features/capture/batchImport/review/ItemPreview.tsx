@@ -5,8 +5,8 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { FullScreenOverlay } from '@/components/overlay/FullScreenOverlay';
 import { ZoomablePhoto } from '@/features/observation/viewer/ZoomablePhoto';
-import type { Size } from '@/features/observation/viewer/zoomTransform';
 import { useMediaUri } from '@/services/useMediaUri';
+import type { Size } from '@/types/size';
 
 import type { StoredItem } from '../batchGroup';
 

@@ -8,8 +8,8 @@ import { BottomSheet } from '@/components/overlay/BottomSheet';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 
-import type { BatchGroup } from '../batchGroup';
 import { ItemThumbnail } from './ItemThumbnail';
+import type { BatchGroup } from '../batchGroup';
 
 interface SplitSheetProps {
   group: BatchGroup;
@@ -22,7 +22,7 @@ export function SplitSheet({ group, onSplit, onClose }: SplitSheetProps): ReactN
   const { t } = useTranslation();
   const laterIndexes = group.items.map((_item, index) => index).slice(1);
 
-  function splitAt(itemIndexes: number[]): void {
+  function submitSplit(itemIndexes: number[]): void {
     onClose();
     onSplit(itemIndexes);
   }
@@ -36,7 +36,7 @@ export function SplitSheet({ group, onSplit, onClose }: SplitSheetProps): ReactN
         <Button
           variant="outline"
           label={t('batchImport.split.all')}
-          onPress={() => splitAt(laterIndexes)}
+          onPress={() => submitSplit(laterIndexes)}
         />
       }
       onClose={onClose}
@@ -50,7 +50,7 @@ export function SplitSheet({ group, onSplit, onClose }: SplitSheetProps): ReactN
                 icon={Scissors}
                 variant="tonal"
                 accessibilityLabel={t('batchImport.split.after', { number: index + 1 })}
-                onPress={() => splitAt([index + 1])}
+                onPress={() => submitSplit([index + 1])}
               />
             )}
           </View>

@@ -26,7 +26,7 @@ export function NoMediaHero({ taxonPath, height, onAddPhotos }: NoMediaHeroProps
 
   return (
     <View style={[styles.hero, { minHeight: height }]}>
-      <View style={styles.emblem}>
+      <View style={styles.icon}>
         <ContourLines />
         <Icon icon={icon} size={56} color="primary" />
       </View>
@@ -43,5 +43,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primaryContainer,
     overflow: 'hidden',
   },
-  emblem: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  icon: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
 }));

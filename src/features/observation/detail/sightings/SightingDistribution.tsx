@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { spacing } from '@/core/theme/tokens';
 import { MonthChart } from '@/features/map/chart/MonthChart';
-import { sumByMonth } from '@/features/map/chart/sumByMonth';
+import { sumMonthCounts } from '@/features/map/chart/sumMonthCounts';
 import { useMonthCounts } from '@/features/map/chart/useMonthCounts';
 import { MiniMap } from '@/features/map/MiniMap';
 
@@ -43,7 +43,7 @@ export function SightingDistribution({
         <MiniMap filter={filter} style={styles.map} />
         {monthCounts && (
           <View style={styles.chart}>
-            <MonthChart counts={sumByMonth(monthCounts)} size="small" />
+            <MonthChart counts={sumMonthCounts(monthCounts)} size="small" />
           </View>
         )}
       </Card>

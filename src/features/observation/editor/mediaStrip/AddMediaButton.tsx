@@ -35,7 +35,7 @@ export function AddMediaButton({ session, mediaCount }: AddMediaButtonProps): Re
   const styles = useStyles();
   const { showToast } = useToast();
   const access = useMediaAccess();
-  const { pickMedia, addToDraft } = useLibraryPicker();
+  const { pickMedia, addSelectionToDraft } = useLibraryPicker();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [isPicking, setIsPicking] = useState(false);
 
@@ -49,13 +49,13 @@ export function AddMediaButton({ session, mediaCount }: AddMediaButtonProps): Re
     router.navigate({ pathname: '/camera', params: { draftId: session.id, mode } });
   }
 
-  async function importFromLibrary(): Promise<void> {
+  async function importLibraryMedia(): Promise<void> {
     // The sheet covers Save until the system has copied the selection, which can take a while.
     setIsPicking(true);
     const selection = await pickMedia(MAX_MEDIA_COUNT - mediaCount, session.id);
     setIsPicking(false);
     setIsSheetVisible(false);
-    if (selection) await addToDraft(session, selection);
+    if (selection) await addSelectionToDraft(session, selection);
   }
 
   return (
@@ -100,7 +100,7 @@ export function AddMediaButton({ session, mediaCount }: AddMediaButtonProps): Re
             title={t('capture.library')}
             disabled={access.isLibraryDenied || isPicking}
             accessory={isPicking && <ActivityIndicator />}
-            onPress={importFromLibrary}
+            onPress={importLibraryMedia}
           />
         </ListGroup>
         <MediaAccessBanner {...access} />

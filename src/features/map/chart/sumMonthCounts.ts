@@ -1,7 +1,7 @@
 import type { MonthCount } from '@/db/distribution/monthCounts';
 
 /** Twelve totals, January first, for `year` or for all years. */
-export function sumByMonth(
+export function sumMonthCounts(
   monthCounts: readonly MonthCount[],
   year: string | null = null,
 ): number[] {
