@@ -5,20 +5,20 @@ import { App } from '@/App';
 
 import { createPreviewServices } from './createPreviewServices';
 
-/** On a phone a covered screen keeps its layout. Without one, a list loses its scroll position. */
-const COVERED_SCREEN_STYLE = `
+const PHONE_STYLES = `
+  /* A covered screen keeps its layout, so that its list keeps its scroll position. */
   [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
+  /* A field draws its own focus border. */
+  input, textarea { outline: none; }
 `;
 
 function PreviewApp(): ReactNode {
   return (
     <>
-      <style>{COVERED_SCREEN_STYLE}</style>
+      <style>{PHONE_STYLES}</style>
       <App createServices={createPreviewServices} />
     </>
   );
 }
 
-// A field draws its own focus border, as on a phone.
-document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 registerRootComponent(PreviewApp);

@@ -9,7 +9,7 @@ const BEHAVIORS = {
   offline: { isOffline: true },
 };
 
-/** Answers from the tests' canned responses: Rosalia alpina, Alopex lagopus, Oenanthe and others. */
+/** Returns the tests' canned responses: Rosalia alpina, Alopex lagopus, Oenanthe and others. */
 export function createPreviewSpeciesLookup({ network }: PreviewOptions): SpeciesLookup {
   return createFakeSpeciesLookup(BEHAVIORS[network]);
 }

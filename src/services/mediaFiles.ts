@@ -2,7 +2,7 @@ import type { MediaFiles } from '@/types/media';
 
 import type { FileSystem } from './fileSystem';
 
-/** Relative to the document directory. Originals and thumbnails lie directly in it. */
+/** Relative to the document directory. Originals and thumbnails are its direct children. */
 export const MEDIA_DIRECTORY = 'media/';
 
 export function resolveMediaUri(fileSystem: FileSystem, relativeUri: string): string {

@@ -15,7 +15,7 @@ interface StartupGateProps extends PropsWithChildren {
   createServices: () => Services;
 }
 
-/** Holds the splash screen until the fonts, the settings and the database are ready. */
+/** Keeps the splash screen visible until the fonts, the settings and the database are ready. */
 export function StartupGate({ createServices, children }: StartupGateProps): ReactNode {
   const [services] = useState(createServices);
   const [settingsStore] = useState(() => createSettingsStore(services.keyValueStorage));

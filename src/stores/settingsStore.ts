@@ -25,7 +25,7 @@ const storedSettingsSchema = v.fallback(
 
 interface SettingsState {
   settings: Settings;
-  /** Never rejects: an unreadable or damaged value falls back to its default. */
+  /** Never rejects: an unreadable or invalid value falls back to its default. */
   loadSettings: () => Promise<void>;
   /** Applies `changes` at once. Reverts them and rejects when they cannot be stored. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;

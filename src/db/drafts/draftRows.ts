@@ -1,7 +1,8 @@
-import { count, desc, eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import { getTimestamp } from '@/core/datetime/timestamp';
 
+import { countRows } from '../countRows';
 import type { Database } from '../database';
 import { drafts } from '../schema';
 
@@ -26,9 +27,8 @@ export async function listDraftRows(database: Database, limit?: number): Promise
   return limit === undefined ? query : query.limit(limit);
 }
 
-export async function countDraftRows(database: Database): Promise<number> {
-  const [row] = await database.select({ draftCount: count() }).from(drafts);
-  return row?.draftCount ?? 0;
+export function countDraftRows(database: Database): Promise<number> {
+  return countRows(database, drafts);
 }
 
 export async function deleteDraftRow(database: Database, draftId: string): Promise<void> {

@@ -6,16 +6,17 @@ import type { Page, PageCursor } from '@/types/page';
 import type { Database } from '../database';
 import { createPage, isAfterCursor, PAGE_SIZE } from '../pagination';
 import { observations, taxa } from '../schema';
+import { speciesIdColumn } from '../taxa/derivedColumns';
+import { taxonSummaryColumns } from '../taxa/taxonQueries';
 import { buildObservationCondition } from './filterConditions';
 import { listMedia } from './observationMedia';
-import { speciesIdColumn } from '../taxa/derivedColumns';
 
 /** Select these from `observations` left-joined with `taxa`. */
 export const summaryColumns = {
   id: observations.id,
   commonNames: observations.commonNames,
   lastObservedAt: observations.lastObservedAt,
-  taxon: { id: taxa.id, name: taxa.name, rank: taxa.rank, commonNames: taxa.commonNames },
+  taxon: taxonSummaryColumns,
   sightingCount: sql<number>`(SELECT count(*) FROM sightings WHERE observation_id = observations.id)`,
   coverThumbUri: sql<string | null>`(
     SELECT thumb_uri FROM media WHERE observation_id = observations.id ORDER BY sort_index LIMIT 1

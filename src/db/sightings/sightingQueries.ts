@@ -1,9 +1,10 @@
-import { and, count, desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 
 import type { ObservationFilter } from '@/types/observation';
 import type { Page, PageCursor } from '@/types/page';
 import type { Sighting } from '@/types/sighting';
 
+import { countRows } from '../countRows';
 import type { Database } from '../database';
 import { buildSightingCondition } from '../observations/filterConditions';
 import { createPage, isAfterCursor, PAGE_SIZE } from '../pagination';
@@ -37,13 +38,6 @@ export async function getSighting(
   return sighting ?? null;
 }
 
-export async function countSightings(
-  database: Database,
-  filter: ObservationFilter,
-): Promise<number> {
-  const [row] = await database
-    .select({ sightingCount: count() })
-    .from(sightings)
-    .where(buildSightingCondition(filter));
-  return row?.sightingCount ?? 0;
+export function countSightings(database: Database, filter: ObservationFilter): Promise<number> {
+  return countRows(database, sightings, buildSightingCondition(filter));
 }

@@ -53,7 +53,7 @@ export function updateTaxon(
   options: EditOptions = {},
 ): Promise<Taxon> {
   return database.transaction(async (transaction) => {
-    const taxon = { ...(await requireTaxon(transaction, taxonId)), ...changes };
+    const taxon = { ...(await getRequiredTaxon(transaction, taxonId)), ...changes };
     const violation = await findViolation(transaction, taxon);
     if (!violation) return writeTaxon(transaction, taxon);
     if (violation.kind === 'duplicateName' && options.shouldMerge) {
@@ -79,7 +79,7 @@ export function deleteTaxon(
   options: EditOptions = {},
 ): Promise<void> {
   return database.transaction(async (transaction) => {
-    const taxon = await requireTaxon(transaction, taxonId);
+    const taxon = await getRequiredTaxon(transaction, taxonId);
     if (taxon.parentId !== null) {
       await moveContents(transaction, taxonId, taxon.parentId, options);
     } else if (!(await getTaxonContents(transaction, taxonId)).isEmpty) {
@@ -92,7 +92,7 @@ export function deleteTaxon(
 async function mergeTaxon(transaction: Database, source: Taxon, targetId: string): Promise<Taxon> {
   await moveContents(transaction, source.id, targetId, { shouldMerge: true });
   await transaction.delete(taxa).where(eq(taxa.id, source.id));
-  const target = await requireTaxon(transaction, targetId);
+  const target = await getRequiredTaxon(transaction, targetId);
   return writeTaxon(transaction, {
     ...target,
     commonNames: { ...source.commonNames, ...target.commonNames },
@@ -144,10 +144,10 @@ async function writeTaxon(database: Database, { id, ...fields }: Taxon): Promise
     .update(taxa)
     .set({ ...columns, ...createTaxonKeys(columns) })
     .where(eq(taxa.id, id));
-  return requireTaxon(database, id);
+  return getRequiredTaxon(database, id);
 }
 
-async function requireTaxon(database: Database, taxonId: string): Promise<Taxon> {
+async function getRequiredTaxon(database: Database, taxonId: string): Promise<Taxon> {
   const taxon = await getTaxon(database, taxonId);
   if (!taxon) throw new Error(`taxonId ${taxonId} does not exist.`);
   return taxon;
