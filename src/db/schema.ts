@@ -110,7 +110,12 @@ export const media = sqliteTable(
     savedToLibrary: integer('saved_to_library', { mode: 'boolean' }).notNull(),
     updatedAt: text('updated_at').notNull(),
   },
-  (table) => [index('media_observation').on(table.observationId, table.sortIndex)],
+  (table) => [
+    index('media_observation').on(table.observationId, table.sortIndex),
+    // Every Save and Delete tests whether a row still refers to its files.
+    index('media_file').on(table.fileUri),
+    index('media_thumb').on(table.thumbUri),
+  ],
 );
 
 export const drafts = sqliteTable('drafts', {

@@ -9,9 +9,8 @@ export async function findUnreferencedUris(
 ): Promise<string[]> {
   if (relativeUris.length === 0) return [];
   const rows = await database.values<[string]>(sql`
-    SELECT value FROM json_each(${JSON.stringify(relativeUris)})
-    EXCEPT SELECT file_uri FROM media
-    EXCEPT SELECT thumb_uri FROM media
+    SELECT DISTINCT value FROM json_each(${JSON.stringify(relativeUris)})
+    WHERE value NOT IN (SELECT file_uri FROM media) AND value NOT IN (SELECT thumb_uri FROM media)
   `);
   return rows.map(([uri]) => uri);
 }

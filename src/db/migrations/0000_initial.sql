@@ -36,6 +36,8 @@ CREATE TABLE `media` (
 );
 --> statement-breakpoint
 CREATE INDEX `media_observation` ON `media` (`observation_id`,`sort_index`);--> statement-breakpoint
+CREATE INDEX `media_file` ON `media` (`file_uri`);--> statement-breakpoint
+CREATE INDEX `media_thumb` ON `media` (`thumb_uri`);--> statement-breakpoint
 CREATE TABLE `metadata` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
