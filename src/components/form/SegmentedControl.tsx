@@ -47,7 +47,11 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             hitSlop={HIT_SLOP}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              !compact && styles.growingSegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <AppText
               variant={isSelected ? 'label' : 'secondary'}
@@ -74,7 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   compact: { alignSelf: 'flex-start' },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
     minWidth: sizes.touchTarget,
@@ -84,5 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
     borderRadius: radius.control - TRACK_PADDING,
   },
+  // Unlike CSS, Yoga stretches a content-sized parent to the available width when a child can grow.
+  growingSegment: { flexGrow: 1 },
   selectedSegment: { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
 }));

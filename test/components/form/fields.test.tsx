@@ -54,6 +54,20 @@ describe('SegmentedControl', () => {
 
     expect(onChange.mock.calls).toEqual(expectedCalls);
   });
+
+  test('does not grow its segments when compact', () => {
+    renderComponent(
+      <SegmentedControl
+        compact
+        accessibilityLabel="Rank"
+        options={RANK_OPTIONS}
+        value="genus"
+        onChange={jest.fn()}
+      />,
+    );
+
+    expect(screen.getByRole('radio', { checked: true })).not.toHaveStyle({ flexGrow: 1 });
+  });
 });
 
 describe('SwitchRow', () => {
