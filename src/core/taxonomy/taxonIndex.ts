@@ -1,9 +1,8 @@
-import { groupByKey } from '@/core/collections/groupByKey';
+import { groupByKey, addToGroup } from '@/core/collections/groupByKey';
 import { createNameKey } from '@/core/text/nameKey';
 import type { Taxon } from '@/types/taxon';
 
 import { findTreeViolation, isRanked, type TreeViolation } from './treeRules';
-import { addToGroup } from '../collections/groupByKey';
 
 /** A whole tree in memory, for planning bulk changes without a query per taxon. */
 export interface TaxonIndex {

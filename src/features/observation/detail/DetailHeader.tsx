@@ -14,8 +14,8 @@ import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { motion, spacing } from '@/core/theme/tokens';
 import type { ObservationDetail } from '@/types/observation';
 
-import { PhotoStatusBar } from './hero/PhotoStatusBar';
 import { openEditor } from '../navigation';
+import { PhotoStatusBar } from './hero/PhotoStatusBar';
 
 export const HEADER_HEIGHT = 56;
 
