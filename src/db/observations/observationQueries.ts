@@ -6,10 +6,10 @@ import type { Page, PageCursor } from '@/types/page';
 import type { Database } from '../database';
 import { createPage, isAfterCursor, PAGE_SIZE } from '../pagination';
 import { observations, taxa } from '../schema';
-import { speciesIdColumn } from '../taxa/derivedColumns';
-import { taxonSummaryColumns } from '../taxa/taxonQueries';
 import { buildObservationCondition } from './filterConditions';
 import { listMedia } from './observationMedia';
+import { speciesIdColumn } from '../taxa/derivedColumns';
+import { taxonSummaryColumns } from '../taxa/taxonQueries';
 
 /** Select these from `observations` left-joined with `taxa`. */
 export const summaryColumns = {
