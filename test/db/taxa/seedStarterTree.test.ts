@@ -1,9 +1,11 @@
 import { eq } from 'drizzle-orm';
 
+import { openDatabase } from '@/db/openDatabase';
 import { taxa } from '@/db/schema';
 import { createStarterTaxa } from '@/db/starter/createStarterTaxa';
 import { insertTaxa } from '@/db/taxa/insertTaxa';
 import { seedStarterTree } from '@/db/taxa/seedStarterTree';
+import { createNodeSqlDriver } from '@test/fakes/sqlDriver';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 
 test('the precomputed rows equal those that insertTaxa writes', async () => {
@@ -25,4 +27,15 @@ test('a deleted starter taxon is not seeded again on the next start', async () =
   await seedStarterTree(database);
 
   expect(await database.select().from(taxa).where(isFox)).toEqual([]);
+});
+
+test('seeding takes at most 20 statements', async () => {
+  const driver = createNodeSqlDriver();
+  const executeSpy = jest.spyOn(driver, 'execute');
+  const database = await openDatabase(driver);
+  executeSpy.mockClear();
+
+  await seedStarterTree(database);
+
+  expect(executeSpy.mock.calls.length).toBeLessThanOrEqual(20);
 });
