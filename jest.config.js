@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
@@ -50,6 +52,7 @@ function createScreenProject(platform, preset) {
 module.exports = {
   // With a cold cache, the first screen test of a file transforms the whole app.
   testTimeout: 300_000,
+  maxWorkers: Math.min(availableParallelism(), 8),
   workerIdleMemoryLimit: '2GB',
   projects: [
     { ...commonConfig, displayName: 'node', testMatch: ['<rootDir>/test/**/*.test.ts'] },

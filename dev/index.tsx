@@ -10,6 +10,8 @@ const PHONE_STYLES = `
   [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
   /* A field draws its own focus border. */
   input, textarea { outline: none; }
+  /* A multiline field grows with its text. */
+  textarea { field-sizing: content; }
 `;
 
 function PreviewApp(): ReactNode {

@@ -1,5 +1,6 @@
-import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 import { setImmediate } from 'node:timers/promises';
+
+import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 
 import { createQueryClient } from '@/db/hooks/createQueryClient';
 
