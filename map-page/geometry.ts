@@ -1,3 +1,4 @@
+import type { Pins } from '@/features/map/page/protocol';
 import type { Position } from '@/types/position';
 
 export interface Bounds {
@@ -8,9 +9,9 @@ export interface Bounds {
   east: number;
 }
 
-/** The narrowest bounds around `positions`, or null when there are none. */
-export function getEnclosingBounds(positions: readonly Position[]): Bounds | null {
-  const lons = new Float64Array(positions.map(({ lon }) => lon)).sort();
+/** The narrowest bounds around `pins`, or null when there are none. */
+export function getEnclosingBounds(pins: Pick<Pins, 'lats' | 'lons'>): Bounds | null {
+  const lons = new Float64Array(pins.lons).sort();
   const minLon = lons[0];
   const maxLon = lons[lons.length - 1];
   if (minLon === undefined || maxLon === undefined) return null;
@@ -27,8 +28,8 @@ export function getEnclosingBounds(positions: readonly Position[]): Bounds | nul
     previousLon = lon;
   }
 
-  const south = positions.reduce((minLat, { lat }) => Math.min(minLat, lat), 90);
-  const north = positions.reduce((maxLat, { lat }) => Math.max(maxLat, lat), -90);
+  const south = pins.lats.reduce((minLat, lat) => Math.min(minLat, lat), 90);
+  const north = pins.lats.reduce((maxLat, lat) => Math.max(maxLat, lat), -90);
   return { south, west, north, east };
 }
 

@@ -1,7 +1,7 @@
 import * as L from 'leaflet';
 
 import { formatCompactCount } from '@/features/map/formatCompactCount';
-import type { MapConfig, Pin } from '@/features/map/page/protocol';
+import type { MapConfig, Pins } from '@/features/map/page/protocol';
 
 import { postEvent } from './bridge';
 import type { Camera } from './camera';
@@ -14,7 +14,7 @@ const OVERSCAN_RATIO = 0.25;
 
 interface PinLayer {
   /** The pins appear after the next move of the map or call of `renderMarkers`. */
-  setPins: (pins: readonly Pin[]) => void;
+  setPins: (pins: Pins) => void;
   renderMarkers: () => void;
   /** Returns false when no marker's touch target contains `tapPoint`. */
   activateNearestMarker: (tapPoint: L.Point) => boolean;
@@ -51,7 +51,7 @@ export function createPinLayer(map: L.Map, camera: Camera, getConfig: () => MapC
       camera.zoomIntoBounds(bounds);
     } else {
       camera.panAboveCard(latLng);
-      postEvent({ type: 'pinsSelected', pinIds: pins.map(({ id }) => id) });
+      postEvent({ type: 'pinsSelected', pinIds: pins.ids });
     }
   }
 
@@ -109,7 +109,7 @@ export function createPinLayer(map: L.Map, camera: Camera, getConfig: () => MapC
     activateNearestMarker,
     setPins: (pins) => {
       // The largest possible marker decides at which distance two markers can overlap.
-      clusterRadius = getMarkerDiameter(pins.length);
+      clusterRadius = getMarkerDiameter(pins.ids.length);
       index = createPinIndex(pins, clusterRadius);
       // A retained marker would report the ids of the previous pins.
       markers.forEach((marker) => marker.remove());

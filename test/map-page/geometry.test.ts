@@ -6,11 +6,11 @@ test.each([
   ['the antimeridian', [178, -179, 174], { west: 174, east: 181 }],
   ['the Pacific', [140, -122, -157], { west: 140, east: 238 }],
 ])('finds the narrowest bounds across %s', (_description, lons, expectedBounds) => {
-  expect(getEnclosingBounds(lons.map((lon) => ({ lat: 0, lon })))).toMatchObject(expectedBounds);
+  expect(getEnclosingBounds({ lats: lons.map(() => 0), lons })).toMatchObject(expectedBounds);
 });
 
 test('finds no bounds without positions', () => {
-  expect(getEnclosingBounds([])).toBeNull();
+  expect(getEnclosingBounds({ lats: [], lons: [] })).toBeNull();
 });
 
 test('converts a point on another copy of the map to a valid position', () => {

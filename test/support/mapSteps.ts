@@ -1,14 +1,10 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import {
-  type MapCommand,
-  type MapEvent,
-  type MarkerKind,
-  parsePins,
-} from '@/features/map/page/protocol';
+import { type MapCommand, type MapEvent, type MarkerKind } from '@/features/map/page/protocol';
 import type { Position } from '@/types/position';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 
+import { parsePinRows } from './parsePinRows';
 import { advanceTime } from './renderApp';
 
 /** The most recently mounted map. */
@@ -43,7 +39,7 @@ export function getMapMarker(services: FakeServices, kind: MarkerKind = 'positio
 
 export function getMapPins(services: FakeServices) {
   const command = listMapCommands(services, 'setPins').at(-1);
-  return command ? parsePins(command.pinsJson) : [];
+  return command ? parsePinRows(command.pinsJson) : [];
 }
 
 export function waitForMapPins(services: FakeServices, expectedCount: number) {

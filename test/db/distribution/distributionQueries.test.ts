@@ -2,14 +2,14 @@ import type { Database } from '@/db/database';
 import { listMonthCounts } from '@/db/distribution/monthCounts';
 import { getPinsJson, listPinnedObservations } from '@/db/distribution/pinQueries';
 import { PAGE_SIZE } from '@/db/pagination';
-import { parsePins } from '@/features/map/page/protocol';
 import { createTestDatabase } from '@test/support/createTestDatabase';
 import { findTaxonId, insertObservation } from '@test/support/factories';
+import { parsePinRows } from '@test/support/parsePinRows';
 
 let database: Database;
 
 async function listPins(filter = {}, period?: Parameters<typeof getPinsJson>[2]) {
-  return parsePins(await getPinsJson(database, filter, period));
+  return parsePinRows(await getPinsJson(database, filter, period));
 }
 
 beforeEach(async () => {

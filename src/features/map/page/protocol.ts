@@ -81,10 +81,11 @@ export type Viewport = v.InferOutput<typeof viewport>;
 export type TileFailure = v.InferOutput<typeof tileFailure>;
 export type TileResult = v.InferOutput<typeof tileResult>;
 
-export interface Pin {
-  id: number;
-  lat: number;
-  lon: number;
+/** Parallel arrays: with an object per pin, garbage collection dominates the clustering time. */
+export interface Pins {
+  ids: number[];
+  lats: number[];
+  lons: number[];
 }
 
 function parseJson<Output>(schema: v.GenericSchema<unknown, Output>, data: unknown): Output | null {
@@ -102,14 +103,14 @@ export function parseMapEvent(data: unknown): MapEvent | null {
   return parseJson(eventSchema, data);
 }
 
-export function parsePins(pinsJson: string): Pin[] {
+export function parsePins(pinsJson: string): Pins {
   const columns = parseJson(pinsSchema, pinsJson);
   if (!columns) {
     throw new Error('pinsJson must contain the arrays ids, latsE6 and lonsE6, of equal length.');
   }
-  return columns.ids.map((id, pinIndex) => ({
-    id,
-    lat: (columns.latsE6[pinIndex] ?? 0) / 1e6,
-    lon: (columns.lonsE6[pinIndex] ?? 0) / 1e6,
-  }));
+  return {
+    ids: columns.ids,
+    lats: columns.latsE6.map((latE6) => latE6 / 1e6),
+    lons: columns.lonsE6.map((lonE6) => lonE6 / 1e6),
+  };
 }
