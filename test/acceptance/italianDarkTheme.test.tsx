@@ -52,7 +52,7 @@ test.each([
     screenName: 'Distribution',
     tab: 'Galleria',
     buttons: ['Mappa di tutti gli avvistamenti'],
-    heading: 'Avvistamenti per mese',
+    heading: 'Per mese',
   },
 ])(
   '$screenName is Italian and dark after both settings are changed',

@@ -26,7 +26,7 @@ test('restores into an empty notebook and opens the gallery', async () => {
   const { user } = await chooseArchive(await createDevice(), archive);
 
   await pressButton(user, 'Restore');
-  await pressButton(user, 'Open Gallery');
+  await pressButton(user, 'Open gallery');
 
   expect(await screen.findByText('Fox')).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ test('lists a skipped row with its line and reason', async () => {
 test('shows the imported observation in the gallery', async () => {
   const { user } = await openFile(EBIRD_TEXT);
   await pressButton(user, 'Import 2 sightings');
-  await pressButton(user, 'Show gallery');
+  await pressButton(user, 'Open gallery');
   expect(await screen.findByText('Garden tit')).toBeOnTheScreen();
 });
 

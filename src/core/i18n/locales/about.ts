@@ -31,7 +31,7 @@ export const about = defineMessages({
     usage: {
       swissMap: 'Schweizer Landeskarte',
       worldMap: 'Weltkarte',
-      lookup: 'Namenssuche',
+      lookup: 'Online-Namenssuche',
       font: 'Schrift',
       icons: 'Symbole',
       mapDisplay: 'Kartenanzeige',
@@ -43,7 +43,7 @@ export const about = defineMessages({
     tagline: 'Un carnet de terrain hors ligne, qui doit son nom à la dryade à huit pétales.',
     starterTree: 'Arbre de départ',
     starterTreeText:
-      'L’arbre de départ a été compilé par un modèle de langage et comparé à des listes d’espèces publiques. Aucun taxonomiste ne l’a relu : vérifiez les noms avant de publier vos données.',
+      'L’arbre de départ a été compilé par un modèle de langage et comparé à des listes d’espèces publiques. Aucun taxonomiste ne l’a relu : vérifiez les noms avant de publier vos données.',
     data: 'Cartes et noms',
     software: 'Polices, icônes et logiciels',
     usage: {

@@ -41,7 +41,7 @@ export const album = defineMessages({
     ownObservations: 'Identifiées comme « %{name} »',
     showMore: 'Afficher plus',
     view: { label: 'Affichage', groups: 'Groupes', observations: 'Observations' },
-    emptyTitle: 'Pas encore d’observations',
+    emptyTitle: 'Pas encore d’observation',
     emptyMessage: 'Choisissez « %{name} » pour une observation et elle apparaîtra ici.',
     missingTitle: 'N’est plus dans votre arbre',
     missingMessage:

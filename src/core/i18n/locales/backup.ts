@@ -35,7 +35,7 @@ export const backup = defineMessages({
         one: '%{count} draft is not included.',
         other: '%{count} drafts are not included.',
       },
-      draftsMessage: 'To back up a draft and its photos, save it in the Gallery first.',
+      draftsMessage: 'To back up a draft and its photos, save it in the gallery first.',
       lowSpaceTitle: 'Only %{size} is free on this device.',
       lowSpaceMessage: 'Choose a folder on an SD card or USB drive, or back up records only.',
       saveToDirectory: 'Save to a folder',
@@ -120,7 +120,7 @@ export const backup = defineMessages({
         one: '%{count} damaged file was left out. Another backup can still add it.',
         other: '%{count} damaged files were left out. Another backup can still add them.',
       },
-      openGallery: 'Open Gallery',
+      openGallery: 'Open gallery',
     },
     failure: {
       backup: {
@@ -168,9 +168,9 @@ export const backup = defineMessages({
     scopes: {
       everything: {
         title: 'Alles',
-        description: 'Einträge, Baum, Fotos und Videos\nEtwa %{size}',
+        description: 'Daten, Baum, Fotos und Videos\nEtwa %{size}',
       },
-      recordsOnly: { title: 'Nur Einträge', description: 'Ohne Fotos und Videos\nEtwa %{size}' },
+      recordsOnly: { title: 'Nur Daten', description: 'Ohne Fotos und Videos\nEtwa %{size}' },
     },
     form: {
       scopeLabel: 'Was gesichert wird',
@@ -184,7 +184,7 @@ export const backup = defineMessages({
         'Speichere Entwürfe zuerst in der Galerie, damit sie samt Fotos gesichert werden.',
       lowSpaceTitle: 'Auf diesem Gerät sind nur %{size} frei.',
       lowSpaceMessage:
-        'Wähle einen Ordner auf einer SD-Karte oder einem USB-Speicher, oder sichere nur die Einträge.',
+        'Wähle einen Ordner auf einer SD-Karte oder einem USB-Speicher, oder sichere nur die Daten.',
       saveToDirectory: 'In Ordner speichern',
       share: 'Sicherung teilen',
       restoreLabel: 'Wiederherstellen',
@@ -243,8 +243,8 @@ export const backup = defineMessages({
           '%{count} Fotos oder Videos sind nicht in dieser Sicherung. Sie erscheinen als Platzhalter, bis du eine Sicherung wiederherstellst, die sie enthält.',
       },
       skipped: {
-        one: '%{count} Änderung wird ausgelassen',
-        other: '%{count} Änderungen werden ausgelassen',
+        one: '%{count} Änderung wird übersprungen',
+        other: '%{count} Änderungen werden übersprungen',
       },
       restore: 'Wiederherstellen',
       restoreIntact: 'Den Rest wiederherstellen',
@@ -299,7 +299,7 @@ export const backup = defineMessages({
       unsafePath:
         'Diese Sicherung wurde verändert: Sie enthält Dateien ausserhalb ihres Medienordners. Wähle die Datei so, wie Dryas sie gespeichert hat.',
       tooLarge:
-        'Eine Sicherung fasst höchstens %{fileCount} Dateien und %{recordSize} an Einträgen, keinen davon über %{entrySize}.',
+        'Eine Sicherung fasst höchstens %{fileCount} Dateien und %{recordSize} an Daten, keinen Datensatz über %{entrySize}.',
       noSpace: 'Dieses Gerät braucht %{size} mehr freien Speicher.',
       storageFull: 'Der Speicher ist voll. Gib Speicherplatz frei und versuche es erneut.',
     },
@@ -340,13 +340,13 @@ export const backup = defineMessages({
         other: '%{count} brouillons ne sont pas inclus.',
       },
       draftsMessage:
-        'Pour sauvegarder un brouillon et ses photos, enregistrez-le d’abord dans la Galerie.',
+        'Pour sauvegarder un brouillon et ses photos, enregistrez-le d’abord dans la galerie.',
       lowSpaceTitle: 'Il ne reste que %{size} sur cet appareil.',
       lowSpaceMessage:
         'Choisissez un dossier sur une carte SD ou une clé USB, ou ne sauvegardez que les données.',
       saveToDirectory: 'Enregistrer dans un dossier',
       share: 'Partager la sauvegarde',
-      restoreLabel: 'Restaurer',
+      restoreLabel: 'Restauration',
       restore: 'Restaurer une sauvegarde',
       restoreHint: 'Vous voyez d’abord ce qui change.',
     },
@@ -434,7 +434,7 @@ export const backup = defineMessages({
         other:
           '%{count} fichiers endommagés ont été ignorés. Une autre sauvegarde peut encore les ajouter.',
       },
-      openGallery: 'Ouvrir la Galerie',
+      openGallery: 'Ouvrir la galerie',
     },
     failure: {
       backup: {
@@ -455,7 +455,7 @@ export const backup = defineMessages({
       corruptMedia:
         'Une photo ou vidéo de cette sauvegarde est endommagée. Essayez une autre copie ou restaurez tout ce qui est intact.',
       newerVersion:
-        'Cette sauvegarde provient d’une version plus récente de Dryas. Mettez l’application à jour, puis réessayez.',
+        'Cette sauvegarde provient d’une version plus récente de Dryas. Mettez l’app à jour, puis réessayez.',
       unsafePath:
         'Cette sauvegarde a été modifiée : elle contient des fichiers hors de son dossier de médias. Choisissez le fichier tel que Dryas l’a enregistré.',
       tooLarge:
@@ -477,8 +477,8 @@ export const backup = defineMessages({
         other: '%{count} avvistamenti dall’ultimo backup',
       },
       newerMedia: {
-        one: '%{count} foto o video da salvare',
-        other: '%{count} foto o video da salvare',
+        one: '%{count} foto o video senza backup',
+        other: '%{count} foto o video senza backup',
       },
     },
     scopes: {
@@ -492,10 +492,10 @@ export const backup = defineMessages({
         one: '%{count} bozza non è inclusa.',
         other: '%{count} bozze non sono incluse.',
       },
-      draftsMessage: 'Per includere una bozza e le sue foto, salvala prima nella Galleria.',
+      draftsMessage: 'Per includere una bozza e le sue foto, salvala prima nella galleria.',
       lowSpaceTitle: 'Su questo dispositivo restano solo %{size}.',
       lowSpaceMessage:
-        'Scegli una cartella su una scheda SD o un’unità USB, oppure salva solo i dati.',
+        'Scegli una cartella su una scheda SD o un’unità USB, oppure fai il backup dei soli dati.',
       saveToDirectory: 'Salva in una cartella',
       share: 'Condividi il backup',
       restoreLabel: 'Ripristino',
@@ -583,7 +583,7 @@ export const backup = defineMessages({
         other:
           '%{count} file danneggiati sono stati esclusi. Un altro backup può ancora aggiungerli.',
       },
-      openGallery: 'Apri la Galleria',
+      openGallery: 'Apri la galleria',
     },
     failure: {
       backup: {

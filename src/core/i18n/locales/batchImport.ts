@@ -95,7 +95,7 @@ export const batchImport = defineMessages({
       menu: 'Mehr zu Gruppe %{number}',
       chooseTaxon: 'Art wählen',
       remove: 'Nicht importieren',
-      futureTime: 'Diese Zeit liegt in der Zukunft. Setze im Menü eine frühere.',
+      futureTime: 'Diese Zeit liegt in der Zukunft. Wähle im Menü eine frühere.',
       setTime: 'Datum und Uhrzeit setzen',
       preview: '%{name} vergrössern',
     },
@@ -110,7 +110,7 @@ export const batchImport = defineMessages({
       action: 'Trennen',
       label: 'Gruppe %{number} trennen',
       title: 'Gruppe trennen',
-      hint: 'Schneide dort, wo der nächste Fund beginnt.',
+      hint: 'Trenne dort, wo der nächste Fund beginnt.',
       after: 'Nach Foto %{number} trennen',
       all: 'In einzelne Fotos trennen',
     },
@@ -215,7 +215,7 @@ export const batchImport = defineMessages({
     },
     exit: {
       title: 'Quitter cet import\u00a0?',
-      keep: 'Garder comme brouillons',
+      keep: 'Garder en brouillon',
       drafts: 'Les brouillons vous attendent en haut de la galerie.',
       pending: {
         one: '%{count} photo n’est pas encore importée et sera ignorée.',

@@ -64,8 +64,8 @@ export const capture = defineMessages({
   },
   de: {
     title: 'Neue Beobachtung',
-    photo: 'Foto aufnehmen',
-    video: 'Video aufnehmen',
+    photo: 'Fotografieren',
+    video: 'Filmen',
     library: 'Aus Mediathek',
     positionOnly: 'Nur Position',
     denied: {
@@ -115,7 +115,7 @@ export const capture = defineMessages({
       title: 'Entwürfe',
       showAll: 'Alle %{total} Entwürfe anzeigen',
       resume: 'Entwurf fortsetzen: %{name}',
-      unsavedChanges: 'Ungespeicherte Änderungen',
+      unsavedChanges: 'Nicht gespeicherte Änderungen',
       noPosition: 'Position fehlt',
       loadFailed: 'Deine Entwürfe konnten nicht geladen werden.',
       discard: 'Entwurf verwerfen',
@@ -127,9 +127,9 @@ export const capture = defineMessages({
   },
   fr: {
     title: 'Nouvelle observation',
-    photo: 'Prendre une photo',
-    video: 'Filmer une vidéo',
-    library: 'Depuis la photothèque',
+    photo: 'Photographier',
+    video: 'Filmer',
+    library: 'Photothèque',
     positionOnly: 'Position seule',
     denied: {
       camera:
@@ -192,7 +192,7 @@ export const capture = defineMessages({
     title: 'Nuova osservazione',
     photo: 'Scatta una foto',
     video: 'Gira un video',
-    library: 'Importa dalla libreria',
+    library: 'Dalla libreria',
     positionOnly: 'Solo posizione',
     denied: {
       camera:

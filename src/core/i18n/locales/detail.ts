@@ -51,7 +51,7 @@ export const detail = defineMessages({
     moreActions: 'Weitere Aktionen',
     addSighting: 'Sichtung erfassen',
     addPhotos: 'Fotos hinzufügen',
-    showInAlbum: 'Im Album zeigen',
+    showInAlbum: 'Im Album anzeigen',
     identify: { action: 'Bestimmen', saved: 'Als %{name} bestimmt' },
     stats: { sightings: 'Sichtungen', first: 'Zuerst', last: 'Zuletzt' },
     media: {
@@ -65,7 +65,7 @@ export const detail = defineMessages({
     },
     sighting: {
       menuHint: 'Zeigt die Aktionen für diese Sichtung',
-      individualCount: '%{count} gesehen',
+      individualCount: '%{count} Ind.',
       edit: 'Sichtung bearbeiten',
       delete: 'Sichtung löschen',
       deleteTitle: 'Diese Sichtung löschen?',

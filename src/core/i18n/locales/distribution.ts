@@ -40,7 +40,7 @@ export const distribution = defineMessages({
   fr: {
     title: 'Répartition',
     allSightings: 'Tous les relevés',
-    chartTitle: 'Relevés par mois',
+    chartTitle: 'Par mois',
     year: 'Année',
     allYears: 'Toutes les années',
     allMonths: 'Tous les mois',
@@ -48,7 +48,7 @@ export const distribution = defineMessages({
     inMonth: '%{sightings} en %{month}',
     mostInMonth: '%{sightings} · surtout en %{month}',
     sightingsHere: { one: '%{count} relevé ici', other: '%{count} relevés ici' },
-    lastSeen: '%{times}× · dernier : %{date}',
+    lastSeen: '%{times}× · dernier : %{date}',
     loadFailed: 'Ces relevés n’ont pas pu être chargés.',
     empty: {
       title: 'Aucun relevé à afficher',
@@ -58,7 +58,7 @@ export const distribution = defineMessages({
   it: {
     title: 'Distribuzione',
     allSightings: 'Tutti gli avvistamenti',
-    chartTitle: 'Avvistamenti per mese',
+    chartTitle: 'Per mese',
     year: 'Anno',
     allYears: 'Tutti gli anni',
     allMonths: 'Tutti i mesi',

@@ -87,7 +87,7 @@ export const editor = defineMessages({
     saveChanges: 'Änderungen speichern',
     saved: 'Beobachtung gespeichert',
     keepAsDraft: 'Als Entwurf behalten',
-    keptAsDraft: 'Als Entwurf gespeichert',
+    keptAsDraft: 'Entwurf behalten',
     unreadableDraft:
       'Diese Version von Dryas kann den Entwurf nicht öffnen. Er bleibt erhalten; aktualisiere die App.',
     missing: {
@@ -102,10 +102,10 @@ export const editor = defineMessages({
     exit: {
       newTitle: 'Später fertigstellen?',
       newMessage:
-        'Ein Entwurf wartet oben in der Galerie auf dich. Verwerfen löscht seine Fotos und Notizen aus Dryas.',
+        'Den Entwurf findest du oben in der Galerie. Verwerfen löscht seine Fotos und Notizen aus Dryas.',
       editTitle: 'Änderungen behalten?',
       editMessage:
-        'Ein Entwurf wartet oben in der Galerie auf dich. Beim Verwerfen bleibt die Beobachtung, wie sie war.',
+        'Den Entwurf findest du oben in der Galerie. Beim Verwerfen bleibt die Beobachtung, wie sie war.',
     },
     existing: {
       action: 'Zu bestehender Beobachtung hinzufügen',
@@ -155,7 +155,7 @@ export const editor = defineMessages({
     },
     notes: {
       title: 'Feldnotizen',
-      placeholder: 'Lebensraum, Verhalten, Merkmale …',
+      placeholder: 'Lebensraum, Verhalten, Merkmale…',
       hint: 'Markdown: **fett**, *kursiv*, - Liste',
       preview: 'Vorschau',
       write: 'Schreiben',

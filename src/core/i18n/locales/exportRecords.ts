@@ -47,8 +47,7 @@ export const exportRecords = defineMessages({
       exact: { title: 'Genau', description: 'Wie erfasst, mit deinen Notizen.' },
       grid: {
         title: 'Auf ein 5-km-Raster gerundet',
-        description:
-          'Für sensible Funde. Ohne Notizen und ohne deine eigenen Namen für Beobachtungen.',
+        description: 'Für sensible Funde. Ohne Notizen und selbst vergebene Namen.',
       },
     },
     formatLabel: 'Format',
@@ -72,7 +71,7 @@ export const exportRecords = defineMessages({
     emptyTitle: 'Nichts zu exportieren',
     emptyNotebook: 'Erfasse deine erste Beobachtung und komm dann hierher zurück.',
     emptySelection: 'Diese Auswahl enthält keine Sichtungen. Geh zurück und ändere die Filter.',
-    goBack: 'Zurückgehen',
+    goBack: 'Zurück',
   },
   fr: {
     title: 'Exporter',
@@ -97,7 +96,7 @@ export const exportRecords = defineMessages({
         title: 'CSV à points-virgules',
         description: 'Les mêmes colonnes, pour Excel en Europe continentale.',
       },
-      gpx: { title: 'Points GPX', description: 'Pour les applis de cartes et les GPS.' },
+      gpx: { title: 'Points GPX', description: 'Pour les apps de cartes et les GPS.' },
     },
     precisionMissing: 'Choisissez d’abord des positions exactes ou arrondies.',
     noMedia:
@@ -111,7 +110,7 @@ export const exportRecords = defineMessages({
     emptyNotebook: 'Notez votre première observation, puis revenez ici.',
     emptySelection:
       'Cette sélection ne contient aucun relevé. Revenez en arrière et modifiez les filtres.',
-    goBack: 'Revenir en arrière',
+    goBack: 'Retour',
   },
   it: {
     title: 'Esporta',

@@ -23,7 +23,7 @@ export const gallery = defineMessages({
     showMap: 'Karte aller Sichtungen',
     empty: {
       title: 'Noch keine Beobachtungen',
-      message: 'Halte fest, was du siehst, mit oder ohne Empfang. Ganz ohne Konto.',
+      message: 'Halte fest, was du siehst, auch ohne Empfang. Du brauchst kein Konto.',
       capture: 'Erfassen',
       bringRecords: 'Sicherung wiederherstellen oder Daten importieren',
     },
@@ -45,7 +45,7 @@ export const gallery = defineMessages({
       bringRecords: 'Restaurer une sauvegarde ou importer des données',
     },
     existingRecords: {
-      title: 'Reprendre vos données',
+      title: 'Reprenez vos données',
       restore: 'Restaurer une sauvegarde',
       restoreHint: 'Un fichier ZIP créé par Dryas',
       import: 'Importer des données',
@@ -62,7 +62,7 @@ export const gallery = defineMessages({
       bringRecords: 'Ripristina un backup o importa dati',
     },
     existingRecords: {
-      title: 'Porta qui i tuoi dati',
+      title: 'Porta con te i tuoi dati',
       restore: 'Ripristina un backup',
       restoreHint: 'Un file ZIP creato da Dryas',
       import: 'Importa dati',

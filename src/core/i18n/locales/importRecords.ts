@@ -142,7 +142,7 @@ export const importRecords = defineMessages({
         other:
           '%{count} names are under “Unplaced” in the Album. Edit the tree to move them to their groups.',
       },
-      showGallery: 'Show gallery',
+      showGallery: 'Open gallery',
       importAnother: 'Import another file',
     },
   },
@@ -153,11 +153,11 @@ export const importRecords = defineMessages({
     cancelHint: 'Wenn du abbrichst, bleibt dein Feldbuch unverändert.',
     ownSheet: 'Deine eigene Tabelle',
     choose: {
-      title: 'Nimm deine Funde mit',
+      title: 'Bring deine Daten mit',
       message:
         'Wähle eine CSV- oder TSV-Datei. Bevor etwas hinzugefügt wird, siehst du eine Vorschau.',
       limits: 'UTF-8-Text bis %{megabytes} MB. Ein erneuter Import fügt nur neue Zeilen hinzu.',
-      action: 'Datei wählen',
+      action: 'Datei auswählen',
     },
     sources: {
       inaturalist: 'Der Export deiner Beobachtungen',
@@ -185,7 +185,7 @@ export const importRecords = defineMessages({
       title: 'Spalten zuordnen',
       message: 'Prüfe, welche Spalte was enthält. Datum und Position sind nötig.',
       nameSection: 'Art',
-      timeSection: 'Datum und Zeit',
+      timeSection: 'Datum und Uhrzeit',
       positionSection: 'Position',
       detailSection: 'Details',
       noColumn: 'Keine',
@@ -209,8 +209,8 @@ export const importRecords = defineMessages({
     coordinates: {
       wgs84: {
         name: 'WGS84',
-        north: 'Breite',
-        east: 'Länge',
+        north: 'Breitengrad',
+        east: 'Längengrad',
       },
       lv95: {
         name: 'LV95 / LV03',
@@ -254,7 +254,7 @@ export const importRecords = defineMessages({
         one: '%{count} Sichtung importieren',
         other: '%{count} Sichtungen importieren',
       },
-      goBack: 'Zurückgehen',
+      goBack: 'Zurück',
     },
     counts: {
       species: 'Arten',
@@ -289,7 +289,7 @@ export const importRecords = defineMessages({
         other:
           '%{count} Namen stehen im Album unter «Nicht eingeordnet». Bearbeite den Baum, um sie einzuordnen.',
       },
-      showGallery: 'Galerie anzeigen',
+      showGallery: 'Galerie öffnen',
       importAnother: 'Weitere Datei importieren',
     },
   },
@@ -374,7 +374,7 @@ export const importRecords = defineMessages({
     hemisphere: {
       title: 'Est ou ouest ?',
       message:
-        'La ligne %{line} porte la longitude « %{value} ». O signifie ouest en français, mais est en allemand. Que signifie-t-il dans ce fichier ?',
+        'La ligne %{line} porte la longitude « %{value} ». O signifie « ouest » en français, mais « est » en allemand. Que signifie-t-il dans ce fichier ?',
       west: { title: 'Ouest', example: 'Comme en Bretagne, au Portugal ou en Amérique' },
       east: { title: 'Est', example: 'Comme en Suisse, en Allemagne ou en Italie' },
     },
@@ -400,7 +400,7 @@ export const importRecords = defineMessages({
         one: 'Importer %{count} relevé',
         other: 'Importer %{count} relevés',
       },
-      goBack: 'Revenir en arrière',
+      goBack: 'Retour',
     },
     counts: {
       species: 'Espèces',
@@ -435,7 +435,7 @@ export const importRecords = defineMessages({
         other:
           '%{count} noms se trouvent sous « Non classés » dans l’album. Modifiez l’arbre pour les classer.',
       },
-      showGallery: 'Afficher la galerie',
+      showGallery: 'Ouvrir la galerie',
       importAnother: 'Importer un autre fichier',
     },
   },
@@ -581,7 +581,7 @@ export const importRecords = defineMessages({
         other:
           '%{count} nomi si trovano sotto «Non classificati» nell’album. Modifica l’albero per collocarli.',
       },
-      showGallery: 'Mostra la galleria',
+      showGallery: 'Apri la galleria',
       importAnother: 'Importa un altro file',
     },
   },

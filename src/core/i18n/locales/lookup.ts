@@ -74,7 +74,7 @@ export const lookup = defineMessages({
       'GBIF kennt die Gruppe %{groupName}, aber nicht «%{name}». Prüfe die Schreibweise oder füge den Namen selbst hinzu.',
     homonym: { title: 'Welches Reich?', message: 'Mehrere Lebewesen heissen «%{name}».' },
     offline: {
-      title: 'Braucht Internet',
+      title: 'Keine Verbindung',
       message: 'Du kannst «%{name}» jetzt selbst hinzufügen und später nachschlagen.',
     },
     unavailable: {
@@ -109,7 +109,7 @@ export const lookup = defineMessages({
       other: '%{count} entrées seront ajoutées à votre arbre.',
     },
     alreadyInTree: 'Déjà dans votre arbre sous le nom %{name}.',
-    addManually: 'Ajouter manuellement',
+    addManually: 'Ajouter à la main',
     noMatch: {
       title: 'Aucune correspondance fiable',
       message:
@@ -125,7 +125,7 @@ export const lookup = defineMessages({
     unavailable: {
       title: 'Le GBIF n’a pas répondu',
       message:
-        'La connexion est lente ou le service est occupé. Réessayez ou ajoutez « %{name} » vous-même.',
+        'La connexion est lente ou le service est surchargé. Réessayez ou ajoutez « %{name} » vous-même.',
     },
     kingdom: {
       Animalia: 'Animaux',
@@ -169,7 +169,8 @@ export const lookup = defineMessages({
     },
     unavailable: {
       title: 'GBIF non ha risposto',
-      message: 'La connessione è lenta o il servizio è occupato. Riprova o aggiungi tu «%{name}».',
+      message:
+        'La connessione è lenta o il servizio è sovraccarico. Riprova o aggiungi tu «%{name}».',
     },
     kingdom: {
       Animalia: 'Animali',

@@ -75,7 +75,7 @@ export const map = defineMessages({
     open: 'Ouvrir la carte',
     position: 'Position du relevé',
     userPosition: 'Votre position',
-    pinLabel: 'Relevés :',
+    pinLabel: 'Relevés :',
     locate: 'Afficher ma position',
     zoomIn: 'Zoom avant',
     zoomOut: 'Zoom arrière',
@@ -95,7 +95,7 @@ export const map = defineMessages({
     openIn: {
       title: 'Ouvrir dans…',
       appleMaps: 'Plans',
-      mapChooser: 'Application de cartes',
+      mapChooser: 'App de cartes',
       googleMaps: 'Google Maps',
       openStreetMap: 'OpenStreetMap',
       geoportal: 'Géoportail fédéral',

@@ -80,7 +80,7 @@ export const position = defineMessages({
     missing: 'Noch keine Position',
     noPhotoPosition: 'Keine Position in diesem Foto',
     noVideoPosition: 'Videos werden ohne ihre Position importiert',
-    lv95Fallback: 'Ausserhalb des Schweizer Netzes, daher in WGS84.',
+    lv95Fallback: 'Ausserhalb des Schweizer Koordinatennetzes, daher in WGS84.',
     source: { gps: 'GPS', exif: 'Aus dem Foto', manual: 'Von Hand eingegeben' },
     origin: { gps: 'GPS', exif: 'aus Foto', manual: 'von Hand' },
     badge: {
@@ -90,9 +90,9 @@ export const position = defineMessages({
     },
     notices: {
       denied: {
-        title: 'Der Standort ist für Dryas aus.',
+        title: 'Dryas hat keinen Standortzugriff.',
         message:
-          'Gib die Position von Hand ein oder erlaube den Standort in den Systemeinstellungen.',
+          'Gib die Position von Hand ein oder erlaube den Zugriff in den Systemeinstellungen.',
       },
       servicesOff: {
         title: 'Die Ortungsdienste sind aus.',
@@ -109,7 +109,7 @@ export const position = defineMessages({
       },
       noFix: {
         title: 'Noch kein GPS-Signal.',
-        message: 'Dryas sucht weiter. Geh unter freien Himmel oder gib die Position von Hand ein.',
+        message: 'Dryas sucht weiter. Geh ins Freie oder gib die Position von Hand ein.',
       },
       expired: {
         title: 'Es wurde keine Position erfasst.',
@@ -238,7 +238,7 @@ export const position = defineMessages({
         message: 'Inserisci la posizione a mano o consenti la localizzazione nelle impostazioni.',
       },
       servicesOff: {
-        title: 'I servizi di localizzazione sono spenti.',
+        title: 'I servizi di localizzazione sono disattivati.',
         message: 'Attivali su questo dispositivo o inserisci la posizione a mano.',
       },
       approximate: {

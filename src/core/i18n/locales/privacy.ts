@@ -41,7 +41,7 @@ export const privacy = defineMessages({
     headline: 'Dein Feldbuch bleibt bei dir',
     introduction:
       'Dryas kennt kein Konto, keine Werbung und kein Tracking. Beobachtungen, Fotos und Positionen sind auf diesem Gerät gespeichert.',
-    network: 'Was das Internet nutzt',
+    network: 'Wofür Dryas das Internet nutzt',
     sharing: 'Was du weitergeben kannst',
     device: 'Was dein Gerät tut',
     tiles: {
@@ -49,7 +49,7 @@ export const privacy = defineMessages({
       text: 'Die Karten stammen von swisstopo oder OpenStreetMap. Diese sehen deine Internetadresse und den gezeigten Ausschnitt, der deinen Standort oder einen Fundort verraten kann. Das gilt auch für die kleinen Karten in einer Beobachtung.',
     },
     lookup: {
-      title: 'Namenssuche',
+      title: 'Online-Namenssuche',
       text: 'Wenn du einen Namen online nachschlägst, sieht GBIF diesen Namen und deine Internetadresse.',
     },
     openIn: {
@@ -103,7 +103,7 @@ export const privacy = defineMessages({
       title: 'Sauvegardes de l’appareil',
       ios: 'Une sauvegarde de cet appareil sur iCloud ou sur ordinateur inclut votre carnet. Vous pouvez exclure Dryas dans les réglages iCloud.',
       android:
-        'Votre carnet est exclu de la sauvegarde en ligne de Google : faites vos propres sauvegardes. Un transfert direct vers un nouveau téléphone peut l’inclure.',
+        'Votre carnet est exclu de la sauvegarde en ligne de Google : faites vos propres sauvegardes. Un transfert direct vers un nouveau téléphone peut l’inclure.',
     },
   },
   it: {

@@ -39,7 +39,7 @@ export const quickRecord = defineMessages({
       distanceAndDate: '%{distance} · %{date}',
       hereAndDate: 'Hier · %{date}',
       showNearest: 'In der Nähe',
-      findAnother: 'Weitere suchen…',
+      findAnother: 'Weitere Art suchen…',
       findFirst: 'Art suchen…',
       loadFailed: 'Deine Beobachtungen konnten nicht geladen werden.',
     },
@@ -47,7 +47,7 @@ export const quickRecord = defineMessages({
       title: 'Schnellliste',
       emptyTitle: 'Einmal tippen pro Art',
       emptyMessage:
-        'Gib einen Namen ein und tippe ihn an, um ihn hier und jetzt zu speichern. Nochmals antippen zählt eins dazu.',
+        'Gib einen Namen ein und tippe ihn an, um ihn hier und jetzt zu speichern. Jedes weitere Antippen erhöht die Anzahl.',
       savedCount: { one: '%{count} Art erfasst', other: '%{count} Arten erfasst' },
       count: 'Anzahl %{name}',
       remove: '%{name} entfernen',

@@ -142,7 +142,7 @@ export const repair = defineMessages({
       taxonChange: 'Sarà identificata come «%{target}», non più come «%{source}».',
       confirm: 'Unisci',
       done: 'Osservazioni unite',
-      mediaLimitTitle: 'Troppi video e foto',
+      mediaLimitTitle: 'Troppe foto e troppi video',
       mediaLimitMessage:
         'Insieme ne hanno %{total}, ma un’osservazione ne contiene al massimo %{limit}. Rimuovine prima %{excess}, poi riprova.',
       draftTitle: 'Prima termina la modifica',

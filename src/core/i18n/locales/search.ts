@@ -72,7 +72,7 @@ export const search = defineMessages({
       action: 'Zur Galerie',
     },
     noResults: {
-      title: 'Keine Beobachtungen gefunden',
+      title: 'Keine Treffer',
       textHint: 'Prüfe die Schreibweise oder gib nur einen Teil des Namens ein.',
       filterHint:
         'Nichts passt zu diesen Filtern. Versuche einen anderen Zeitraum oder eine grössere Gruppe.',
@@ -80,9 +80,9 @@ export const search = defineMessages({
       reset: 'Suche zurücksetzen',
     },
     reversed: {
-      title: 'Die Daten sind vertauscht.',
+      title: 'Der Zeitraum ist ungültig.',
       message: 'Der erste Tag liegt nach dem letzten.',
-      swap: 'Daten tauschen',
+      swap: 'Tage tauschen',
     },
   },
   fr: {
@@ -105,8 +105,8 @@ export const search = defineMessages({
     },
     species: {
       title: 'Liste d’espèces',
-      aboveSpecies: 'Espèce non déterminée',
-      quotedText: '« %{text} »',
+      aboveSpecies: 'Espèce non identifiée',
+      quotedText: '« %{text} »',
     },
     export: { label: 'Exporter', description: 'Exporter ces résultats' },
     share: {
@@ -150,7 +150,7 @@ export const search = defineMessages({
     },
     species: {
       title: 'Lista di specie',
-      aboveSpecies: 'Specie non determinata',
+      aboveSpecies: 'Specie non identificata',
       quotedText: '«%{text}»',
     },
     export: { label: 'Esporta', description: 'Esporta questi risultati' },

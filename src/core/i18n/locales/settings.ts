@@ -83,7 +83,7 @@ export const settings = defineMessages({
     resetTree: {
       label: 'Rétablir l’arbre de départ',
       rule: 'Tant qu’il ne contient aucune observation',
-      confirmTitle: 'Rétablir l’arbre de départ ?',
+      confirmTitle: 'Rétablir l’arbre de départ ?',
       confirmMessage:
         'Les groupes et espèces que vous avez ajoutés seront retirés. Tout ce que vous avez renommé, déplacé ou supprimé sera rétabli. Cette action est irréversible.',
       confirm: 'Rétablir l’arbre',
@@ -116,7 +116,7 @@ export const settings = defineMessages({
       rule: 'Solo finché non contiene osservazioni',
       confirmTitle: 'Ripristinare l’albero iniziale?',
       confirmMessage:
-        'I gruppi e le specie che hai aggiunto saranno rimossi. Tutto ciò che hai rinominato, spostato o eliminato tornerà com’era. L’operazione non si può annullare.',
+        'I gruppi e le specie che hai aggiunto saranno rimossi. Tutto ciò che hai rinominato, spostato o eliminato tornerà com’era. L’operazione è irreversibile.',
       confirm: 'Ripristina l’albero',
       done: 'Albero iniziale ripristinato',
       blockedTitle: 'Il tuo albero contiene osservazioni',

@@ -25,7 +25,7 @@ export const shell = defineMessages({
     startup: {
       title: 'Dein Feldbuch liess sich nicht öffnen',
       message:
-        'Es wurde nichts gelöscht. Prüfe, ob dein Gerät freien Speicher hat, und versuche es erneut. Deinstalliere Dryas nicht: Das würde deine Einträge löschen.',
+        'Es wurde nichts gelöscht. Prüfe, ob dein Gerät freien Speicher hat, und versuche es erneut. Deinstalliere Dryas nicht: Das würde deine Daten löschen.',
       newerVersion:
         'Es wurde zuletzt mit einer neueren Version von Dryas verwendet. Aktualisiere die App, um es zu öffnen. Es wurde nichts geändert.',
     },
@@ -34,7 +34,7 @@ export const shell = defineMessages({
       message: 'Deine gespeicherten Beobachtungen und Entwürfe sind sicher.',
     },
     notFound: {
-      title: 'Hier ist nichts',
+      title: 'Seite nicht gefunden',
       message: 'Dieser Link führt zu keiner Seite deines Feldbuchs.',
       action: 'Zur Galerie',
     },
@@ -44,7 +44,7 @@ export const shell = defineMessages({
     startup: {
       title: 'Impossible d’ouvrir votre carnet',
       message:
-        'Rien n’a été supprimé. Vérifiez qu’il reste de l’espace sur votre appareil, puis réessayez. Ne désinstallez pas Dryas : vos données seraient effacées.',
+        'Rien n’a été supprimé. Vérifiez qu’il reste de l’espace sur votre appareil, puis réessayez. Ne désinstallez pas Dryas : vos données seraient effacées.',
       newerVersion:
         'Il a été utilisé avec une version plus récente de Dryas. Mettez l’app à jour pour l’ouvrir. Rien n’a été modifié.',
     },

@@ -20,10 +20,10 @@ export const storage = defineMessages({
     title: 'Speicher',
     available: '%{size} frei auf diesem Gerät',
     media: 'Fotos und Videos',
-    records: 'Einträge und Baum',
+    records: 'Daten und Baum',
     maps: 'Gespeicherte Karten',
     mapsHint:
-      'Angesehene Karten bleiben offline verfügbar, bis zu %{size}. Danach machen die am längsten ungenutzten Platz.',
+      'Angesehene Karten bleiben offline verfügbar, bis zu %{size}. Danach werden die am längsten ungenutzten gelöscht.',
     clearMaps: 'Gespeicherte Karten löschen',
     clearTitle: 'Gespeicherte Karten löschen?',
     clearMessage:
@@ -40,7 +40,7 @@ export const storage = defineMessages({
     mapsHint:
       'Les cartes consultées restent disponibles hors ligne, jusqu’à %{size}. Au-delà, les moins récemment utilisées cèdent leur place.',
     clearMaps: 'Effacer les cartes enregistrées',
-    clearTitle: 'Effacer les cartes enregistrées ?',
+    clearTitle: 'Effacer les cartes enregistrées ?',
     clearMessage:
       'Sans réseau, vous verrez une grille grise tant que vous n’aurez pas revu ces cartes en ligne. Vos observations sont conservées.',
     clear: 'Effacer',

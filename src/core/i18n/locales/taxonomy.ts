@@ -144,7 +144,7 @@ export const taxonomy = defineMessages({
       search: 'Nach Namen suchen',
       clear: 'Unbestimmt lassen',
       seenCount: '%{total}× gesehen',
-      browse: 'Deinen Baum durchblättern',
+      browse: 'Im Baum blättern',
       openGroup: '%{name} öffnen',
       choose: '«%{name}» wählen',
       noResults:
@@ -292,7 +292,7 @@ export const taxonomy = defineMessages({
     merge: {
       title: 'Fusionner les deux entrées ?',
       message:
-        'La fusion conserve cette entrée (%{rank}) et lui donne les sous-groupes et les observations des deux. Les autres entrées de même nom sont aussi fusionnées. Cette action est définitive.',
+        'La fusion conserve cette entrée (%{rank}) et lui donne les sous-groupes et les observations des deux. Les autres entrées de même nom sont aussi fusionnées. Cette action est irréversible.',
       confirm: 'Fusionner',
     },
     tree: {
@@ -398,7 +398,7 @@ export const taxonomy = defineMessages({
     merge: {
       title: 'Unire le due voci?',
       message:
-        'L’unione mantiene quella voce (%{rank}) e le assegna i sottogruppi e le osservazioni di entrambe. Vengono unite anche le altre voci con lo stesso nome. Non si può annullare.',
+        'L’unione mantiene quella voce (%{rank}) e le assegna i sottogruppi e le osservazioni di entrambe. Vengono unite anche le altre voci con lo stesso nome. L’operazione è irreversibile.',
       confirm: 'Unisci',
     },
     tree: {
