@@ -29,7 +29,7 @@ body,
     linear-gradient(90deg, var(--grid-line) 1px, transparent 1px);
   background-position: center;
   background-size: 32px 32px;
-  font-family: system-ui, sans-serif;
+  font-family: -apple-system, Roboto, Arial, sans-serif;
   user-select: none;
   -webkit-touch-callout: none;
 }
@@ -66,7 +66,7 @@ body,
   box-shadow: 0 0 0 1px rgb(0 0 0 / 20%);
   color: var(--onMapMarker);
   font-size: 12px;
-  font-weight: 700;
+  font-weight: 600;
 }
 
 /* The touch targets of adjacent pins overlap, so pinLayer.ts resolves a tap outside the dots. */

@@ -10,12 +10,14 @@ import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { getHitSlop, Touchable } from './Touchable';
 
-export type ButtonVariant = 'primary' | 'tonal' | 'outline' | 'text' | 'destructive';
+export type ButtonVariant =
+  'primary' | 'tonal' | 'outline' | 'text' | 'destructive' | 'destructiveTonal';
 type ButtonSize = 'large' | 'medium' | 'small';
 
 const VARIANTS: Record<ButtonVariant, { contentColor: ColorToken; defaultSize: ButtonSize }> = {
   primary: { contentColor: 'onPrimary', defaultSize: 'large' },
   destructive: { contentColor: 'onError', defaultSize: 'large' },
+  destructiveTonal: { contentColor: 'error', defaultSize: 'medium' },
   tonal: { contentColor: 'primary', defaultSize: 'medium' },
   outline: { contentColor: 'primary', defaultSize: 'medium' },
   text: { contentColor: 'primary', defaultSize: 'medium' },
@@ -109,6 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   primary: { backgroundColor: colors.primary },
   destructive: { backgroundColor: colors.error },
+  destructiveTonal: { backgroundColor: colors.errorContainer },
   tonal: { backgroundColor: colors.primaryContainer },
   outline: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outlineVariant },
   text: { paddingHorizontal: spacing.md },

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 import { radius, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
@@ -26,9 +27,13 @@ export function EmptyState({
   secondaryAction,
 }: EmptyStateProps): ReactNode {
   const styles = useStyles();
+  const { isNarrow } = useBreakpoint();
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
+    >
       <View style={styles.illustration}>
         {icon ? (
           <View style={styles.iconTile}>
@@ -62,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: 420,
     padding: spacing.xxl,
   },
+  narrowContent: { padding: spacing.lg },
   illustration: { alignItems: 'center', marginBottom: spacing.lg },
   iconTile: {
     padding: spacing.xl,

@@ -35,7 +35,7 @@ export function FloatingAddButton({
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress()}
       pressedStyle={styles.pressed}
-      style={[styles.button, { bottom }]}
+      style={[styles.button, { bottom, right: spacing.lg + insets.right }]}
     >
       <Icon icon={Plus} size={28} color="onPrimary" />
     </Touchable>
@@ -45,7 +45,6 @@ export function FloatingAddButton({
 const useStyles = createThemedStyles((colors) => ({
   button: {
     position: 'absolute',
-    right: spacing.lg,
     alignItems: 'center',
     justifyContent: 'center',
     width: sizes.floatingButton,

@@ -3,25 +3,32 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 
 import { NavigationBar } from '@/components/layout/NavigationBar';
 import { NavigationRail } from '@/components/layout/NavigationRail';
+import { DefaultEdgesContext } from '@/components/layout/Screen';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
+/** NavigationRail pads the left edge itself. */
+const EDGES_BESIDE_RAIL = ['top', 'right'] as const;
+
 export function TabLayout(): ReactNode {
   const { isTablet } = useBreakpoint();
+  const defaultEdges = use(DefaultEdgesContext);
   return (
-    <Tabs
-      screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen name="index" />
-      <Tabs.Screen name="album" />
-      <Tabs.Screen name="search" />
-      <Tabs.Screen name="settings" />
-    </Tabs>
+    <DefaultEdgesContext value={isTablet ? EDGES_BESIDE_RAIL : defaultEdges}>
+      <Tabs
+        screenOptions={{ headerShown: false, tabBarPosition: isTablet ? 'left' : 'bottom' }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="index" />
+        <Tabs.Screen name="album" />
+        <Tabs.Screen name="search" />
+        <Tabs.Screen name="settings" />
+      </Tabs>
+    </DefaultEdgesContext>
   );
 }
 

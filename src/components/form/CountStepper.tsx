@@ -65,7 +65,7 @@ export function CountStepper({
         accessibilityLabel={label}
         inputMode="numeric"
         enterKeyHint="done"
-        placeholder="–"
+        placeholder="?"
         selectTextOnFocus
         value={text}
         onChangeText={handleChangeText}

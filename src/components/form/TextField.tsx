@@ -17,6 +17,8 @@ interface TextFieldProps extends Omit<AppTextInputProps, 'style'> {
   invalid?: boolean;
   hint?: string;
   mono?: boolean;
+  /** Gives a multiline input the initial height of a paragraph. */
+  tall?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   invalid = false,
   hint,
   mono = false,
+  tall = false,
   style,
   onFocus,
   onBlur,
@@ -51,7 +54,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, mono && styles.mono, inputProps.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            mono && styles.mono,
+            inputProps.multiline && styles.multiline,
+            tall && styles.tall,
+          ]}
         />
       </FieldFrame>
     </Field>
@@ -66,4 +74,5 @@ const styles = StyleSheet.create({
     paddingVertical: sizes.listRowInset,
     textAlignVertical: 'top',
   },
+  tall: { minHeight: 168 },
 });

@@ -1,24 +1,25 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/core/theme/createThemedStyles';
 
 /** BottomBar, ScrollBody and NavigationBar pad the bottom edge themselves. */
-const DEFAULT_EDGES: readonly Edge[] = ['top', 'left', 'right'];
+export const DefaultEdgesContext = createContext<readonly Edge[]>(['top', 'left', 'right']);
 
 interface ScreenProps {
   children: ReactNode;
   edges?: readonly Edge[];
 }
 
-export function Screen({ children, edges = DEFAULT_EDGES }: ScreenProps): ReactNode {
+export function Screen({ children, edges }: ScreenProps): ReactNode {
   const styles = useStyles();
+  const defaultEdges = use(DefaultEdgesContext);
 
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={edges} style={styles.safeArea}>
+      <SafeAreaView edges={edges ?? defaultEdges} style={styles.safeArea}>
         {children}
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { sizes, spacing } from '@/core/theme/tokens';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -25,6 +26,7 @@ export function ScreenHeader({
   scientific,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useBreakpoint();
   // The leading side mirrors the width of `actions`, which centres `title` in the header.
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
 
@@ -40,7 +42,7 @@ export function ScreenHeader({
       </View>
       {title ? (
         <AppText
-          variant="section"
+          variant={isNarrow ? 'tile' : 'section'}
           align="center"
           scientific={scientific}
           accessibilityRole="header"

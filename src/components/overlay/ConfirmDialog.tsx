@@ -88,6 +88,7 @@ function Dialog({
                 {...action}
                 variant={variant ?? (index === 0 ? 'primary' : 'outline')}
                 size="large"
+                style={styles.action}
               />
             ))}
             <Button label={cancelLabel ?? t('common.cancel')} onPress={onClose} variant="text" />
@@ -103,7 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
+    paddingHorizontal: spacing.lg,
   },
   panel: {
     flexShrink: 1,
@@ -118,4 +119,5 @@ const useStyles = createThemedStyles((colors) => ({
   scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.md },
   actions: { gap: spacing.sm, marginTop: spacing.md },
+  action: { paddingHorizontal: spacing.sm },
 }));

@@ -88,8 +88,8 @@ export function PinCard({ pinCount, observations, onClose }: PinCardProps): Reac
 const useStyles = createThemedStyles((colors) => ({
   card: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    left: spacing.lg,
+    right: spacing.lg,
     // Leaves the attribution visible.
     bottom: spacing.xl + spacing.xs,
     maxWidth: 480,
@@ -98,7 +98,7 @@ const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     paddingLeft: sizes.listRowInset,
     // Aligns the button with those of the rows.
     paddingRight: spacing.sm + spacing.md,

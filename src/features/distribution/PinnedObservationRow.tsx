@@ -22,7 +22,7 @@ export function PinnedObservationRow({
   onOpenIn,
 }: PinnedObservationRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime, formatDayInline } = useDateFormatter();
+  const { formatShortDateTime, formatDayInline } = useDateFormatter();
   const getObservationName = useObservationName();
   const thumbnailUri = useMediaUri(observation.coverThumbUri);
   const { id, sightingCount, observedAt } = observation;
@@ -38,7 +38,7 @@ export function PinnedObservationRow({
       }
       subtitle={
         sightingCount === 1
-          ? formatDateTime(observedAt)
+          ? formatShortDateTime(observedAt)
           : t('distribution.lastSeen', { times: sightingCount, date: formatDayInline(observedAt) })
       }
       onPress={() => openObservation(id)}

@@ -10,8 +10,11 @@ import { getTaxonDisplayName } from '@/core/observation/displayName';
 import { sizes, spacing } from '@/core/theme/tokens';
 import type { TaxonSummary } from '@/types/taxon';
 
+const LINK_PADDING = 2;
+
 interface TaxonBreadcrumbProps {
-  rootLabel: string;
+  /** Adds a link in front of `ancestors`. */
+  rootLabel?: string;
   ancestors: readonly TaxonSummary[];
   /** `taxonId` is null for `rootLabel`. */
   onSelect: (taxonId: string | null) => void;
@@ -26,11 +29,8 @@ export function TaxonBreadcrumb({
   const { language } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const links = [
-    { taxonId: null, label: rootLabel },
-    ...ancestors.map((taxon) => ({
-      taxonId: taxon.id,
-      label: getTaxonDisplayName(taxon, language).text,
-    })),
+    ...(rootLabel ? [{ taxonId: null, text: rootLabel, isItalic: false }] : []),
+    ...ancestors.map((taxon) => ({ taxonId: taxon.id, ...getTaxonDisplayName(taxon, language) })),
   ];
 
   return (
@@ -43,12 +43,12 @@ export function TaxonBreadcrumb({
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {links.map(({ taxonId, label }, index) => (
+      {links.map(({ taxonId, text, isItalic }, index) => (
         <Fragment key={taxonId}>
           {index > 0 && <Icon icon={ChevronRight} size={14} color="onSurfaceVariant" />}
           <Touchable role="link" onPress={() => onSelect(taxonId)} style={styles.link}>
-            <AppText variant="label" color="primary">
-              {label}
+            <AppText variant="label" color="primary" scientific={isItalic}>
+              {text}
             </AppText>
           </Touchable>
         </Fragment>
@@ -59,6 +59,6 @@ export function TaxonBreadcrumb({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { alignItems: 'center', paddingHorizontal: spacing.md },
-  link: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
+  content: { alignItems: 'center', paddingHorizontal: spacing.lg - LINK_PADDING },
+  link: { justifyContent: 'center', minHeight: sizes.touchTarget, paddingHorizontal: LINK_PADDING },
 });

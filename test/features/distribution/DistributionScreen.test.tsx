@@ -98,7 +98,7 @@ describe('pin card', () => {
   test('opens the observation', async () => {
     const { foxId, selectPins, user, view } = await renderDistribution();
     await selectPins(SINGLE_PIN_LAT);
-    await user.press(screen.getByRole('button', { name: /4 March 2025/ }));
+    await user.press(screen.getByRole('button', { name: /4 Mar 2025/ }));
     expect(view.getPathname()).toBe(`/observation/${foxId}`);
   });
 

@@ -13,6 +13,7 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ListRow } from '@/components/ListRow';
 import { SupportingText } from '@/components/SupportingText';
 import { useTranslation } from '@/core/i18n/I18nProvider';
+import { preventLineBreaks } from '@/core/text/whitespace';
 
 import type { CreatedBackup } from '../create/createBackup';
 import { useBackupFormatter } from '../useBackupFormatter';
@@ -47,7 +48,9 @@ export function BackupResultStep({ backup, onConfirm, onClose }: BackupResultSte
               {[
                 t('common.observationCount', { count: manifest.recordCounts.observations }),
                 t('common.sightingCount', { count: manifest.recordCounts.sightings }),
-              ].join(' · ')}
+              ]
+                .map(preventLineBreaks)
+                .join(' · ')}
             </SupportingText>
           </ListRow>
         </Card>

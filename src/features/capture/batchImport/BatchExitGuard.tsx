@@ -28,7 +28,11 @@ export function BatchExitGuard({ batchImport }: { batchImport: BatchImport }): R
   }, [phase]);
 
   const keepAction: DialogAction = { label: t('batchImport.exit.keep'), onPress: keepDrafts };
-  const discardAction: DialogAction = { label: t('common.discard'), onPress: discardDrafts };
+  const discardAction: DialogAction = {
+    label: t('common.discard'),
+    variant: 'destructiveTonal',
+    onPress: discardDrafts,
+  };
   const sentences = [
     hasGroups && t('batchImport.exit.drafts'),
     pendingCount > 0 && t('batchImport.exit.pending', { count: pendingCount }),

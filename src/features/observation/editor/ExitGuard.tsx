@@ -38,7 +38,7 @@ export function ExitGuard({ session, actions }: ExitGuardProps): ReactNode {
       message={t(`editor.exit.${variant}Message`)}
       actions={[
         { label: t('editor.keepAsDraft'), onPress: actions.keepDraft },
-        { label: t('common.discard'), onPress: actions.discardDraft },
+        { label: t('common.discard'), variant: 'destructiveTonal', onPress: actions.discardDraft },
       ]}
       cancelLabel={t('common.keepEditing')}
       onClose={() => setIsDialogVisible(false)}

@@ -42,7 +42,7 @@ export function LookupSheet({
   });
   const saveLineage = useSubmitGuard(mutation);
   const result = lookup.isFetching ? null : (lookup.data ?? QUERY_FAILURE);
-  const canRetry = result?.kind === 'offline' || result?.kind === 'unavailable';
+  const retryAction = { label: t('common.retry'), onPress: () => void lookup.refetch() };
   const isManualAddPrimary = result?.kind === 'offline' || result?.kind === 'noMatch';
 
   const footer = (
@@ -58,18 +58,13 @@ export function LookupSheet({
           onPress={() => saveLineage(result.plan.lineage)}
         />
       )}
-      {canRetry && (
-        <Button
-          label={t('common.retry')}
-          variant={isManualAddPrimary ? 'outline' : 'primary'}
-          onPress={() => void lookup.refetch()}
-        />
-      )}
+      {result?.kind === 'unavailable' && <Button {...retryAction} />}
       <Button
         label={t('lookup.addManually')}
         variant={isManualAddPrimary ? 'primary' : 'text'}
         onPress={onAddManually}
       />
+      {result?.kind === 'offline' && <Button {...retryAction} variant="text" />}
     </>
   );
 

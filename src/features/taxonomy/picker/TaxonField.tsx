@@ -7,6 +7,7 @@ import { Field } from '@/components/form/Field';
 import { PickerField } from '@/components/form/PickerField';
 import { useTranslation } from '@/core/i18n/I18nProvider';
 import { getTaxonDisplayName } from '@/core/observation/displayName';
+import { useBreakpoint } from '@/core/theme/useBreakpoint';
 import type { TaxonSummary } from '@/types/taxon';
 
 import { TaxonPicker } from './TaxonPicker';
@@ -24,6 +25,7 @@ interface TaxonFieldProps {
 
 export function TaxonField({ value, onChange }: TaxonFieldProps): ReactNode {
   const { t, language } = useTranslation();
+  const { isTablet } = useBreakpoint();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const recentTaxa = useRecentTaxa({ limit: RECENT_TAXON_COUNT });
   const path = useTaxonPath(value).data ?? [];
@@ -54,7 +56,9 @@ export function TaxonField({ value, onChange }: TaxonFieldProps): ReactNode {
         icon={taxon ? getPathIcon(path) : Search}
         onPress={() => setIsPickerVisible(true)}
       />
-      {recentTaxa.length > 0 && <ChipGroup scrollable>{recentTaxa.map(renderChip)}</ChipGroup>}
+      {recentTaxa.length > 0 && (
+        <ChipGroup scrollable={!isTablet}>{recentTaxa.map(renderChip)}</ChipGroup>
+      )}
       <TaxonPicker
         visible={isPickerVisible}
         value={taxon?.id ?? null}

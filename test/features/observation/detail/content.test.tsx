@@ -81,6 +81,13 @@ describe('overview', () => {
     expect(screen.getByLabelText('Last: Today')).toBeOnTheScreen();
   });
 
+  test('the taxon path omits the phylum above a class', async () => {
+    await renderFoxDetail();
+
+    expect(screen.getByRole('link', { name: 'Animals' })).toBeOnTheScreen();
+    expect(screen.queryByRole('link', { name: 'Chordates' })).toBeNull();
+  });
+
   test('a group in the taxon path opens its Album node', async () => {
     const { user, view } = await renderFoxDetail();
 

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { AppText } from '@/components/AppText';
 import { ActionSheet } from '@/components/overlay/ActionSheet';
 import { formatPosition } from '@/core/coordinates/formatPosition';
 import { useDateFormatter } from '@/core/datetime/useDateFormatter';
@@ -35,7 +36,7 @@ export function SightingMenu({ sighting, onSelect, onClose }: SightingMenuProps)
     <ActionSheet
       visible
       title={formatDateTime(sighting.observedAt)}
-      subtitle={formatPosition(sighting, coordFormat).text}
+      subtitle={<AppText variant="monoSmall">{formatPosition(sighting, coordFormat).text}</AppText>}
       actions={MENU_ITEMS.map(({ kind, labelKey, icon }) => ({
         label: t(labelKey),
         icon,

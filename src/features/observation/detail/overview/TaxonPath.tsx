@@ -1,52 +1,37 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Touchable } from '@/components/Touchable';
-import { useTranslation } from '@/core/i18n/I18nProvider';
-import { getTaxonDisplayName, isItalicRank } from '@/core/observation/displayName';
+import { isItalicRank } from '@/core/observation/displayName';
 import { spacing } from '@/core/theme/tokens';
+import { TaxonBreadcrumb } from '@/features/taxonomy/TaxonBreadcrumb';
 import type { TaxonSummary } from '@/types/taxon';
 
 import { openAlbumNode } from '../../navigation';
 
-const LINK_HIT_SLOP = { top: 10, bottom: 10 };
-
 /** `path` runs from the root to the observation's taxon. Each group links to its Album node. */
 export function TaxonPath({ path }: { path: readonly TaxonSummary[] }): ReactNode {
-  const { t, language } = useTranslation();
   const scientificName = path.at(-1)?.name ?? '';
-  // The scientific name above the path already shows its genus and species.
-  const groups = path.filter(
-    ({ name, rank }) => !(isItalicRank(rank) && scientificName.startsWith(name)),
-  );
+  const hasClass = path.some(({ rank }) => rank === 'class');
+  const groups = path
+    // The scientific name above the path already shows its genus and species.
+    .filter(({ name, rank }) => !(isItalicRank(rank) && scientificName.startsWith(name)))
+    // A class implies its phylum, and most paths fit a phone's width without it.
+    .filter(({ rank }) => !(hasClass && rank === 'phylum'));
+  if (groups.length === 0) return null;
 
   return (
     <View style={styles.path}>
-      {groups.map((group, index) => {
-        const name = getTaxonDisplayName(group, language);
-        return (
-          <Touchable
-            key={group.id}
-            role="link"
-            accessibilityLabel={name.text}
-            accessibilityHint={t('detail.showInAlbum')}
-            hitSlop={LINK_HIT_SLOP}
-            onPress={() => openAlbumNode(group.id)}
-            style={styles.link}
-          >
-            <AppText variant="label" color="primary">
-              <AppText scientific={name.isItalic}>{name.text}</AppText>
-              {index < groups.length - 1 && ' ›'}
-            </AppText>
-          </Touchable>
-        );
-      })}
+      <TaxonBreadcrumb
+        ancestors={groups}
+        onSelect={(taxonId) => {
+          if (taxonId !== null) openAlbumNode(taxonId);
+        }}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  path: { flexDirection: 'row', flexWrap: 'wrap', marginTop: spacing.xs },
-  link: { flexShrink: 1, paddingVertical: spacing.xs, paddingRight: spacing.xs },
+  // The links' touch targets overlap the gaps above and below the path.
+  path: { marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

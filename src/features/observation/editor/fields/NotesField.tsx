@@ -45,6 +45,7 @@ export function NotesField({ control, inputRef }: NotesFieldProps): ReactNode {
           label={t('editor.notes.title')}
           hideLabel
           multiline
+          tall
           placeholder={t('editor.notes.placeholder')}
           hint={t('editor.notes.hint')}
           value={value}
