@@ -9,8 +9,8 @@ import { useTranslation } from '@/core/i18n/I18nProvider';
 import { useDatabaseQuery } from '@/db/hooks/useDatabaseQuery';
 import { listObservations } from '@/db/observations/observationQueries';
 
-import { ObservationRow } from '../list/ObservationRow';
 import type { EditorFieldProps } from './useEditorForm';
+import { ObservationRow } from '../list/ObservationRow';
 
 const MAX_CANDIDATE_COUNT = 20;
 
