@@ -1,6 +1,6 @@
 import { waitUntilIdle } from '../../support/waitUntilIdle';
-import type { Scene } from '../scene';
 import { GOOD_ACCURACY, OPEN_CAPTURE, WAIT_FOR_FIX } from '../commonSteps';
+import type { Scene } from '../scene';
 import { pressButton } from '../steps';
 
 const OPEN_CAMERA = [OPEN_CAPTURE, pressButton('capture.photo')];

@@ -1,5 +1,5 @@
-import type { Scene } from '../scene';
 import { OPEN_FOX, WAIT_FOR_FIX } from '../commonSteps';
+import type { Scene } from '../scene';
 import {
   deleteMediaFiles,
   fillSearchField,

@@ -1,7 +1,7 @@
 import { TAKE_PHOTO } from './capture';
 import { createExifPhoto } from '../../support/exifPhoto';
-import type { Scene } from '../scene';
 import { GOOD_ACCURACY, OPEN_BLANK_EDITOR, OPEN_CAPTURE, OPEN_FOX } from '../commonSteps';
+import type { Scene } from '../scene';
 import { chooseFiles, getTaxonLabel, pressButton, scrollToButton, waitForText } from '../steps';
 
 const GURTEN = { lat: 46.9158, lon: 7.4472 };

@@ -1,6 +1,6 @@
 import { createExifPhoto } from '../../support/exifPhoto';
-import type { Scene, Step } from '../scene';
 import { OPEN_CAPTURE, WAIT_FOR_FIX } from '../commonSteps';
+import type { Scene, Step } from '../scene';
 import {
   advanceClock,
   chooseFiles,

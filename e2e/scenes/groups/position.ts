@@ -1,6 +1,6 @@
 import { waitUntilIdle } from '../../support/waitUntilIdle';
-import type { Scene } from '../scene';
 import { OPEN_BLANK_EDITOR } from '../commonSteps';
+import type { Scene } from '../scene';
 import { advanceClock, fillField, pressButton, selectRadio, waitForText } from '../steps';
 
 const FIX_TIMEOUT_SECONDS = 16;

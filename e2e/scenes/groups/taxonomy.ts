@@ -1,5 +1,5 @@
-import type { Scene, Step } from '../scene';
 import { OPEN_BLANK_EDITOR } from '../commonSteps';
+import type { Scene, Step } from '../scene';
 import { advanceClock, fillSearchField, getTaxonLabel, pressButton, waitForText } from '../steps';
 
 const LOOKUP_TIMEOUT_SECONDS = 8;
