@@ -3,7 +3,7 @@ import type { Database } from '@/db/database';
 import { cacheResponse, getCachedResponse } from '@/db/lookupCache/lookupCache';
 import type { LookupRequest, SpeciesLookup } from '@/services/speciesLookup';
 
-import { type LookupAnswer, parseMatchResponse } from './parseMatchResponse';
+import { type MatchResult, parseMatchResponse } from './parseMatchResponse';
 
 const TIMEOUT_MS = 8_000;
 const HTTP_OK = 200;
@@ -13,7 +13,7 @@ interface LookupFailure {
   kind: 'offline' | 'unavailable';
 }
 
-export type LookupOutcome = (LookupAnswer | LookupFailure) & { isCached: boolean };
+export type LookupOutcome = (MatchResult | LookupFailure) & { isCached: boolean };
 
 /** Queries GBIF first, and uses the cached response only when the request fails. */
 export async function lookUpName(
@@ -25,17 +25,17 @@ export async function lookUpName(
   const response = await fetchResponse(speciesLookup, request);
 
   if (response.kind === 'success') {
-    const answer = parseAnswer(response.body, request);
-    if (answer) {
-      // The answer is valid even when it cannot be cached.
+    const result = parseResult(response.body, request);
+    if (result) {
+      // The result is valid even when it cannot be cached.
       await cacheResponse(database, cacheKey, response.body).catch(() => undefined);
-      return { ...answer, isCached: false };
+      return { ...result, isCached: false };
     }
   }
 
   const cachedBody = await getCachedResponse(database, cacheKey);
-  const cachedAnswer = cachedBody === null ? null : parseAnswer(cachedBody, request);
-  if (cachedAnswer) return { ...cachedAnswer, isCached: true };
+  const cachedResult = cachedBody === null ? null : parseResult(cachedBody, request);
+  if (cachedResult) return { ...cachedResult, isCached: true };
   return { kind: response.kind === 'offline' ? 'offline' : 'unavailable', isCached: false };
 }
 
@@ -56,8 +56,8 @@ async function fetchResponse(
   }
 }
 
-function parseAnswer(body: string, request: LookupRequest): LookupAnswer | null {
-  const answer = parseMatchResponse(body, request.name);
+function parseResult(body: string, request: LookupRequest): MatchResult | null {
+  const result = parseMatchResponse(body, request.name);
   // No further parameter can distinguish homonyms within one kingdom.
-  return answer?.kind === 'homonym' && request.kingdom ? { kind: 'noMatch' } : answer;
+  return result?.kind === 'homonym' && request.kingdom ? { kind: 'noMatch' } : result;
 }

@@ -45,11 +45,11 @@ export interface LookupMatch {
   lineage: LineageEntry[];
 }
 
-export type LookupAnswer =
+export type MatchResult =
   LookupMatch | { kind: 'homonym' } | { kind: 'noMatch'; higherTaxonName?: string };
 
 /** Returns null when `body` is not a match response, such as a captive portal's page. */
-export function parseMatchResponse(body: string, requestedName: string): LookupAnswer | null {
+export function parseMatchResponse(body: string, requestedName: string): MatchResult | null {
   const result = v.safeParse(responseSchema, body);
   if (!result.success) return null;
   const response = result.output;
